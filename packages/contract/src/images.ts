@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+export const MAX_IMAGE_BYTES = 4 * 1024 * 1024;
+/** Limit on the long side of a photo, in pixels. */
+export const MAX_IMAGE_SIDE = 1600;
+/** Free corrections of one photo's reading. */
+export const MAX_CORRECTIONS = 3;
+
+export const imageRefSchema = z.uuid();
+export const uploadResponseSchema = z.object({ id: imageRefSchema });
+
+/** Why a photo could not be read. A `no_subject` response without one shows another subject. */
+export const retakeReasonSchema = z.enum([
+  'too_dark',
+  'blurred',
+  'back_of_hand',
+  'hand_not_open',
+  'too_far',
+  'lines_unclear',
+]);
+export type RetakeReason = z.infer<typeof retakeReasonSchema>;
+
+/** Coordinates are fractions of the photo's width and height, from its top left corner. */
+export const photoPointSchema = z.object({ x: z.number(), y: z.number() });
+export type PhotoPoint = z.infer<typeof photoPointSchema>;
+
+export const photoBoxSchema = photoPointSchema.extend({ width: z.number(), height: z.number() });
+export type PhotoBox = z.infer<typeof photoBoxSchema>;
