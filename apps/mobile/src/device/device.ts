@@ -35,8 +35,11 @@ export interface Heading {
 export type HeadingSubscription = { status: 'active'; remove(): void } | { status: 'denied' };
 
 export interface Compass {
-  /** Requests permission if needed. Rejects if the sensor cannot start. */
-  watchHeading(onHeading: (heading: Heading) => void): Promise<HeadingSubscription>;
+  /** Requests permission if needed. `onError` reports a sensor failure after the start. */
+  watchHeading(
+    onHeading: (heading: Heading) => void,
+    onError: () => void,
+  ): Promise<HeadingSubscription>;
 }
 
 export interface Reminder {
@@ -70,6 +73,8 @@ export interface Sharing {
   shareViewImage(view: RefObject<View | null>, fileName: string): Promise<void>;
   /** `html` is a complete, self-contained document. */
   sharePdf(html: string, fileName: string): Promise<void>;
+  /** Deletes the cached copy of the last shared file. The browser keeps no copy. */
+  deleteSharedFiles?: () => void;
 }
 
 /** What the platform offers. An optional capability is absent where the platform lacks it. */

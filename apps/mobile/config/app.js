@@ -1,0 +1,98 @@
+const path = require('node:path');
+
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+const PAGE_COLORS = { light: '#F6F1E7', dark: '#121615' };
+
+const PERMISSION_REASONS = {
+  camera: 'The camera takes the photo of your palm or room for a reading.',
+  photoLibrary: 'You can choose a photo of your palm or room for a reading.',
+  photoSaving: 'A card or plan that you share can be saved to your photos.',
+  location:
+    'The compass needs this to find which way a door or room faces. Your location is never stored or sent.',
+};
+
+/** Reminders are local notifications, but expo-notifications always adds the push entitlement. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
+
+/** The Expo config that the production and development projects share. */
+function createAppConfig({ projectRoot, name, scheme, applicationId, plugins = [] }) {
+  const resolveAsset = (fileName) =>
+    path.relative(projectRoot, path.join(__dirname, '../assets', fileName));
+
+  return {
+    name,
+    scheme,
+    slug: 'feng-shui-fortune',
+    version: require('../package.json').version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: resolveAsset('icon.png'),
+    ios: {
+      bundleIdentifier: applicationId,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSPhotoLibraryAddUsageDescription: PERMISSION_REASONS.photoSaving },
+    },
+    android: {
+      package: applicationId,
+      // A restored backup would give two phones one sync device id.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: resolveAsset('adaptive-icon.png'),
+        backgroundColor: PAGE_COLORS.light,
+      },
+      // WRITE_EXTERNAL_STORAGE stays: the crop picker requests it on Android 10 and earlier.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    web: {
+      output: 'single',
+      lang: 'en-GB',
+      description: 'Daily guidance, home planning and good dates from Chinese metaphysics.',
+      favicon: resolveAsset('favicon.png'),
+    },
+    plugins: [
+      // Mods run in reverse order, so this must precede expo-notifications.
+      withoutPushEntitlement,
+      ['expo-router', { asyncRoutes: { web: true } }],
+      [
+        'expo-splash-screen',
+        {
+          image: resolveAsset('splash-icon.png'),
+          imageWidth: 160,
+          backgroundColor: PAGE_COLORS.light,
+          dark: { backgroundColor: PAGE_COLORS.dark },
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: PERMISSION_REASONS.camera,
+          photosPermission: PERMISSION_REASONS.photoLibrary,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: PERMISSION_REASONS.location,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      'expo-notifications',
+      ...plugins,
+    ],
+  };
+}
+
+module.exports = { createAppConfig };

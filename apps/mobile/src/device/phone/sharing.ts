@@ -1,0 +1,50 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
+
+import type { Sharing } from '../device';
+
+function getShareDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
+function deleteSharedFiles(): void {
+  const directory = getShareDirectory();
+  if (directory.exists) directory.delete();
+}
+
+/**
+ * On Android the receiving app may read the file after `shareAsync` resolves, so each file is
+ * deleted when the next one is shared.
+ */
+function prepareSharedFile(fileName: string): File {
+  deleteSharedFiles();
+  const directory = getShareDirectory();
+  directory.create();
+  return new File(directory, fileName.replace(/[/\\:*?"<>|#%]/g, '-'));
+}
+
+export const sharing: Sharing = {
+  deleteSharedFiles,
+
+  async shareTextFile({ fileName, mimeType, text }) {
+    const file = prepareSharedFile(fileName);
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async shareViewImage(view, fileName) {
+    const base64 = await captureRef(view, { format: 'png', result: 'base64' });
+    const file = prepareSharedFile(fileName);
+    file.write(base64, { encoding: 'base64' });
+    await shareAsync(file.uri, { mimeType: 'image/png' });
+  },
+
+  async sharePdf(html, fileName) {
+    const { uri } = await printToFileAsync({ html });
+    const file = prepareSharedFile(fileName);
+    await new File(uri).move(file);
+    await shareAsync(file.uri, { mimeType: 'application/pdf' });
+  },
+};
