@@ -1,0 +1,79 @@
+import { GENDERS } from '@fsf/metaphysics';
+import * as z from 'zod';
+import { MINIMUM_AGE_YEARS, TEXT_LIMITS } from './limits';
+import { createTextSchema, daySchema, timestampSchema } from './text';
+
+/** The Kua formula holds from the Chinese year 1900. */
+const EARLIEST_BIRTH_DATE = '1900-02-04';
+
+const birthDateSchema = daySchema.refine(
+  (date) => date >= EARLIEST_BIRTH_DATE,
+  'Enter a date from 4 February 1900 onwards.',
+);
+
+const genderSchema = z.enum(GENDERS, 'Choose one. The Kua formula needs it.');
+
+function isTimeZone(zone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: zone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const birthplaceSchema = z.object({
+  name: createTextSchema(120, 'Choose a city.'),
+  /** IANA time zone. */
+  zone: z.string().max(64).refine(isTimeZone, 'Choose a city from the list.'),
+  longitude: z.number().min(-180).max(180),
+});
+export type Birthplace = z.infer<typeof birthplaceSchema>;
+
+const birthFields = {
+  birthDate: birthDateSchema,
+  birthTime: z
+    .string()
+    .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time from 00:00 to 23:59.')
+    .optional(),
+  birthplace: birthplaceSchema.optional(),
+};
+
+export const profileSchema = z.object({
+  displayName: createTextSchema(TEXT_LIMITS.name, 'Enter your name.'),
+  ...birthFields,
+  gender: genderSchema,
+  country: z.string('Choose your country.').regex(/^[A-Z]{2}$/, 'Choose your country.'),
+  createdAt: timestampSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const personSchema = z.object({
+  name: createTextSchema(TEXT_LIMITS.name, 'Enter their name.'),
+  ...birthFields,
+  gender: genderSchema.optional(),
+  createdAt: timestampSchema,
+});
+export type Person = z.infer<typeof personSchema>;
+
+// Rules that depend on `today` apply on write only, so a wrong clock never invalidates a record.
+
+function createPastBirthDateSchema(today: string) {
+  return birthDateSchema.refine((date) => date <= today, 'A birth date can’t be in the future.');
+}
+
+export function createProfileFormSchema(today: string) {
+  const latestBirthDate = `${Number(today.slice(0, 4)) - MINIMUM_AGE_YEARS}${today.slice(4)}`;
+  return profileSchema.omit({ createdAt: true }).extend({
+    birthDate: createPastBirthDateSchema(today).refine(
+      (date) => date <= latestBirthDate,
+      `You need to be ${MINIMUM_AGE_YEARS} or over to have an account.`,
+    ),
+  });
+}
+
+export function createPersonFormSchema(today: string) {
+  return personSchema
+    .omit({ createdAt: true })
+    .extend({ birthDate: createPastBirthDateSchema(today) });
+}

@@ -1,0 +1,63 @@
+import { DIRECTIONS } from '@fsf/metaphysics';
+import * as z from 'zod';
+import { floorPlanSchema, homeTaskSchema } from './floor-plan';
+import { TEXT_LIMITS } from './limits';
+import { personSchema, profileSchema } from './profile';
+import { dailyReadingSchema, readingSchema } from './readings';
+import { createTextSchema, daySchema, identifierSchema, timestampSchema } from './text';
+
+function createRangeSchema(min: number, max: number) {
+  const message = `Enter a whole number from ${min} to ${max}.`;
+  return z.int(message).min(min, message).max(max, message);
+}
+
+export const DEFAULT_LUCKY_SETTINGS = { poolMax: 49, picks: 6 } as const;
+
+/** The schema of each kind of record that a device mirrors. */
+export const RECORD_SCHEMAS = {
+  profile: profileSchema,
+  luckySettings: z.object({
+    poolMax: createRangeSchema(10, 90),
+    picks: createRangeSchema(3, 8),
+    createdAt: timestampSchema,
+  }),
+  home: z.object({
+    name: createTextSchema(TEXT_LIMITS.homeName, 'Give this home a name.'),
+    doorDirection: z.enum(DIRECTIONS, 'Choose the direction that the front door faces.'),
+    notes: createTextSchema(TEXT_LIMITS.homeNotes).optional(),
+    createdAt: timestampSchema,
+  }),
+  floorPlan: floorPlanSchema,
+  homeTask: homeTaskSchema,
+  person: personSchema,
+  ownedCrystal: z.object({
+    crystalId: identifierSchema,
+    acquiredOn: daySchema.optional(),
+    note: createTextSchema(TEXT_LIMITS.crystalNote).optional(),
+    createdAt: timestampSchema,
+  }),
+  savedDate: z.object({
+    date: daySchema,
+    activity: identifierSchema,
+    title: createTextSchema(TEXT_LIMITS.dateTitle).optional(),
+    /** The saved people who take part. */
+    personIds: z.array(z.uuid()).max(50),
+    createdAt: timestampSchema,
+  }),
+  dailyReading: dailyReadingSchema,
+  reading: readingSchema,
+};
+
+export type RecordKind = keyof typeof RECORD_SCHEMAS;
+export type RecordData<Kind extends RecordKind> = z.infer<(typeof RECORD_SCHEMAS)[Kind]>;
+
+export function isRecordKind(kind: string): kind is RecordKind {
+  return Object.hasOwn(RECORD_SCHEMAS, kind);
+}
+
+// Derived ids make two devices write the same row. Every other record has a client UUID.
+export const PROFILE_ID = 'profile';
+export const LUCKY_SETTINGS_ID = 'luckySettings';
+export const getDailyReadingId = (date: string) => `daily:${date}`;
+export const getDailyCardId = (date: string) => `card:${date}`;
+export const getCompatibilityId = (personId: string) => `compat:${personId}`;
