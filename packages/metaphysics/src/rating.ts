@@ -1,0 +1,2 @@
+export const RATINGS = ['good', 'neutral', 'caution'] as const;
+export type Rating = (typeof RATINGS)[number];
