@@ -1,4 +1,9 @@
-import { getDirection, type Direction, type Sector } from '../directions';
+import {
+  getDirectionAtBearing,
+  normalizeBearing,
+  type Direction,
+  type Sector,
+} from '../directions';
 import {
   EDGE_AXIS,
   OPPOSITE_SIDE,
@@ -35,16 +40,12 @@ export interface SectorGrid {
 
 const CELL_OFFSETS = [-1, 0, 1];
 
-export function normalizeDegrees(degrees: number): number {
-  return ((degrees % 360) + 360) % 360;
-}
-
 export function getSideBearing(facing: Facing, side: Side): number {
-  return normalizeDegrees(facing.degrees + (SIDE_ANGLE[side] - SIDE_ANGLE[facing.side]));
+  return normalizeBearing(facing.degrees + (SIDE_ANGLE[side] - SIDE_ANGLE[facing.side]));
 }
 
 export function getSideDirection(facing: Facing, side: Side): Direction {
-  return getDirection(getSideBearing(facing, side));
+  return getDirectionAtBearing(getSideBearing(facing, side));
 }
 
 function sumBy(rooms: readonly Rect[], getValue: (room: Rect) => number): number {
@@ -99,7 +100,7 @@ function getVectorAngle(x: number, y: number): number {
 /** `column` and `row` are offsets from the centre cell: -1, 0 or 1. */
 function getCellSector(topBearing: number, column: number, row: number): Sector {
   if (column === 0 && row === 0) return 'C';
-  return getDirection(normalizeDegrees(topBearing + getVectorAngle(column, row)));
+  return getDirectionAtBearing(normalizeBearing(topBearing + getVectorAngle(column, row)));
 }
 
 export function createSectorGrid(plan: Pick<FloorPlan, 'rooms' | 'facing'>): SectorGrid {
@@ -140,5 +141,5 @@ export function getSectorAt({ frame, topBearing }: SectorGrid, point: Point): Se
 
 /** The magnetic bearing of `point` as seen from the floor's centre of gravity. */
 export function getBearingAt({ centroid, topBearing }: SectorGrid, point: Point): number {
-  return normalizeDegrees(topBearing + getVectorAngle(point.x - centroid.x, point.y - centroid.y));
+  return normalizeBearing(topBearing + getVectorAngle(point.x - centroid.x, point.y - centroid.y));
 }
