@@ -7,6 +7,7 @@ import type { Section } from '@fsf/contract/sections';
 import type { SeekerFacts } from '@fsf/contract/seeker-facts';
 import type { SpreadId } from '@fsf/lore/spreads';
 import type { DerivedChart } from '@fsf/metaphysics';
+import type { PhotoAnalyzer } from '@fsf/vision/photo-analyzer';
 
 interface CommonInputs {
   /** The seeker's local date. */
@@ -123,8 +124,14 @@ export interface ServerSettings {
   secret: string;
   /** Overrides the defaults in `http/rate-limits.ts`. */
   rateLimits?: Partial<RateLimits>;
-  /** How many proxies in front of the server append to `X-Forwarded-For`. Defaults to 0. */
-  trustedProxyCount?: number;
+  /** The addresses or CIDR ranges of the proxies whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
+  /** The deadline over both attempts of one generation. Defaults to 30 s, which is its maximum. */
+  generationTimeoutMs?: number;
+  /** For each call to the mailer, the store, the image store or an issuer. Defaults to 10 s. */
+  serviceTimeoutMs?: number;
+  /** How often expired rows are removed and unfinished deletions retried. Defaults to 60 s. */
+  maintenanceIntervalMs?: number;
   /** Origins besides the server's own that may call the API from a browser; `true` allows all. */
   corsOrigins?: string[] | true;
   /** The web build to serve, and the third-party origins that it loads from or connects to. */
@@ -138,6 +145,8 @@ export interface Services {
   settings: ServerSettings;
   engine: ReadingEngine;
   imageStore: ImageStore;
+  /** The server closes it when it shuts down. */
+  photoAnalyzer: PhotoAnalyzer;
   mailer: Mailer;
   identityProviders: Partial<Record<IdentityProviderId, IdentityProvider>>;
   store: StoreService;

@@ -16,7 +16,7 @@ export const TEXT_LIMITS = {
 export const FREE_ALLOWANCES = { chat: 5, palm: 1, room: 1 } as const;
 
 /** Generations per local date. These apply to paying seekers too. */
-export const DAILY_CEILINGS = { daily: 3, spread: 100, palm: 30, room: 30, chat: 300 } as const;
+export const DAILY_CEILINGS = { daily: 3, spread: 200, palm: 200, room: 200, chat: 500 } as const;
 
 export const SYNC_LIMITS = {
   changesPerRequest: 200,

@@ -1,0 +1,17 @@
+import type * as z from 'zod';
+
+/** Applies only where the schema has no message of its own. */
+const describeIssue: z.core.$ZodErrorMap = ({ path }) =>
+  path?.length
+    ? `“${path.join('.')}” is missing or not valid.`
+    : 'That isn’t in the expected form.';
+
+/** Parses `input`, and describes the first issue in words that can be shown to the seeker. */
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+): { isValid: true; data: Output } | { isValid: false; message: string } {
+  const result = schema.safeParse(input, { error: describeIssue });
+  if (result.success) return { isValid: true, data: result.data };
+  return { isValid: false, message: (result.error.issues[0] ?? result.error).message };
+}
