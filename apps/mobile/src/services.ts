@@ -29,7 +29,10 @@ export interface Billing {
   restore(account: BillingAccount): Promise<void>;
   /** Has the server re-read the store's customer. Call it after `purchase` and `restore`. */
   checkEntitlements(account: BillingAccount): Promise<EntitlementsResponse>;
-  /** The store's page for changing or cancelling the subscription; null without a subscription. */
+  /**
+   * The store's page for cancelling the subscription, or null without one. Call it on a tap: in the
+   * browser it downloads the store's SDK.
+   */
   getManagementUrl(account: BillingAccount): Promise<string | null>;
 }
 
@@ -73,6 +76,8 @@ export interface Monitoring {
 export interface Services {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
+  /** Who runs this deployment, as the privacy policy and the terms name them. */
+  operator?: { name: string; email: string };
   device: Device;
   billing: Billing;
   /** Absent on a platform without an ad network. */
