@@ -27,6 +27,11 @@ export function assertInAlmanacRange(date: CalendarDay): void {
   }
 }
 
+export function clampToAlmanacRange(date: CalendarDay): CalendarDay {
+  if (date < ALMANAC_RANGE.from) return ALMANAC_RANGE.from;
+  return date > ALMANAC_RANGE.to ? ALMANAC_RANGE.to : date;
+}
+
 export function getCalendarYear(year: number): CalendarYear {
   const calendarYear = table.years[year - table.firstYear];
   if (!calendarYear) throw new RangeError(`year ${year} is outside the calendar table`);

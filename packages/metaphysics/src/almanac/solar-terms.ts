@@ -1,4 +1,11 @@
-import { createDay, type CalendarDay, type DayParts } from '../calendar-day';
+import {
+  createDay,
+  fromEpochDay,
+  toEpochDay,
+  type CalendarDay,
+  type DayParts,
+} from '../calendar-day';
+import { CHINA_OFFSET_SECONDS, SECONDS_PER_DAY } from '../clock-time';
 import { getCyclicItem, getItemAt, modulo } from '../cycle';
 import { getCalendarYear } from './calendar-table';
 
@@ -45,4 +52,18 @@ function getSolarMonthStart(solarMonthIndex: number): DayParts {
 
 export function getSolarMonthStartDay(solarMonthIndex: number): CalendarDay {
   return createDay(getSolarMonthStart(solarMonthIndex));
+}
+
+/** The instant, in seconds since 1970-01-01 UTC, at which a solar month starts worldwide. */
+export function getSolarMonthStartInstant(solarMonthIndex: number): number {
+  const start = getSolarMonthStart(solarMonthIndex);
+  const secondOfDay = getItemAt(getCalendarYear(start.year).termSeconds, start.month - 1);
+  return toEpochDay(start) * SECONDS_PER_DAY + secondOfDay - CHINA_OFFSET_SECONDS;
+}
+
+export function getSolarMonthIndexAtInstant(instant: number): number {
+  const { year, month } = fromEpochDay(Math.floor(instant / SECONDS_PER_DAY));
+  const startingMonthIndex = year * 12 + month - 2;
+  const hasStarted = instant >= getSolarMonthStartInstant(startingMonthIndex);
+  return hasStarted ? startingMonthIndex : startingMonthIndex - 1;
 }

@@ -1,0 +1,57 @@
+import type { Element } from '../elements';
+import type { Pillar } from '../pillar';
+import type { Rating } from '../rating';
+import {
+  getBranchElement,
+  getBranchRelation,
+  getStemElement,
+  type Branch,
+  type BranchRelation,
+} from '../stems-branches';
+import { analyzeDayMaster, listPillars, type PillarPosition, type Pillars } from './day-master';
+import { getTenGod, type TenGod } from './ten-gods';
+
+export interface BranchContact {
+  position: PillarPosition;
+  branch: Branch;
+  relation: Exclude<BranchRelation, 'neutral'>;
+}
+
+/** How the pillar of a year or a decade relates to a birth chart. */
+export interface PillarInfluence {
+  pillar: Pillar;
+  tenGod: TenGod;
+  /** The distinct elements of the stem and the branch. */
+  elements: Element[];
+  /** Those of `elements` that help the day master. */
+  helpfulElements: Element[];
+  contacts: BranchContact[];
+  rating: Rating;
+}
+
+/** A helpful element counts for the pillar, and a clash with the year or day branch against it. */
+function rateInfluence(isHelpful: boolean, contacts: BranchContact[]): Rating {
+  const hasClash = contacts.some(
+    ({ position, relation }) => relation === 'clash' && (position === 'year' || position === 'day'),
+  );
+  if (isHelpful === hasClash) return 'neutral';
+  return isHelpful ? 'good' : 'caution';
+}
+
+export function getPillarInfluence(birth: Pillars, pillar: Pillar): PillarInfluence {
+  const dayMaster = analyzeDayMaster(birth);
+  const elements = [...new Set([getStemElement(pillar.stem), getBranchElement(pillar.branch)])];
+  const helpfulElements = elements.filter((element) => dayMaster.helpfulElements.includes(element));
+  const contacts = listPillars(birth).flatMap(({ position, pillar: { branch } }) => {
+    const relation = getBranchRelation(pillar.branch, branch);
+    return relation === 'neutral' ? [] : [{ position, branch, relation }];
+  });
+  return {
+    pillar,
+    tenGod: getTenGod(dayMaster.stem, pillar.stem),
+    elements,
+    helpfulElements,
+    contacts,
+    rating: rateInfluence(helpfulElements.length > 0, contacts),
+  };
+}
