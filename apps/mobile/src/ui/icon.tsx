@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+import { View } from 'react-native';
+
+import { useTheme, type ColorName } from './theme';
+
+export type IconProps = { size: number; color: string; strokeWidth: number };
+export type IconComponent = ComponentType<IconProps>;
+
+type Props = { icon: IconComponent; color?: ColorName; size?: number; strokeWidth?: number };
+
+/** A decorative icon. The control or text beside it carries the accessible name. */
+export function Icon({ icon: Glyph, color = 'ink', size = 22, strokeWidth = 1.6 }: Props) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

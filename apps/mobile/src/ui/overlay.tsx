@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCRIM_COLOR, SPACING } from './theme';
+
+type Props = {
+  isOpen: boolean;
+  label: string;
+  justify: 'center' | 'flex-end';
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** A modal layer that closes on a tap outside, Android's back button, Escape or VoiceOver's scrub. */
+export function Overlay({ isOpen, label, justify, onClose, children }: Props) {
+  const insets = useSafeAreaInsets();
+
+  if (!isOpen) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, { justifyContent: justify, paddingTop: insets.top + SPACING.xl }]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: SCRIM_COLOR },
+});

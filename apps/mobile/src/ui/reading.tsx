@@ -1,0 +1,48 @@
+import type { Explanation } from '@fsf/lore/explanation';
+import { useState, type ReactNode } from 'react';
+import { Platform, Pressable } from 'react-native';
+
+import { Text } from './text';
+import { WhySheet } from './why-sheet';
+
+// TalkBack exposes nested text only as a link. A browser gives keyboard activation only to a button.
+const INLINE_ROLE = Platform.OS === 'web' ? 'button' : 'link';
+
+type Props = { why?: Explanation; align?: 'left' | 'center'; children: ReactNode };
+
+/** A paragraph of guidance. With `why` it ends in a link, whose touch target is the paragraph. */
+export function Reading({ why, align, children }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  const openSheet = () => setIsOpen(true);
+
+  if (!why) {
+    return (
+      <Text variant="reading" align={align}>
+        {children}
+      </Text>
+    );
+  }
+
+  return (
+    <>
+      <Pressable accessible={false} tabIndex={-1} onPress={openSheet}>
+        {({ pressed }) => (
+          <Text variant="reading" align={align}>
+            {children}{' '}
+            <Text
+              variant="strong"
+              color={pressed ? 'ink' : 'fire'}
+              role={INLINE_ROLE}
+              aria-label={why.title}
+              onPress={openSheet}
+              style={{ lineHeight: 28, textDecorationLine: 'underline' }}
+            >
+              Why?
+            </Text>
+          </Text>
+        )}
+      </Pressable>
+      <WhySheet explanation={why} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}

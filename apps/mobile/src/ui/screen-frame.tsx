@@ -1,0 +1,69 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SheetSurface } from './sheet-surface';
+import { GUTTER, MAX_CONTENT_WIDTH, SPACING, useTheme } from './theme';
+
+export type ScreenFrameProps = {
+  header?: ReactNode;
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  /** A non-modal sheet attached to the bottom edge. */
+  dock?: ReactNode;
+};
+
+type Props = ScreenFrameProps & { children: ReactNode };
+
+export const CONTENT_COLUMN = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: GUTTER,
+} as const;
+
+/** Owns the safe-area insets and keyboard avoidance of Screen and ListScreen. */
+export function ScreenFrame({ header, footer, dock, children }: Props) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <View
+      role="main"
+      style={{
+        flex: 1,
+        backgroundColor: colors.page,
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: isAboveTabBar || dock ? 0 : insets.bottom,
+      }}
+    >
+      {/* Edge-to-edge Android does not resize the window for the keyboard, so it pads as iOS does. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header && <View style={CONTENT_COLUMN}>{header}</View>}
+        {children}
+        {footer && <View style={[CONTENT_COLUMN, styles.footer]}>{footer}</View>}
+        {dock && (
+          <SheetSurface style={styles.dock}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.dockContent}
+            >
+              {dock}
+            </ScrollView>
+          </SheetSurface>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  dock: { maxHeight: '45%', flexShrink: 0 },
+  dockContent: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: GUTTER },
+});

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import { Field, type FieldProps } from './field';
+import { matchesQuery } from './match-query';
+import type { Option, OptionValue } from './option';
+import { PickerButton } from './picker-button';
+import { SearchSheet } from './search-sheet';
+
+type Props<Value extends OptionValue> = FieldProps & {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: NoInfer<Value>) => void;
+};
+
+export function SelectField<Value extends OptionValue>({
+  label,
+  hint,
+  error,
+  options,
+  value,
+  onChange,
+}: Props<Value>) {
+  const [isOpen, setIsOpen] = useState(false);
+  const [query, setQuery] = useState('');
+
+  function closeSheet() {
+    setIsOpen(false);
+    setQuery('');
+  }
+
+  function selectValue(selected: Value) {
+    onChange(selected);
+    closeSheet();
+  }
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <PickerButton
+        label={label}
+        value={options.find((option) => option.value === value)?.label}
+        placeholder="Choose"
+        isInvalid={Boolean(error)}
+        onPress={() => setIsOpen(true)}
+      />
+      <SearchSheet
+        title={label}
+        isOpen={isOpen}
+        onClose={closeSheet}
+        query={query}
+        onQueryChange={setQuery}
+        options={query ? options.filter((option) => matchesQuery(option.label, query)) : options}
+        selectedValue={value}
+        onSelect={selectValue}
+        emptyText="Nothing matches. Try fewer letters."
+      />
+    </Field>
+  );
+}
