@@ -28,6 +28,10 @@ export const CHART_ENTRIES = {
     title: 'Year element',
     text: 'The element of the Chinese year in which you were born. The year’s last digit gives it: 0 and 1 are Metal, 2 and 3 Water, 4 and 5 Wood, 6 and 7 Fire, 8 and 9 Earth. It is the Fire in “Fire Tiger”.',
   },
+  season: {
+    title: 'Birth season',
+    text: 'Spring belongs to Wood, summer to Fire, autumn to Metal and winter to Water. They begin on 4 February, 5 May, 7 August and 7 November, and the last 18 days of each belong to Earth. The same dates are used south of the equator.',
+  },
   aura: {
     title: 'Aura colour',
     text: 'A colour to wear or keep near you today. Usually it is the colour of the element that feeds your year element. On days that restrain that element, it becomes the colour of your own. It is a modern custom built on the Five Elements, not a classical teaching.',
