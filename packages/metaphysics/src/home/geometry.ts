@@ -60,6 +60,10 @@ export function getArea(rect: Rect): number {
   return rect.width * rect.height;
 }
 
+export function getLength(rect: Rect, axis: Axis): number {
+  return axis === 'x' ? rect.width : rect.height;
+}
+
 export function getInterval(rect: Rect, axis: Axis): Interval {
   return axis === 'x'
     ? { start: rect.x, end: rect.x + rect.width }

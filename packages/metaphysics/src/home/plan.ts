@@ -112,3 +112,10 @@ export interface FloorPlan extends Layout {
   priorityResidentId?: string;
   unit: LengthUnit;
 }
+
+export function replacePiece<Plan extends Layout>(plan: Plan, piece: Furniture): Plan {
+  return {
+    ...plan,
+    furniture: plan.furniture.map((other) => (other.id === piece.id ? piece : other)),
+  };
+}

@@ -14,7 +14,7 @@ import {
   getCoveredLength,
   getDistanceToward,
   getEdge,
-  getOverlap,
+  getLength,
   getOverlapArea,
   type Point,
   type Rect,
@@ -62,7 +62,7 @@ function getExtensionDepth(rooms: readonly Rect[], bounds: Rect, side: Side): nu
     .sort((first, second) => first - second)
     .find((inset) => {
       const outerRooms = rooms.filter((room) => getInset(room) <= inset);
-      return getCoveredLength(bounds, outerRooms, axis) * 2 >= getOverlap(bounds, bounds, axis);
+      return getCoveredLength(bounds, outerRooms, axis) * 2 >= getLength(bounds, axis);
     });
   return mainWallInset ?? 0;
 }

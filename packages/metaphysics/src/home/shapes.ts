@@ -34,6 +34,12 @@ export function getFootprint({ x, y, width, depth, backSide }: Furniture): Rect 
     : { x, y, width: depth, height: width };
 }
 
+/** Moves `piece` so that its footprint is centred on `center`, to the nearest centimetre. */
+export function centerPiece(piece: Furniture, center: Point): Furniture {
+  const { width, height } = getFootprint(piece);
+  return { ...piece, x: Math.round(center.x - width / 2), y: Math.round(center.y - height / 2) };
+}
+
 export function getOpeningSegment({ side, offset, width }: Opening, room: Rect): Rect {
   const axis = EDGE_AXIS[side];
   const start = getInterval(room, axis).start + offset;

@@ -1,0 +1,12 @@
+export * from './analysis';
+export * from './changeover';
+export { LAYOUT_CHECKS, type LayoutCheck, type Severity } from './checks/catalog';
+export type { FitProblem } from './clearance';
+export * from './compass-readings';
+export * from './compensation';
+export { rateNatalStar, type NatalStar } from './natal-stars';
+export * from './problems';
+export { locateSector, type SectorLocation } from './sector-location';
+export * from './solver';
+export * from './tasks';
+export { judgePiece, type UserRating, type Verdict } from './verdict';

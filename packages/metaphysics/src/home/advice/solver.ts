@@ -1,0 +1,140 @@
+import { RATINGS } from '../../rating';
+import { getArea, getDistance } from '../geometry';
+import type { Furniture, PlanRoomType } from '../plan';
+import type { HomeAnalysis, Orientation } from './analysis';
+import { checkPiece } from './checks/check-layout';
+import { findClearanceProblem } from './clearance';
+import { getNatalStar } from './natal-stars';
+import { listPositions } from './positions';
+import { isSamePosition, rankCandidates, type Candidate } from './ranking';
+import { getRoomContext, type RoomContext } from './room-context';
+import { judgePiece, type Verdict } from './verdict';
+import { isBlockingWalkway } from './walkways';
+
+export interface Suggestion extends Verdict {
+  /** True if the piece already stands here. */
+  isCurrent: boolean;
+}
+
+/** `too_small`: the piece exceeds its room. `obstructed`: doors, furniture or walkways rule it out. */
+export type NoFitReason = 'too_small' | 'obstructed';
+
+export type Solution =
+  { status: 'solved'; suggestions: Suggestion[] } | { status: 'no_fit'; reason: NoFitReason };
+
+const SUGGESTION_COUNT = 3;
+/** Two positions with the same heading count as separate options from this distance. */
+const MIN_OPTION_DISTANCE = 60;
+const DESK_ROOM_TYPES: PlanRoomType[] = ['study', 'bedroom', 'living_room'];
+
+/** A bed may move to a bedroom that has none, and a desk to a room that nobody sleeps in. */
+function canReceivePiece({ room, furniture, doorways }: RoomContext, piece: Furniture): boolean {
+  if (room.id === piece.roomId || doorways.length === 0) return false;
+  return piece.kind === 'bed'
+    ? room.type === 'bedroom' && !furniture.some(({ kind }) => kind === 'bed')
+    : DESK_ROOM_TYPES.includes(room.type) &&
+        !furniture.some(({ kind, userIds }) => kind === 'bed' && userIds.length > 0);
+}
+
+/** The piece's own room, and the free room that the natal stars favour most (the largest on a tie). */
+function chooseRooms(
+  piece: Furniture,
+  analysis: HomeAnalysis,
+  orientation: Orientation,
+): RoomContext[] {
+  const alternatives = [...analysis.contexts.values()]
+    .filter((context) => canReceivePiece(context, piece))
+    .map((context) => ({
+      context,
+      cost: RATINGS.indexOf(
+        getNatalStar(piece, context.room, orientation, analysis.chineseYear)?.rating ?? 'neutral',
+      ),
+    }))
+    .sort(
+      (first, second) =>
+        first.cost - second.cost || getArea(second.context.room) - getArea(first.context.room),
+    );
+  return [
+    getRoomContext(analysis.contexts, piece.roomId),
+    ...alternatives.slice(0, 1).map(({ context }) => context),
+  ];
+}
+
+function isSameWall(first: Furniture, second: Furniture): boolean {
+  return first.roomId === second.roomId && first.backSide === second.backSide;
+}
+
+/** Takes the best of each wall first, so that the options are real alternatives. */
+function pickOptions(
+  ranked: readonly Candidate[],
+  isWalkable: (candidate: Candidate) => boolean,
+): Candidate[] {
+  const options: Candidate[] = [];
+  for (const minDistance of [Infinity, MIN_OPTION_DISTANCE]) {
+    for (const candidate of ranked) {
+      if (options.length === SUGGESTION_COUNT) break;
+      const isDuplicate = options.some(
+        ({ piece }) =>
+          isSameWall(piece, candidate.piece) && getDistance(piece, candidate.piece) < minDistance,
+      );
+      if (!isDuplicate && isWalkable(candidate)) options.push(candidate);
+    }
+  }
+  return options.sort((first, second) => ranked.indexOf(first) - ranked.indexOf(second));
+}
+
+function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    const value = cache.get(key) ?? compute(key);
+    cache.set(key, value);
+    return value;
+  };
+}
+
+/** Finds the best three positions of a bed or desk, leaving all other furniture where it is. */
+export function solvePiece(analysis: HomeAnalysis, current: Furniture): Solution {
+  const { contexts, orientation, skewedOrientations, plan } = analysis;
+
+  // Fit and form do not depend on the compass, so the three orientations share these results.
+  const listCandidates = memoize((context: RoomContext): Candidate[] =>
+    [current, ...listPositions(current, context.room, plan.facing.side)]
+      .filter((piece) => piece.roomId === context.room.id && !findClearanceProblem(piece, context))
+      .map((piece) => ({
+        piece,
+        room: context.room,
+        findings: checkPiece(piece, context, orientation.grid),
+      })),
+  );
+  const isWalkable = memoize(
+    ({ piece }: Candidate) => !isBlockingWalkway(piece, getRoomContext(contexts, piece.roomId)),
+  );
+
+  function findOptions(target: Orientation): Furniture[] {
+    const candidates = chooseRooms(current, analysis, target).flatMap(listCandidates);
+    return pickOptions(rankCandidates(candidates, current, analysis, target), isWalkable).map(
+      ({ piece }) => piece,
+    );
+  }
+
+  const options = findOptions(orientation);
+  if (options.length === 0) {
+    const { room } = getRoomContext(contexts, current.roomId);
+    const isTooSmall = listPositions(current, room, plan.facing.side).length === 0;
+    return { status: 'no_fit', reason: isTooSmall ? 'too_small' : 'obstructed' };
+  }
+
+  const skewedOptions = skewedOrientations.map(findOptions);
+  const suggestions = options.map((piece, index) => {
+    const verdict = judgePiece(analysis, piece);
+    const isRankStable = skewedOptions.every(
+      (pieces) => pieces[index] && isSameWall(pieces[index], piece),
+    );
+    return {
+      ...verdict,
+      isCurrent: isSamePosition(piece, current),
+      isCompassSensitive: verdict.isCompassSensitive || !isRankStable,
+    };
+  });
+  return { status: 'solved', suggestions };
+}
