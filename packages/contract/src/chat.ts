@@ -7,8 +7,6 @@ import {
   STARS,
   type CalendarDay,
   type DateActivity,
-  type DateFactor,
-  type DateObjection,
   type DayFacts,
   type Rating,
   type Weekday,
@@ -64,8 +62,8 @@ export type ChatTurn = Pick<ChatMessage, 'role' | 'text'>;
 export interface RatedDate {
   date: CalendarDay;
   rating: Rating;
-  objections: DateObjection['rule'][];
-  factors: DateFactor['rule'][];
+  /** The sentences of the date's "Why?" sheet, objections first. */
+  reasons: string[];
 }
 
 /** Find a date's results for the period that a question names, or for the coming months. */
@@ -75,10 +73,9 @@ export interface DateFacts {
   weekdays?: Weekday[];
   /** The seeker, and the other residents of their floor plan. */
   participantCount: number;
-  /** Best first. */
-  bestDates: Record<DateActivity, RatedDate[]>;
+  searches: { activity: DateActivity; best?: RatedDate; nextBest: CalendarDay[] }[];
   /** Present when the question names one day. */
-  namedDay?: { facts: DayFacts; ratings: Record<DateActivity, RatedDate> };
+  namedDay?: { facts: DayFacts; verdicts: (RatedDate & { activity: DateActivity })[] };
 }
 
 export interface ChatContext {
