@@ -71,6 +71,7 @@ export const sessionResponseSchema = z.object({
   token: z.string(),
   userId: z.uuid(),
   email: z.string(),
+  /** Using the token postpones this. */
   expiresAt: timestampSchema,
 });
 export type SessionResponse = z.infer<typeof sessionResponseSchema>;

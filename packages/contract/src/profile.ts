@@ -1,10 +1,7 @@
-import { GENDERS } from '@fsf/metaphysics';
+import { EARLIEST_BIRTH_DATE, GENDERS } from '@fsf/metaphysics';
 import * as z from 'zod';
 import { MINIMUM_AGE_YEARS, TEXT_LIMITS } from './limits';
 import { createTextSchema, daySchema, timestampSchema } from './text';
-
-/** The Kua formula holds from the Chinese year 1900. */
-const EARLIEST_BIRTH_DATE = '1900-02-04';
 
 const birthDateSchema = daySchema.refine(
   (date) => date >= EARLIEST_BIRTH_DATE,

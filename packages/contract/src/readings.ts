@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { imageRefSchema, retakeReasonSchema } from './images';
 import { TEXT_LIMITS } from './limits';
 import { palmFactsSchema, palmInputsSchema } from './palm';
+import { roomFactsSchema, roomInputsSchema } from './room';
 import { readingBaseSchema, sectionSchema } from './sections';
 import { createTextSchema, daySchema, identifierSchema, timestampSchema } from './text';
 
@@ -52,6 +53,12 @@ export const readingSchema = z.discriminatedUnion('kind', [
     inputs: palmInputsSchema,
     facts: palmFactsSchema.optional(),
   }),
+  readingBaseSchema.extend({
+    kind: z.literal('room'),
+    imageRef: imageRefSchema,
+    inputs: roomInputsSchema,
+    facts: roomFactsSchema.optional(),
+  }),
   readingBaseSchema.extend({ kind: z.literal('chat_summary') }),
 ]);
 export type Reading = z.infer<typeof readingSchema>;
@@ -70,6 +77,7 @@ export const readingRequestSchema = z.discriminatedUnion('kind', [
     inputs: spreadInputsSchema.default({}),
   }),
   z.object({ kind: z.literal('palm'), imageRef: imageRefSchema, inputs: palmInputsSchema }),
+  z.object({ kind: z.literal('room'), imageRef: imageRefSchema, inputs: roomInputsSchema }),
   z.object({ kind: z.literal('chat_summary'), inputs: emptyInputsSchema }),
 ]);
 export type ReadingRequest = z.infer<typeof readingRequestSchema>;

@@ -1,5 +1,6 @@
 import { DIRECTIONS } from '@fsf/metaphysics';
 import * as z from 'zod';
+import { chatMessageSchema } from './chat';
 import { floorPlanSchema, homeTaskSchema } from './floor-plan';
 import { TEXT_LIMITS } from './limits';
 import { personSchema, profileSchema } from './profile';
@@ -46,6 +47,7 @@ export const RECORD_SCHEMAS = {
   }),
   dailyReading: dailyReadingSchema,
   reading: readingSchema,
+  chatMessage: chatMessageSchema,
 };
 
 export type RecordKind = keyof typeof RECORD_SCHEMAS;
@@ -53,6 +55,12 @@ export type RecordData<Kind extends RecordKind> = z.infer<(typeof RECORD_SCHEMAS
 
 export function isRecordKind(kind: string): kind is RecordKind {
   return Object.hasOwn(RECORD_SCHEMAS, kind);
+}
+
+/** Only the server writes what an engine made. `subkind` is a reading's own `kind`. */
+export function isDeviceWritable(kind: string, subkind: string | null | undefined): boolean {
+  if (kind === 'reading') return subkind === 'daily_card' || subkind === 'compat';
+  return kind !== 'dailyReading' && kind !== 'chatMessage';
 }
 
 // Derived ids make two devices write the same row. Every other record has a client UUID.

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { ApiError } from '../http/api-error';
-import type { Database, Transaction } from './database';
+import { runTransaction, type Database, type Transaction } from './database';
 import { accounts } from './schema';
 
 /**
@@ -12,7 +12,7 @@ export function runAccountTransaction<Result>(
   userId: string,
   callback: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
+  return runTransaction(db, async (tx) => {
     const [account] = await tx
       .select({ id: accounts.id })
       .from(accounts)

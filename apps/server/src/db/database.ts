@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
@@ -28,6 +29,27 @@ export function connectDatabase(url: string, poolSize = 10): Database {
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+const clientDatabases = new WeakMap<pg.PoolClient, NodePgDatabase>();
+
+/** Use this and not `db.transaction`, which never returns its connection if `BEGIN` fails. */
+export async function runTransaction<Result>(
+  db: Database,
+  callback: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await db.$client.connect();
+  const clientDatabase = clientDatabases.get(client) ?? drizzle({ client, casing: 'snake_case' });
+  clientDatabases.set(client, clientDatabase);
+  try {
+    const result = await clientDatabase.transaction(callback);
+    client.release();
+    return result;
+  } catch (error) {
+    // After a failed statement the connection may be broken or still busy, so it is discarded.
+    client.release(error instanceof DrizzleQueryError);
+    throw error;
+  }
 }
 
 /** Holds an advisory lock, so processes that start together migrate one at a time. */

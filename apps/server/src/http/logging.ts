@@ -1,8 +1,16 @@
 import type { FastifyBaseLogger, FastifyInstance, FastifyServerOptions } from 'fastify';
 import type { Monitoring, ServerSettings } from '../services';
 
+export type SerializedError = {
+  type: string;
+  message: string;
+  stack: string;
+  code?: unknown;
+  cause?: SerializedError;
+};
+
 /** Omits the message: those of database and AI errors quote parameters and prompts. */
-function serializeError(error: unknown): { type: string; message: string; stack: string } {
+export function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) return { type: typeof error, message: '', stack: '' };
   const headerLineCount = error.message.split('\n').length;
   const frames = (error.stack ?? '')

@@ -1,4 +1,6 @@
+import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
+import { ApiError } from './api-error';
 
 /** Applies only where the schema has no message of its own. */
 const describeIssue: z.core.$ZodErrorMap = ({ path }) =>
@@ -14,4 +16,15 @@ export function parseInput<Output>(
   const result = schema.safeParse(input, { error: describeIssue });
   if (result.success) return { isValid: true, data: result.data };
   return { isValid: false, message: (result.error.issues[0] ?? result.error).message };
+}
+
+export function registerValidation(app: FastifyInstance): void {
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const result = parseInput(schema, input);
+    return result.isValid
+      ? { value: result.data }
+      : { error: new ApiError('invalid_request', result.message) };
+  });
+  // Response schemas type the handlers and feed OpenAPI. Stored records are not parsed again.
+  app.setSerializerCompiler(() => (data) => JSON.stringify(data));
 }

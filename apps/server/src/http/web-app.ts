@@ -6,6 +6,7 @@ import { ApiError } from './api-error';
 
 /** Expo puts a content hash in the name of each bundle and asset. */
 const HASHED_FILE_NAME = /[.-][0-9a-f]{32}[.@]/;
+const NON_PAGE_PATH = /^\/(_expo|assets|dev)\//;
 
 function getCacheControl(filePath: string): string {
   return HASHED_FILE_NAME.test(path.basename(filePath))
@@ -31,7 +32,7 @@ export async function registerWebApp(
   app.setNotFoundHandler((request, reply) => {
     // The app routes page loads itself. A missing script or API path must not receive HTML.
     const isPageLoad = request.method === 'GET' && request.headers.accept?.includes('text/html');
-    if (web && isPageLoad) return reply.sendFile('index.html');
+    if (web && isPageLoad && !NON_PAGE_PATH.test(request.url)) return reply.sendFile('index.html');
     throw new ApiError('not_found');
   });
 }

@@ -8,8 +8,14 @@ import { assertAiConsent } from '../privacy/consents';
 import { findRecord, writeRecords } from '../records/record-store';
 import type { ReadingContext, ReadingFields, ReadingPlan, ReadingResult } from './reading-plan';
 
-export function formatResultText(sections: readonly Section[]): string {
-  return sections.map((section) => section.text).join('\n\n');
+type DoneResponse = Extract<ReadingResponse, { status: 'done' }>;
+
+export function createDoneResponse(
+  sections: Section[],
+  record: DoneResponse['record'],
+): DoneResponse {
+  const resultText = sections.map((section) => section.text).join('\n\n');
+  return { status: 'done', resultText, sections, record };
 }
 
 /** Checks consent and allowance, generates the reading of `plan`, and keeps its record current. */
@@ -65,11 +71,5 @@ export async function runReadingPlan(
 
   const data = await findRecord(db, userId, 'reading', readingId);
   if (!data) throw new ApiError('not_found', 'This reading has been deleted.');
-  const { sections } = data;
-  return {
-    status: 'done',
-    resultText: formatResultText(sections),
-    sections,
-    record: { ...recordKey, data },
-  };
+  return createDoneResponse(data.sections, { ...recordKey, data });
 }

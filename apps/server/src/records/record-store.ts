@@ -1,6 +1,7 @@
 import type { Profile } from '@fsf/contract/profile';
 import { PROFILE_ID, type RecordData, type RecordKind } from '@fsf/contract/records';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import * as z from 'zod';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/database';
 import { accounts, records } from '../db/schema';
 import { ApiError } from '../http/api-error';
@@ -10,9 +11,7 @@ export type RecordWrite = {
   [Kind in RecordKind]: { kind: Kind; id: string; data: RecordData<Kind> | null };
 }[RecordKind];
 
-export const UUID_PATTERN = '[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}';
-
-const isFinalTombstone = sql`${records.data} is null and ${records.id} ~ ${`^${UUID_PATTERN}$`}`;
+const isFinalTombstone = sql`${records.data} is null and ${records.id} ~ ${z.regexes.guid.source}`;
 
 /**
  * Stores each write under the account's next `seq`. A kind and id may appear only once in `writes`.

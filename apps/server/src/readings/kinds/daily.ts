@@ -1,0 +1,128 @@
+import type { Profile } from '@fsf/contract/profile';
+import type { DailyReading, ReadingResponse } from '@fsf/contract/readings';
+import { getDailyReadingId, PROFILE_ID } from '@fsf/contract/records';
+import { pickLuckyItems } from '@fsf/lore/lucky-items';
+import { getItemAt } from '@fsf/metaphysics';
+import { and, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { runLeasedJob } from '../../allowances/leased-job';
+import type { Database } from '../../db/database';
+import { records } from '../../db/schema';
+import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/api-error';
+import { assertAiConsent } from '../../privacy/consents';
+import { findRecord, writeRecords } from '../../records/record-store';
+import { createDoneResponse } from '../reading-pipeline';
+import { loadSeekerFacts } from '../seeker-facts';
+
+type DailyDependencies = Pick<Dependencies, 'db' | 'engine'>;
+
+const HEADLINE = { key: 'headline', title: 'Today' };
+const FORECAST = { key: 'forecast', title: 'Forecast' };
+const TIP = { key: 'tip', title: 'Feng shui tip' };
+
+function createDailyResponse(data: DailyReading): ReadingResponse {
+  const sections = [
+    { ...HEADLINE, text: data.headline },
+    { ...FORECAST, text: data.forecast },
+    { ...TIP, title: data.tipTitle, text: data.tip },
+  ];
+  return createDoneResponse(sections, {
+    kind: 'dailyReading',
+    id: getDailyReadingId(data.date),
+    data,
+  });
+}
+
+async function generateDailyReading(
+  { db, engine }: DailyDependencies,
+  userId: string,
+  profile: Profile,
+  date: string,
+): Promise<DailyReading> {
+  const facts = await loadSeekerFacts(db, { userId, profile, date });
+  const { chart } = facts;
+  const sections = await engine.generateSections('daily', chart, {
+    date,
+    sections: [HEADLINE, FORECAST, TIP],
+    facts,
+  });
+  const tip = getItemAt(sections, 2);
+  return {
+    date,
+    birthDate: profile.birthDate,
+    gender: profile.gender,
+    headline: getItemAt(sections, 0).text,
+    forecast: getItemAt(sections, 1).text,
+    auraColor: facts.day.aura.color,
+    luckyItems: pickLuckyItems(chart, date),
+    tipTitle: tip.title,
+    tip: tip.text,
+    createdAt: new Date().toISOString(),
+  };
+}
+
+function prepareStoredReadingQuery(db: Database) {
+  const daily = alias(records, 'daily');
+  return db
+    .select({
+      profile: sql<Profile>`${records.data}`,
+      reading: sql<DailyReading | null>`${daily.data}`,
+      readingSeq: daily.seq,
+    })
+    .from(records)
+    .leftJoin(
+      daily,
+      and(
+        eq(daily.userId, records.userId),
+        eq(daily.kind, 'dailyReading'),
+        eq(daily.id, sql.placeholder('id')),
+      ),
+    )
+    .where(
+      and(
+        eq(records.userId, sql.placeholder('userId')),
+        eq(records.kind, 'profile'),
+        eq(records.id, PROFILE_ID),
+      ),
+    )
+    .prepare('find_daily_reading');
+}
+
+/** A daily reading is generated once per seeker, date and chart, and then served from storage. */
+export function prepareDailyReading(dependencies: DailyDependencies) {
+  const { db, engine } = dependencies;
+  const storedReadingQuery = prepareStoredReadingQuery(db);
+
+  return async function getDailyReading(userId: string, date: string): Promise<ReadingResponse> {
+    const id = getDailyReadingId(date);
+    const [stored] = await storedReadingQuery.execute({ userId, id });
+    if (!stored) throw new ApiError('profile_required');
+    const { profile, reading, readingSeq } = stored;
+    if (reading?.birthDate === profile.birthDate && reading.gender === profile.gender) {
+      return createDailyResponse(reading);
+    }
+
+    const outcome = await runLeasedJob(db, {
+      userId,
+      date,
+      claim: { kind: 'daily' },
+      // Requests that would replace the same stored version share one generation.
+      key: `${id}:${readingSeq ?? 0}`,
+      request: null,
+      onReserve: (tx) => assertAiConsent(tx, userId, engine.providerName),
+      async generate() {
+        const data = await generateDailyReading(dependencies, userId, profile, date);
+        return {
+          status: 'done',
+          save: (tx) => writeRecords(tx, userId, [{ kind: 'dailyReading', id, data }]),
+        };
+      },
+    });
+    if (outcome.status !== 'done') return outcome;
+
+    const data = await findRecord(db, userId, 'dailyReading', id);
+    if (!data) throw new ApiError('not_found');
+    return createDailyResponse(data);
+  };
+}
