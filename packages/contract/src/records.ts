@@ -1,4 +1,4 @@
-import { DIRECTIONS } from '@fsf/metaphysics';
+import { DATE_ACTIVITIES, DIRECTIONS } from '@fsf/metaphysics';
 import * as z from 'zod';
 import { chatMessageSchema } from './chat';
 import { floorPlanSchema, homeTaskSchema } from './floor-plan';
@@ -39,10 +39,10 @@ export const RECORD_SCHEMAS = {
   }),
   savedDate: z.object({
     date: daySchema,
-    activity: identifierSchema,
+    activity: z.enum(DATE_ACTIVITIES),
     title: createTextSchema(TEXT_LIMITS.dateTitle).optional(),
-    /** The saved people who take part. */
-    personIds: z.array(z.uuid()).max(50),
+    /** The record ids of the profile and the saved people who take part. */
+    personIds: z.array(identifierSchema).max(50),
     createdAt: timestampSchema,
   }),
   dailyReading: dailyReadingSchema,

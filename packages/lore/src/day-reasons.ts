@@ -13,15 +13,15 @@ import type { Explanation, ExplanationPoint } from './explanation';
 import { ANIMAL_NAMES, ELEMENT_NAMES, formatList } from './names';
 
 export const DAY_RATING_NAMES: Record<Rating, string> = {
-  good: 'Good day',
-  neutral: 'Neutral day',
-  caution: 'Go gently',
+  good: 'Harmony',
+  neutral: 'Neutral',
+  caution: 'Clash',
 };
 
 const DAY_RATING_QUESTIONS: Record<Rating, string> = {
-  good: 'Why is this a good day?',
+  good: 'Why is this a harmony day?',
   neutral: 'Why is this a neutral day?',
-  caution: 'Why go gently on this day?',
+  caution: 'Why is this a clash day?',
 };
 
 export function describeDayRating({ rating, reason }: DayRating): ExplanationPoint {

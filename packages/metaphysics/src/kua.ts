@@ -1,4 +1,4 @@
-import { getItemAt, modulo } from './cycle';
+import { getCyclicItem, getItemAt } from './cycle';
 import type { Direction } from './directions';
 
 export const GENDERS = ['male', 'female'] as const;
@@ -38,22 +38,29 @@ const MANSION_DIRECTIONS: Record<Kua, readonly Direction[]> = {
   9: ['E', 'SE', 'N', 'S', 'NE', 'W', 'SW', 'NW'],
 };
 
-/** The Kua for each formula result from 1 to 9. There is no Kua 5. */
+/** The Kua for each formula result from 1 to 9; other results wrap around. There is no Kua 5. */
 const KUAS_BY_RESULT: Record<Gender, readonly Kua[]> = {
   male: [1, 2, 3, 4, 2, 6, 7, 8, 9],
   female: [1, 2, 3, 4, 8, 6, 7, 8, 9],
 };
 
-/** The repeated digit sum, with 0 read as 9. */
+interface KuaWorking {
+  digitSum: number;
+  constant: number;
+  /** Before it is reduced to one digit. */
+  result: number;
+}
+
+/** The repeated digit sum. */
 function reduceToDigit(value: number): number {
-  return modulo(value - 1, 9) + 1;
+  return value === 0 ? 0 : ((value - 1) % 9) + 1;
 }
 
 /**
  * With s the digit sum of the year's last two digits: before 2000, male 10 − s and female s + 5;
  * from 2000, male 9 − s and female s + 6. A man born in 1985 has s = 4, so Kua 6.
  */
-export function calculateKua(chineseYear: number, gender: Gender): Kua {
+export function getKuaWorking(chineseYear: number, gender: Gender): KuaWorking {
   const { min, max } = KUA_YEAR_RANGE;
   if (!Number.isInteger(chineseYear) || chineseYear < min || chineseYear > max) {
     throw new RangeError(`chineseYear must be from ${min} to ${max}, received ${chineseYear}`);
@@ -62,11 +69,14 @@ export function calculateKua(chineseYear: number, gender: Gender): Kua {
     throw new RangeError(`gender must be "male" or "female", received "${gender}"`);
   }
   const digitSum = reduceToDigit(chineseYear % 100);
-  const results =
-    chineseYear < 2000
-      ? { male: 10 - digitSum, female: digitSum + 5 }
-      : { male: 9 - digitSum, female: digitSum + 6 };
-  return getItemAt(KUAS_BY_RESULT[gender], reduceToDigit(results[gender]) - 1);
+  const constants = chineseYear < 2000 ? { male: 10, female: 5 } : { male: 9, female: 6 };
+  const constant = constants[gender];
+  const result = gender === 'male' ? constant - digitSum : digitSum + constant;
+  return { digitSum, constant, result };
+}
+
+export function calculateKua(chineseYear: number, gender: Gender): Kua {
+  return getCyclicItem(KUAS_BY_RESULT[gender], getKuaWorking(chineseYear, gender).result - 1);
 }
 
 export function getKuaGroup(kua: Kua): KuaGroup {

@@ -1,0 +1,92 @@
+import type { Birthplace } from '@fsf/contract/profile';
+import { getItemAt } from '@fsf/metaphysics';
+import { useState } from 'react';
+
+import type { City } from './cities/city-search';
+import { Field, type FieldProps } from './field';
+import { IconButton } from './icon-button';
+import { XIcon } from './icons';
+import { PickerButton } from './picker-button';
+import { Row } from './row';
+import { SearchSheet } from './search-sheet';
+
+type CityList =
+  { status: 'loading' | 'failed' } | { status: 'ready'; searchCities: (query: string) => City[] };
+
+async function loadCityList(): Promise<CityList> {
+  try {
+    // The dynamic import keeps the list out of the first-load bundle.
+    const { searchCities } = await import('./cities/city-search');
+    return { status: 'ready', searchCities };
+  } catch {
+    return { status: 'failed' };
+  }
+}
+
+function getEmptyText({ status }: CityList, query: string): string {
+  if (status === 'loading') return 'Loading the list of places…';
+  if (status === 'failed') return 'The list of places couldn’t load. Connect, then open it again.';
+  return query.trim()
+    ? 'No place matches. Try its English or local spelling, or the nearest large town.'
+    : 'Type the town or city of birth. The nearest large town is close enough.\n\nPlaces from GeoNames (CC BY 4.0). Time zones © OpenStreetMap contributors (ODbL).';
+}
+
+type Props = FieldProps & {
+  value: Birthplace | undefined;
+  onChange: (birthplace: Birthplace | undefined) => void;
+};
+
+export function BirthplaceField({ label, hint, error, value, onChange }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  const [query, setQuery] = useState('');
+  const [cityList, setCityList] = useState<CityList>({ status: 'loading' });
+  const cities = cityList.status === 'ready' ? cityList.searchCities(query) : [];
+
+  function openSheet() {
+    setIsOpen(true);
+    void loadCityList().then(setCityList);
+  }
+
+  function closeSheet() {
+    setIsOpen(false);
+    setQuery('');
+  }
+
+  function selectCity(index: number) {
+    const { name, region, zone, longitude } = getItemAt(cities, index);
+    onChange({ name: `${name}, ${region}`, zone, longitude });
+    closeSheet();
+  }
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Row>
+        <PickerButton
+          label={label}
+          value={value?.name}
+          placeholder="Search for a town or city"
+          isInvalid={Boolean(error)}
+          onPress={openSheet}
+          style={{ flex: 1 }}
+        />
+        {value && (
+          <IconButton icon={XIcon} label="Remove the place" onPress={() => onChange(undefined)} />
+        )}
+      </Row>
+      <SearchSheet
+        title={label}
+        isOpen={isOpen}
+        onClose={closeSheet}
+        query={query}
+        onQueryChange={setQuery}
+        options={cities.map((city, index) => ({
+          value: index,
+          label: city.name,
+          detail: city.region,
+        }))}
+        onSelect={selectCity}
+        emptyText={getEmptyText(cityList, query)}
+      />
+    </Field>
+  );
+}
