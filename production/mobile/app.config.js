@@ -3,6 +3,7 @@ const path = require('node:path');
 const { parseEnv } = require('node:util');
 
 const { createAppConfig } = require('@fsf/mobile/config/app');
+const { withInfoPlist } = require('expo/config-plugins');
 
 const { env } = process;
 
@@ -12,7 +13,17 @@ if (env.EAS_BUILD) {
   if (missingNames.length > 0) throw new Error(`Missing settings: ${missingNames.join(', ')}`);
 }
 
+/** Expo applies expo-dev-client's plugin whenever any workspace has installed that package. */
+function withoutLocalNetworkAccess(config) {
+  return withInfoPlist(config, (plistConfig) => {
+    delete plistConfig.modResults.NSLocalNetworkUsageDescription;
+    delete plistConfig.modResults.NSBonjourServices;
+    return plistConfig;
+  });
+}
+
 const plugins = [
+  withoutLocalNetworkAccess,
   'expo-apple-authentication',
   ['@sentry/react-native/expo', { organization: env.SENTRY_ORG, project: env.SENTRY_PROJECT }],
   [

@@ -3,6 +3,7 @@ const path = require('node:path');
 const { withEntitlementsPlist } = require('expo/config-plugins');
 
 const PAGE_COLORS = { light: '#F6F1E7', dark: '#121615' };
+const SEAL_COLOR = '#B0301F';
 
 const PERMISSION_REASONS = {
   camera: 'The camera takes the photo of your palm or room for a reading.',
@@ -89,7 +90,7 @@ function createAppConfig({ projectRoot, name, scheme, applicationId, plugins = [
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
-      'expo-notifications',
+      ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: SEAL_COLOR }],
       ...plugins,
     ],
   };
