@@ -1,4 +1,5 @@
 import { isIntersecting, type Rect } from '../geometry';
+import type { FurnitureKind } from '../plan';
 import { getFootprint } from '../shapes';
 import type { HomeAnalysis } from './analysis';
 import { findClearanceProblem, type FitProblem } from './clearance';
@@ -8,7 +9,13 @@ export type PlanProblem = { areas: Rect[] } & (
   | { rule: 'rooms_overlap'; roomId: string; otherRoomId: string }
   | { rule: 'no_door'; roomId: string }
   | { rule: 'no_front_door' }
-  | { rule: 'piece_does_not_fit'; pieceId: string; fitProblem: FitProblem }
+  | {
+      rule: 'piece_does_not_fit';
+      pieceId: string;
+      kind: FurnitureKind;
+      roomId: string;
+      fitProblem: FitProblem;
+    }
 );
 
 export function findPlanProblems({ plan, contexts }: HomeAnalysis): PlanProblem[] {
@@ -32,7 +39,14 @@ export function findPlanProblems({ plan, contexts }: HomeAnalysis): PlanProblem[
       // The piece that is blocked reports the same fault as `no_access`.
       if (!fitProblem || fitProblem === 'blocks_access') return [];
       return [
-        { rule: 'piece_does_not_fit', pieceId: piece.id, fitProblem, areas: [getFootprint(piece)] },
+        {
+          rule: 'piece_does_not_fit',
+          pieceId: piece.id,
+          kind: piece.kind,
+          roomId: piece.roomId,
+          fitProblem,
+          areas: [getFootprint(piece)],
+        },
       ];
     }),
   );

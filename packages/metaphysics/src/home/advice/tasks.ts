@@ -1,26 +1,26 @@
 import { getAfflictions } from '../../afflictions';
-import type { Direction, Sector } from '../../directions';
-import { getAnnualStarSector, type Star } from '../../flying-stars';
-import type { Mountain } from '../../mountains';
+import type { Sector } from '../../directions';
+import { getAnnualStarSector } from '../../flying-stars';
+import type { Rect } from '../geometry';
+import type { FurnitureKind } from '../plan';
 import { getSideDirection } from '../sector-grid';
 import { getFootprint, getRoom } from '../shapes';
 import type { HomeAnalysis, Orientation } from './analysis';
 import { CURED_STARS, type CuredStar } from './changeover';
 import { LAYOUT_CHECKS, SEVERITIES, type LayoutCheck, type Severity } from './checks/catalog';
 import { checkLayout } from './checks/check-layout';
-import { getNatalStar } from './natal-stars';
+import { getNatalStar, type NatalStar } from './natal-stars';
 import { locateSector } from './sector-location';
-import type { Rect } from '../geometry';
-import { isHeadingUnsuitable, rateUsers } from './verdict';
+import { isHeadingUnsuitable, rateUsers, type UserRating } from './verdict';
 
-export type Affliction = 'tai_sui' | 'sui_po' | 'three_killings';
+type Affliction = 'taiSui' | 'suiPo' | 'threeKillings';
 
 export type TaskReason =
   | { rule: 'layout'; check: LayoutCheck; sector?: Sector }
-  | { rule: 'heading'; pieceId: string; heading: Direction }
-  | { rule: 'natal_star'; star: Star }
+  | { rule: 'heading'; kind: FurnitureKind; userRatings: UserRating[] }
+  | { rule: 'natal_star'; natalStar: NatalStar }
   | { rule: 'annual_star'; star: CuredStar; sector: Sector }
-  | { rule: 'affliction'; affliction: Affliction; sector: Sector; mountains: Mountain[] };
+  | { rule: 'affliction'; affliction: Affliction; sector: Sector };
 
 interface TaskDraft {
   /** Stable across edits of the plan, so that a ticked item stays ticked. */
@@ -58,13 +58,14 @@ function listPieceTasks(
   for (const piece of plan.furniture.filter(({ userIds }) => userIds.length > 0)) {
     const common = { isFree: true, roomId: piece.roomId, areas: [getFootprint(piece)] };
     const heading = getSideDirection(orientation.facing, piece.backSide);
-    if (isHeadingUnsuitable(rateUsers(piece, residents, heading))) {
-      const reason = { rule: 'heading', pieceId: piece.id, heading } as const;
+    const userRatings = rateUsers(piece, residents, heading);
+    if (isHeadingUnsuitable(userRatings)) {
+      const reason = { rule: 'heading', kind: piece.kind, userRatings } as const;
       tasks.push({ key: `heading.${piece.id}`, reason, severity: 'low', ...common });
     }
     const natalStar = getNatalStar(piece, getRoom(plan, piece.roomId), orientation, chineseYear);
     if (piece.kind === 'bed' && natalStar?.rating === 'caution') {
-      const reason = { rule: 'natal_star', star: natalStar.star } as const;
+      const reason = { rule: 'natal_star', natalStar } as const;
       tasks.push({ key: `natal_star.${piece.roomId}`, reason, severity: 'low', ...common });
     }
   }
@@ -73,14 +74,10 @@ function listPieceTasks(
 
 function listAnnualTasks({ plan, chineseYear }: HomeAnalysis, { grid }: Orientation): TaskDraft[] {
   const { taiSui, suiPo, threeKillings } = getAfflictions(chineseYear);
-  const afflictions: { affliction: Affliction; sector: Sector; mountains: Mountain[] }[] = [
-    { affliction: 'tai_sui', sector: taiSui.direction, mountains: [taiSui] },
-    { affliction: 'sui_po', sector: suiPo.direction, mountains: [suiPo] },
-    {
-      affliction: 'three_killings',
-      sector: threeKillings.direction,
-      mountains: threeKillings.mountains,
-    },
+  const afflictions: { affliction: Affliction; sector: Sector }[] = [
+    { affliction: 'taiSui', sector: taiSui.direction },
+    { affliction: 'suiPo', sector: suiPo.direction },
+    { affliction: 'threeKillings', sector: threeKillings.direction },
   ];
 
   function createTask(

@@ -138,3 +138,10 @@ export function flipDoor(plan: FloorPlan, door: Opening): FloorPlan {
     offset: door.offset + getRoom(plan, door.roomId)[axis] - adjacentRoom[axis],
   });
 }
+
+/** A facing that was measured through the front door stays with that door when it changes walls. */
+export function alignFacingWithDoor(plan: FloorPlan): FloorPlan {
+  const frontDoor = plan.openings.find(({ kind }) => kind === 'front_door');
+  if (!frontDoor || plan.facing.basis !== 'door') return plan;
+  return { ...plan, facing: { ...plan.facing, side: frontDoor.side } };
+}

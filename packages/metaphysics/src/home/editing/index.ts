@@ -9,6 +9,7 @@ export {
 export {
   MIN_OPENING_WIDTH,
   addOpening,
+  alignFacingWithDoor,
   flipDoor,
   moveOpening,
   moveOpeningToNextWall,
