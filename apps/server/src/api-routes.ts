@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { registerSignInRoutes, registerSignOutRoute } from './accounts/routes';
 import { requireSession } from './accounts/sessions';
+import { registerChatRoutes } from './chat/routes';
 import type { App, Dependencies } from './dependencies';
 import { registerEntitlementRoutes, registerStoreWebhookRoute } from './entitlements/routes';
 import { registerRequestRateLimit } from './http/rate-limits';
@@ -53,6 +54,7 @@ export async function registerApiRoutes(app: App, dependencies: Dependencies): P
     registerSignOutRoute(signedIn, dependencies);
     await registerSyncRoutes(signedIn, dependencies);
     registerReadingRoutes(signedIn, dependencies);
+    registerChatRoutes(signedIn, dependencies);
     registerEntitlementRoutes(signedIn, dependencies);
     registerReportRoutes(signedIn, dependencies);
     registerPrivacyRoutes(signedIn, dependencies);

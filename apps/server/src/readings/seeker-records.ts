@@ -1,6 +1,7 @@
 import type { Profile } from '@fsf/contract/profile';
 import { getDailyCardId, type RecordData } from '@fsf/contract/records';
 import type { BirthDetails, CalendarDay } from '@fsf/metaphysics';
+import type { FloorPlan } from '@fsf/metaphysics/home';
 import type { Queryable } from '../db/database';
 import { findRecord, listRecords } from '../records/record-store';
 
@@ -8,7 +9,7 @@ import { findRecord, listRecords } from '../records/record-store';
 export interface SeekerRecords {
   profile: Pick<Profile, 'birthDate' | 'birthTime' | 'birthplace' | 'gender'>;
   home?: Pick<RecordData<'home'>, 'doorDirection'>;
-  floorPlan?: Parameters<typeof summarizePlan>[0];
+  floorPlan?: FloorPlan;
   crystalIds?: string[];
   /** The other residents of `floorPlan`. */
   housemates?: BirthDetails[];
