@@ -1,0 +1,147 @@
+import { GLOSSARY } from '@fsf/lore/glossary';
+import { explainMansion } from '@fsf/lore/kua-reasons';
+import { formatSector } from '@fsf/lore/names';
+import { rateDirection, type Direction, type Mansion } from '@fsf/metaphysics';
+import {
+  describeDirectionRank,
+  describeMansion,
+  describeStarPosition,
+  findNamedDirection,
+  formatDirections,
+  formatMansionDirection,
+  getStarAdvice,
+  joinSentences,
+} from './sentences';
+import { matchWords, type Answer, type ChatInput, type Topic } from './topic';
+
+interface HeadingAdvice {
+  mansion: Mansion;
+  /** The piece's heading on the seeker's plan, and the words that lead up to it. */
+  planHeading: Direction | undefined;
+  planPrefix: string;
+  writeAdvice: (direction: string) => string;
+  /** Replaces the advice when the heading in question is already a good one. */
+  approval: string;
+}
+
+/** Judges the heading that the question or the plan gives, before recommending another. */
+function adviseHeading({ question, facts }: ChatInput, advice: HeadingAdvice): Answer {
+  const { kua } = facts.chart;
+  const namedHeading = findNamedDirection(question);
+  const heading = namedHeading ?? advice.planHeading;
+  const recommendation = advice.writeAdvice(formatMansionDirection(facts, advice.mansion));
+  const reason = describeMansion(facts, advice.mansion);
+  if (!heading) return { text: recommendation, reason };
+
+  const verdict = joinSentences(
+    !namedHeading && `${advice.planPrefix} ${formatSector(heading)}.`,
+    describeDirectionRank(facts, heading),
+  );
+  return rateDirection(kua, heading).rating === 'good'
+    ? { text: `${verdict} ${advice.approval}`, reason: explainMansion(kua, heading).text }
+    : { text: `${verdict} ${recommendation}`, reason };
+}
+
+function answerBed(input: ChatInput): Answer {
+  const { facts } = input;
+  return {
+    ...adviseHeading(input, {
+      mansion: 'tianYi',
+      planHeading: facts.home?.bed?.heading,
+      planPrefix: 'On your plan, the head of your bed points',
+      writeAdvice: (direction) =>
+        `Sleep with the top of your head pointing ${direction}, your direction of rest, as long as that puts a solid wall behind the headboard.`,
+      approval:
+        'You can happily sleep that way. Just see that the headboard meets a solid wall, out of line with the door.',
+    }),
+    more: [
+      `If the room won’t allow it, any of your good directions will do: ${formatDirections(facts, 'good')}. A solid wall and a view of the door matter more than the compass.`,
+      'Leave room to walk on both sides, keep the space underneath empty, and turn any mirror that shows the pillows.',
+      'If you share the bed and your directions differ, give it to the poorer sleeper, and let the other have the desk. The Home planner weighs this for two.',
+    ],
+  };
+}
+
+function answerDesk(input: ChatInput): Answer {
+  const { facts } = input;
+  return {
+    ...adviseHeading(input, {
+      mansion: 'shengQi',
+      planHeading: facts.home?.desk?.heading,
+      planPrefix: 'On your plan, your desk faces',
+      writeAdvice: (direction) =>
+        `Turn your desk so that you face ${direction}, your best direction, with a wall behind your chair and the door in view.`,
+      approval:
+        'That is a good way to work. Just keep a wall behind your chair, and the door in view.',
+    }),
+    more: [
+      `${describeStarPosition(facts, 4)} ${getStarAdvice(4)}`,
+      `For slow, careful work, face ${formatMansionDirection(facts, 'fuWei')}, your direction of calm.`,
+      'Keep the space straight in front of you clear. It is the desk’s “bright hall”, where new work is said to gather.',
+    ],
+  };
+}
+
+function answerDoor(input: ChatInput): Answer {
+  const { facts } = input;
+  return {
+    ...adviseHeading(input, {
+      mansion: 'shengQi',
+      planHeading: facts.doorDirection,
+      planPrefix: 'Your front door faces',
+      writeAdvice: (direction) =>
+        `Your ideal front door would face ${direction}, your best direction. Few people can choose, so keep yours bright and clear, and let your bed and desk make up the difference.`,
+      approval: 'A door like that suits you. Keep it well lit, and let it swing fully open.',
+    }),
+    more: [
+      'Stand in the doorway and look in. If you see straight through to a window or the back door, put a plant or a bookcase in between.',
+      `If you are choosing a home, these facings all suit you, best first: ${formatDirections(facts, 'good')}. Take the reading from inside, looking out.`,
+    ],
+  };
+}
+
+export const FURNITURE_TOPICS: Topic[] = [
+  {
+    subject: 'your bed',
+    patterns: [
+      matchWords(
+        'beds?|bedhead|head ?board|pillows?|mattress|a?sleep\\w*|slept|insomnia|nap|my head|at night|lie down',
+      ),
+    ],
+    writeAnswer: answerBed,
+  },
+  {
+    subject: 'your desk',
+    patterns: [
+      matchWords(
+        'desks?|work ?(station|space|table)|computer|laptop|monitor|office chair|cubicle|wfh',
+        'work\\w* (from|at) home',
+        '(sit|face|facing|look)\\w* .*work\\w*',
+      ),
+    ],
+    writeAnswer: answerDesk,
+  },
+  {
+    subject: 'your sofa',
+    patterns: [matchWords('sofas?|couch|settee|armchair|tv|television')],
+    writeAnswer: ({ facts }) => ({
+      text: `Put the sofa’s back to a solid wall, where you can see who comes in. If there is a choice of walls, let your own seat face ${formatMansionDirection(facts, 'yanNian')}, your direction of lasting bonds.`,
+      reason: GLOSSARY.commandingPosition.text,
+      more: [
+        'Turn at least one chair towards the sofa rather than the screen, so that the room suggests talking.',
+      ],
+    }),
+  },
+];
+
+export const DOOR_TOPIC: Topic = {
+  subject: 'your front door',
+  patterns: [
+    matchWords(
+      'doors?|doorway|doorstep|entrance|entry ?(way)?|porch|gate|foyer',
+      '(house|home|flat|apartment|building) (should |to )?fac\\w+',
+      'facing (house|home|flat|apartment)',
+    ),
+  ],
+  writeAnswer: answerDoor,
+};

@@ -1,0 +1,164 @@
+import type { SeekerFacts } from '@fsf/contract/seeker-facts';
+import { LIFE_AREA_LORE } from '@fsf/lore/bagua';
+import { getBaguaAdvice } from '@fsf/lore/bagua-advice';
+import { ELEMENT_LORE } from '@fsf/lore/elements';
+import { formatSector } from '@fsf/lore/names';
+import { STAR_LORE } from '@fsf/lore/stars';
+import {
+  rateStar,
+  SECTOR_LIFE_AREAS,
+  type Mansion,
+  type Sector,
+  type Star,
+} from '@fsf/metaphysics';
+import {
+  describeMansion,
+  describeStarPosition,
+  formatMansionDirection,
+  formatSectorAndRoom,
+  getStarAdvice,
+} from './sentences';
+import { matchWords, type Answer, type Topic } from './topic';
+
+/** A part of life, with the bagua sector, the annual star and the direction that govern it. */
+interface LifeConcern {
+  subject: string;
+  words: string;
+  sector: Sector;
+  star: Star;
+  mansion: Mansion;
+  writeAdvice: (direction: string) => string;
+}
+
+const LIFE_CONCERNS: LifeConcern[] = [
+  {
+    subject: 'quarrels',
+    words: 'argu\\w+|fight\\w*|quarrel\\w*|bicker\\w*|conflicts?|tension|rows|rowing',
+    sector: 'E',
+    star: 3,
+    mansion: 'yanNian',
+    writeAdvice: (direction) =>
+      `For the talk that needs patience, sit side by side and face ${direction}.`,
+  },
+  {
+    subject: 'money',
+    words:
+      'money|wealth\\w*|rich\\w*|financ\\w+|income|cash|prosper\\w*|abundan\\w+|earn\\w*|broke|bills|save|saving|profits?|sales|afford',
+    sector: 'SE',
+    star: 8,
+    mansion: 'shengQi',
+    writeAdvice: (direction) =>
+      `When you talk about money, face ${direction}, your best direction.`,
+  },
+  {
+    subject: 'love',
+    words:
+      'love|romanc?\\w*|relationships?|partner|(boy|girl)friend|husband|wife|spouse|marri\\w+|marry|dating|single|soul ?mate|crush|my ex|meet (someone|somebody|the one)|peach blossom|lonely',
+    sector: 'SW',
+    star: 4,
+    mansion: 'yanNian',
+    writeAdvice: (direction) =>
+      `When you are with someone who matters, face ${direction}, your direction of lasting bonds.`,
+  },
+  {
+    subject: 'study',
+    words:
+      'study\\w*|studies|exams?|revis\\w+|school|universit\\w+|college|learn\\w*|focus\\w*|concentrat\\w+|homework|thesis|grades',
+    sector: 'NE',
+    star: 4,
+    mansion: 'fuWei',
+    writeAdvice: (direction) =>
+      `When you need to concentrate, face ${direction}, your direction of calm.`,
+  },
+  {
+    subject: 'work',
+    words:
+      'work\\w*|career|jobs?|promot\\w+|boss|manager|interview\\w*|business|colleagues?|co ?workers?|profession\\w*|raise|pay rise|salary|clients?|customers|meetings?|presentation|negotiat\\w+|succe\\w+',
+    sector: 'N',
+    star: 1,
+    mansion: 'shengQi',
+    writeAdvice: (direction) =>
+      `In a meeting that matters, take the chair that faces ${direction}, your best direction.`,
+  },
+  {
+    subject: 'children and creativity',
+    words: 'child\\w*|kids?|baby|son|daughter|creativ\\w+|inspiration',
+    sector: 'W',
+    star: 9,
+    mansion: 'yanNian',
+    writeAdvice: (direction) =>
+      `When you play or make things together, face ${direction}, your direction of lasting bonds.`,
+  },
+  {
+    subject: 'family',
+    words: 'family|parents?|mother|father|mum|mom|dad|sister|brother|in laws?|relatives',
+    sector: 'E',
+    star: 9,
+    mansion: 'yanNian',
+    writeAdvice: (direction) =>
+      `At the family table, face ${direction}, your direction of lasting bonds.`,
+  },
+  {
+    subject: 'your reputation',
+    words: 'fame|famous|reputation|recogni\\w+|noticed',
+    sector: 'S',
+    star: 9,
+    mansion: 'shengQi',
+    writeAdvice: (direction) =>
+      `When you present your work, face ${direction}, your best direction.`,
+  },
+  {
+    subject: 'friends and mentors',
+    words: 'friends?\\w*|mentors?|helpful people|network\\w*|travel\\w*',
+    sector: 'NW',
+    star: 6,
+    mansion: 'tianYi',
+    writeAdvice: (direction) =>
+      `When you ask a favour, face ${direction}, your direction of timely help.`,
+  },
+];
+
+function answerConcern(facts: SeekerFacts, concern: LifeConcern): Answer {
+  const { sector, star, mansion } = concern;
+  const { name, upkeep } = LIFE_AREA_LORE[SECTOR_LIFE_AREAS[sector]];
+  const { cures, enhancers } = getBaguaAdvice(facts.chart, sector, facts.year.chineseYear);
+  const area = `The ${name.toLowerCase()} area of your home is ${formatSectorAndRoom(facts, sector)}. ${upkeep}`;
+  const starAdvice = `${describeStarPosition(facts, star)} ${getStarAdvice(star)}`;
+  // A troublesome star is the likelier cause of a complaint, so it comes before the area.
+  const [first, second] = rateStar(star) === 'good' ? [area, starAdvice] : [starAdvice, area];
+  const remedies = [...enhancers, ...cures].filter(
+    (remedy) => remedy !== upkeep && remedy !== getStarAdvice(star),
+  );
+  return {
+    text: `${first} ${concern.writeAdvice(formatMansionDirection(facts, mansion))}`,
+    reason: `The bagua gives the ${formatSector(sector)} of every home to ${name.toLowerCase()}, and the stars are the same for everyone. The direction is yours alone. ${describeMansion(facts, mansion)}`,
+    more: [
+      second,
+      ...remedies.map((remedy) => `There is more to do in the ${formatSector(sector)}. ${remedy}`),
+    ],
+  };
+}
+
+export const LIFE_TOPICS: Topic[] = [
+  ...LIFE_CONCERNS.map((concern): Topic => ({
+    subject: concern.subject,
+    patterns: [matchWords(concern.words)],
+    writeAnswer: ({ facts }) => answerConcern(facts, concern),
+  })),
+  {
+    subject: 'finding calm',
+    patterns: [
+      matchWords(
+        'stress\\w*|anxious|calm\\w*|relax\\w*|peace\\w*|meditat\\w+|yoga|overwhelm\\w*|tired|exhausted|drained|stuck|restless|sad|unwind',
+      ),
+    ],
+    writeAnswer: ({ facts }) => ({
+      text: `Begin with something small. Sit facing ${formatMansionDirection(facts, 'fuWei')}, your direction of calm, with a wall at your back and nothing in your hands, for five minutes. If a heaviness stays for weeks, tell someone you trust.`,
+      reason: describeMansion(facts, 'fuWei'),
+      more: [
+        ELEMENT_LORE[facts.elementBalance.weakest].habit,
+        `${describeStarPosition(facts, 2)} ${STAR_LORE[2].enhancer}`,
+      ],
+    }),
+  },
+];

@@ -1,0 +1,42 @@
+import type { ChatContext } from '@fsf/contract/chat';
+import { getFollowUpKind } from '@fsf/server/chat/follow-up';
+import { UNKNOWN_ANSWER } from './boundary-topics';
+import { normalizeText, type Answer } from './topic';
+import { findTopics } from './topics';
+
+const NO_SUBJECT_REPLY =
+  'Ask me something first, such as which way your desk should face, and I will gladly go on from there.';
+const NO_REASON_REPLY =
+  'That is simply how the tradition has it, and I would be inventing if I gave you a deeper reason.';
+const NO_MORE_REPLY =
+  'That is all I have on this. Try one of those things for a week, or ask me about something new.';
+
+function answerQuestion(text: string, context: ChatContext): Answer {
+  const question = normalizeText(text);
+  for (const topic of findTopics(question)) {
+    const answer = topic.writeAnswer({ ...context, question });
+    if (answer) return answer;
+  }
+  return UNKNOWN_ANSWER;
+}
+
+export function writeChatReply(text: string, context: ChatContext): string {
+  const followUpKind = getFollowUpKind(text);
+  if (!followUpKind) return answerQuestion(text, context).text;
+
+  const { history } = context;
+  const questionTurn = history
+    .filter((turn) => turn.role === 'user' && !getFollowUpKind(turn.text))
+    .at(-1);
+  if (!questionTurn) return NO_SUBJECT_REPLY;
+  const questionIndex = history.indexOf(questionTurn);
+  const answer = answerQuestion(questionTurn.text, {
+    ...context,
+    history: history.slice(0, questionIndex),
+  });
+  if (followUpKind === 'why') return answer.reason ?? NO_REASON_REPLY;
+
+  const laterTurns = history.slice(questionIndex);
+  const isUnsaid = (reply: string) => !laterTurns.some((turn) => turn.text === reply);
+  return answer.more?.find(isUnsaid) ?? NO_MORE_REPLY;
+}

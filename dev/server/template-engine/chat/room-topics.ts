@@ -1,0 +1,98 @@
+import type { SeekerFacts } from '@fsf/contract/seeker-facts';
+import { formatSector } from '@fsf/lore/names';
+import { STAR_LORE } from '@fsf/lore/stars';
+import { rateStar } from '@fsf/metaphysics';
+import type { PlanRoomType } from '@fsf/metaphysics/home';
+import { formatRoomType } from '../home-locations';
+import {
+  describeMansion,
+  describeStarPosition,
+  findNamedDirection,
+  formatDirections,
+  formatMansionDirection,
+  joinSentences,
+} from './sentences';
+import { matchWords, type Answer, type ChatInput, type Topic } from './topic';
+
+/** The annual star of the room, if the question or the plan says where the room is. */
+function describeRoomStar({ question, facts }: ChatInput, type: PlanRoomType): string | undefined {
+  const ownBed = type === 'bedroom' ? facts.home?.bed : undefined;
+  const room = ownBed ?? facts.home?.rooms.find((candidate) => candidate.type === type);
+  const sector = findNamedDirection(question) ?? room?.sector;
+  if (!sector) return undefined;
+  const star = facts.year.stars[sector];
+  return joinSentences(
+    `In the ${formatSector(sector)}, your ${formatRoomType(type)} holds star ${star} this year, the star of ${STAR_LORE[star].theme}.`,
+    rateStar(star) !== 'good' && STAR_LORE[star].cure,
+  );
+}
+
+function createRoomTopic(
+  type: PlanRoomType,
+  words: string,
+  writeAdvice: (facts: SeekerFacts) => Answer,
+): Topic {
+  return {
+    subject: `your ${formatRoomType(type)}`,
+    patterns: [matchWords(words)],
+    writeAnswer(input) {
+      const advice = writeAdvice(input.facts);
+      return { ...advice, text: joinSentences(describeRoomStar(input, type), advice.text) };
+    },
+  };
+}
+
+export const ROOM_TOPICS: Topic[] = [
+  createRoomTopic(
+    'bathroom',
+    'bath ?rooms?|toilets?|loo|wc|shower|en ?suite|lavatory|washroom|restroom',
+    (facts) => ({
+      text: `A bathroom asks little: door shut, lid down, no drips. It is best placed in a direction that you can spare, and yours are ${formatDirections(facts, 'caution')}.`,
+      reason:
+        'Drains are said to carry off whatever a sector holds, so tradition gives them the sectors that you would not miss.',
+      more: ['A plant that likes steam does well there. Wood drinks up the room’s surplus Water.'],
+    }),
+  ),
+  createRoomTopic('kitchen', 'kitchens?|stove|cooker|oven|hob|fridge|sink|cook\\w*', (facts) => ({
+    text: `In a kitchen, keep Fire and Water apart: an arm’s length of worktop between stove and sink. If you ever refit it, let the front of the stove face ${formatMansionDirection(facts, 'tianYi')}.`,
+    reason: `The stove feeds the household, so it is turned to a restoring direction. ${describeMansion(facts, 'tianYi')}`,
+    more: [
+      'If stove and sink must be neighbours, stand a pot of herbs at the sink end. Wood makes peace between Water and Fire.',
+    ],
+  })),
+  createRoomTopic('bedroom', 'bedrooms?', (facts) => ({
+    text: `A bedroom should be the quietest thing you own: low light, no work in sight, a solid wall behind the bed. Point the headboard ${formatMansionDirection(facts, 'tianYi')} if you can.`,
+    reason: describeMansion(facts, 'tianYi'),
+    more: ['Lie down and look around. Whatever reminds you of a chore belongs in another room.'],
+  })),
+  createRoomTopic('study', '(my|the|a|our) study|office|studio', (facts) => ({
+    text: `Arrange a study around the chair: wall behind it, door in view, and your gaze to the ${formatMansionDirection(facts, 'shengQi')}, your best direction.`,
+    reason: describeMansion(facts, 'shengQi'),
+    more: [`${describeStarPosition(facts, 4)} ${STAR_LORE[4].enhancer}`],
+  })),
+  createRoomTopic(
+    'living_room',
+    '(living|sitting|family|front) ?(room|area|space)|lounge',
+    (facts) => ({
+      text: `A living room should be bright and easy to cross, with the seats facing one another. Take the one that looks ${formatMansionDirection(facts, 'yanNian')}, your direction of lasting bonds.`,
+      reason: describeMansion(facts, 'yanNian'),
+      more: [`${describeStarPosition(facts, 9)} ${STAR_LORE[9].enhancer}`],
+    }),
+  ),
+  createRoomTopic('dining_room', 'dining|dinner|meals?|eat|eating', (facts) => ({
+    text: `Keep the table clear of post and laptops, and eat facing ${formatMansionDirection(facts, 'tianYi')}, your direction of rest.`,
+    reason: describeMansion(facts, 'tianYi'),
+    more: [
+      'Leave a full fruit bowl on the table. This is also the one room where a mirror is welcome, since it doubles the meal.',
+    ],
+  })),
+  createRoomTopic('hall', 'hall|hallway|corridor|stairs|staircase', () => ({
+    text: 'Halls and stairs carry qi as a stream carries water, so let it slow down without being blocked: good light, a clear floor, and one picture worth pausing at.',
+    reason: 'Qi is said to rush along straight lines, and to stagnate among shoes and coats.',
+  })),
+  createRoomTopic('balcony', 'balcony|garden|patio|terrace|yard', () => ({
+    text: 'Keep the middle of an outdoor space open, with plants round the edges and nothing stored there.',
+    reason:
+      'Open ground before a home is its “bright hall”, where qi is said to gather before it comes in.',
+  })),
+];
