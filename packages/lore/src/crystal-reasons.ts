@@ -78,7 +78,7 @@ export function getCrystalInsight(
 
   const epochDay = getEpochDay(date);
   const crystal = getCyclicItem(owned, epochDay);
-  const pillar = getDayPillar(epochDay);
+  const pillar = getDayPillar(date);
   const dayElement = getStemElement(pillar.stem);
   const { verb, rating, actions } = DAY_RELATIONS[getElementRelation(dayElement, crystal.element)];
   const dayName = ELEMENT_NAMES[dayElement];

@@ -5,9 +5,11 @@ import {
   getYearPillar,
   rateDirection,
   rateStar,
+  type Direction,
   type Kua,
   type Mountain,
   type Sector,
+  type SectorStar,
   type Star,
   type StarChart,
 } from '@fsf/metaphysics';
@@ -19,6 +21,11 @@ import { ANIMAL_NAMES, SECTOR_NAMES, formatSector } from './names';
 import { STAR_LORE } from './stars';
 
 const STAR_RATING_PHRASES = { good: 'is lucky', neutral: 'is neutral', caution: 'calls for care' };
+
+/** "South-east, star 9". */
+export function formatSectorStar({ sector, star }: SectorStar): string {
+  return `${SECTOR_NAMES[sector]}, star ${star}`;
+}
 
 /** An observation about the star in `sector` for this Kua, then one thing to do. */
 export function describeSectorStar(kua: Kua, sector: Sector, star: Star): string {
@@ -102,7 +109,13 @@ function formatMountainSpan({ direction, from, to }: Mountain): string {
   return `${SECTOR_NAMES[direction]}, ${from}° to ${to}°`;
 }
 
-type AfflictionLore = { name: string; location: string; explanation: Explanation };
+type AfflictionLore = {
+  term: 'taiSui' | 'suiPo' | 'threeKillings';
+  direction: Direction;
+  name: string;
+  location: string;
+  explanation: Explanation;
+};
 
 /** The year's Tai Sui, Sui Po and Three Killings. */
 export function describeAfflictions(chineseYear: number): AfflictionLore[] {
@@ -136,6 +149,8 @@ export function describeAfflictions(chineseYear: number): AfflictionLore[] {
   ] as const;
 
   return afflictions.map(({ term, name, direction, location, advice, reason }) => ({
+    term,
+    direction,
     name,
     location,
     explanation: {

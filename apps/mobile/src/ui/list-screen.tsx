@@ -3,18 +3,17 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { CONTENT_COLUMN, ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { SPACING } from './theme';
 
-type Props<Item> = ScreenFrameProps & FlatListProps<Item>;
+type Props<Item> = Pick<ScreenFrameProps, 'header' | 'footer'> & FlatListProps<Item>;
 
 /** A screen whose content is a virtualized list. */
 export function ListScreen<Item>({
   header,
   footer,
-  dock,
   contentContainerStyle,
   ...listProps
 }: Props<Item>) {
   return (
-    <ScreenFrame header={header} footer={footer} dock={dock}>
+    <ScreenFrame header={header} footer={footer}>
       <FlatList
         keyboardShouldPersistTaps="handled"
         {...listProps}

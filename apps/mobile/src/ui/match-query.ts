@@ -1,10 +1,5 @@
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+import { normalizeSearchText } from './normalize-search-text';
 
-function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase().trim();
-}
-
-/** Tests whether `text` contains `query`, ignoring letter case, accents and outer spaces. */
 export function matchesQuery(text: string, query: string): boolean {
-  return normalizeText(text).includes(normalizeText(query));
+  return normalizeSearchText(text).includes(normalizeSearchText(query));
 }

@@ -1,19 +1,11 @@
-import type { Rating } from '@fsf/metaphysics';
-
 import { Pill } from './pill';
-import { RatingMark } from './rating-mark';
-import { Text } from './text';
-import { RATING_COLORS, type ColorName } from './theme';
+import { RatingLabel, type RatingLabelProps } from './rating-label';
+import { RATING_COLORS } from './theme';
 
-type Props = { rating: Rating; label: string; color?: ColorName };
-
-export function RatingChip({ rating, label, color = RATING_COLORS[rating] }: Props) {
+export function RatingChip({ rating, label, color = RATING_COLORS[rating] }: RatingLabelProps) {
   return (
     <Pill color={color}>
-      <RatingMark rating={rating} size={10} color={color} />
-      <Text variant="strong" size={14} color={color}>
-        {label}
-      </Text>
+      <RatingLabel rating={rating} label={label} color={color} />
     </Pill>
   );
 }

@@ -12,6 +12,8 @@ export type ScreenFrameProps = {
   footer?: ReactNode;
   /** A non-modal sheet attached to the bottom edge. */
   dock?: ReactNode;
+  /** Stays in view while the dock's content scrolls. */
+  dockFooter?: ReactNode;
 };
 
 type Props = ScreenFrameProps & { children: ReactNode };
@@ -24,7 +26,7 @@ export const CONTENT_COLUMN = {
 } as const;
 
 /** Owns the safe-area insets and keyboard avoidance of Screen and ListScreen. */
-export function ScreenFrame({ header, footer, dock, children }: Props) {
+export function ScreenFrame({ header, footer, dock, dockFooter, children }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -54,6 +56,7 @@ export function ScreenFrame({ header, footer, dock, children }: Props) {
             >
               {dock}
             </ScrollView>
+            {dockFooter && <View style={styles.dockFooter}>{dockFooter}</View>}
           </SheetSurface>
         )}
       </KeyboardAvoidingView>
@@ -65,5 +68,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   footer: { gap: SPACING.sm, paddingVertical: SPACING.md },
   dock: { maxHeight: '45%', flexShrink: 0 },
+  dockFooter: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
   dockContent: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: GUTTER },
 });

@@ -2,9 +2,9 @@ import { FlatList } from 'react-native';
 
 import { Icon } from './icon';
 import { CheckIcon } from './icons';
-import { Input } from './input';
 import { ListRow } from './list-row';
 import type { Option, OptionValue } from './option';
+import { SearchInput } from './search-input';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -32,15 +32,7 @@ export function SearchSheet<Value extends OptionValue>({
 }: Props<Value>) {
   return (
     <Sheet isFullHeight {...sheetProps}>
-      <Input
-        autoFocus
-        autoCorrect={false}
-        label="Search"
-        placeholder="Search"
-        enterKeyHint="search"
-        value={query}
-        onChange={onQueryChange}
-      />
+      <SearchInput autoFocus value={query} onChange={onQueryChange} />
       <FlatList
         data={options}
         keyExtractor={(option) => String(option.value)}

@@ -3,10 +3,9 @@ import { Animated, PanResponder } from 'react-native';
 
 import { HAS_NATIVE_DRIVER } from './use-entrance';
 
-const DRAG_START_DISTANCE = 8;
 const DISMISS_DISTANCE = 80;
 
-/** Follows a downward drag, then calls `onDismiss` or springs back. */
+/** Follows a downward drag. It always springs back, since `onDismiss` may ask before closing. */
 export function useDragToDismiss(onDismiss: () => void) {
   const [dragOffset] = useState(() => new Animated.Value(0));
 
@@ -21,10 +20,11 @@ export function useDragToDismiss(onDismiss: () => void) {
     return PanResponder.create({
       // Modal claims unhandled touches at their start, after which no child is offered the move.
       onStartShouldSetPanResponder: () => true,
-      onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_START_DISTANCE,
       onPanResponderMove: (_event, { dy }) => dragOffset.setValue(Math.max(dy, 0)),
-      onPanResponderRelease: (_event, { dy }) =>
-        dy > DISMISS_DISTANCE ? onDismiss() : resetOffset(),
+      onPanResponderRelease: (_event, { dy }) => {
+        resetOffset();
+        if (dy > DISMISS_DISTANCE) onDismiss();
+      },
       onPanResponderTerminate: resetOffset,
     });
   }, [dragOffset, onDismiss]);

@@ -1,14 +1,9 @@
-import type { Explanation, ExplanationPoint } from '@fsf/lore/explanation';
+import type { Explanation } from '@fsf/lore/explanation';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { RatingMark } from './rating-mark';
-import { Row } from './row';
+import { ExplanationPoints } from './explanation-points';
 import { Sheet } from './sheet';
-import { Stack } from './stack';
-import { Term } from './term';
 import { Text } from './text';
-import { SPACING, useTheme } from './theme';
 
 type Props = { explanation: Explanation; isOpen: boolean; onClose: () => void; footer?: ReactNode };
 
@@ -16,40 +11,7 @@ export function WhySheet({ explanation, ...sheetProps }: Props) {
   return (
     <Sheet title={explanation.title} {...sheetProps}>
       {explanation.summary ? <Text variant="reading">{explanation.summary}</Text> : null}
-      <View>
-        {explanation.points.map((point, index) => (
-          <PointRow key={index} point={point} />
-        ))}
-      </View>
+      <ExplanationPoints points={explanation.points} />
     </Sheet>
   );
 }
-
-function PointRow({ point }: { point: ExplanationPoint }) {
-  const { colors } = useTheme();
-
-  return (
-    <Row gap="md" align="flex-start" style={[styles.point, { borderColor: colors.hairline }]}>
-      {point.rating && (
-        <View style={styles.mark}>
-          <RatingMark rating={point.rating} />
-        </View>
-      )}
-      <Stack flex gap="xs">
-        <Row wrap justify="space-between" style={styles.heading}>
-          <Text variant="strong">{point.title}</Text>
-          {point.term && <Term term={point.term} />}
-        </Row>
-        <Text size={15} color="secondary">
-          {point.text}
-        </Text>
-      </Stack>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  point: { paddingVertical: SPACING.md, borderTopWidth: 1 },
-  mark: { paddingTop: 6 },
-  heading: { rowGap: 0, zIndex: 1 },
-});

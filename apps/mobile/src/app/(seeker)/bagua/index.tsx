@@ -1,0 +1,1 @@
+export { BaguaScreen as default } from '../../../features/bagua/bagua-screen';

@@ -1,0 +1,1 @@
+export { CrystalScreen as default } from '../../../features/crystals/crystal-screen';

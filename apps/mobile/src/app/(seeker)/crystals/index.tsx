@@ -1,0 +1,1 @@
+export { CrystalsScreen as default } from '../../../features/crystals/crystals-screen';

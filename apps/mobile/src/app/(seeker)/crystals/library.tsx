@@ -1,0 +1,1 @@
+export { CrystalLibraryScreen as default } from '../../../features/crystals/crystal-library-screen';

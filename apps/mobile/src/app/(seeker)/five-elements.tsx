@@ -1,0 +1,1 @@
+export { FiveElementsScreen as default } from '../../features/five-elements/five-elements-screen';

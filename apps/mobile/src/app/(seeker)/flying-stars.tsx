@@ -1,0 +1,1 @@
+export { FlyingStarsScreen as default } from '../../features/flying-stars/flying-stars-screen';

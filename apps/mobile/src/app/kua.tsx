@@ -1,0 +1,1 @@
+export { KuaScreen as default } from '../features/kua/kua-screen';

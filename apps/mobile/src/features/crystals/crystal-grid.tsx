@@ -1,0 +1,34 @@
+import type { Crystal } from '@fsf/lore/crystals';
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Grid } from '../../ui/grid';
+import { Panel } from '../../ui/panel';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { CrystalArt } from './crystal-art';
+
+export function CrystalGrid({ crystals }: { crystals: Crystal[] }) {
+  const router = useRouter();
+
+  return (
+    <Grid columnCount={3}>
+      {crystals.map((crystal) => (
+        <Panel
+          key={crystal.id}
+          style={styles.tile}
+          onPress={() => router.push(`/crystals/${crystal.id}`)}
+        >
+          <CrystalArt crystal={crystal} size={68} />
+          <Text variant="strong" size={14} align="center">
+            {crystal.name}
+          </Text>
+        </Panel>
+      ))}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2, paddingVertical: SPACING.md },
+});

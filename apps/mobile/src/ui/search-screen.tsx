@@ -1,0 +1,45 @@
+import type { Href } from 'expo-router';
+import type { FlatListProps } from 'react-native';
+
+import { EmptyState } from './empty-state';
+import { SearchIcon } from './icons';
+import { ListScreen } from './list-screen';
+import { NavBar } from './nav-bar';
+import { SearchInput } from './search-input';
+
+type Props<Item> = FlatListProps<Item> & {
+  title: string;
+  fallbackHref: Href;
+  query: string;
+  onQueryChange: (query: string) => void;
+};
+
+/** A list under a search input. The caller filters `data` by `query`. */
+export function SearchScreen<Item>({
+  title,
+  fallbackHref,
+  query,
+  onQueryChange,
+  ...listProps
+}: Props<Item>) {
+  return (
+    <ListScreen
+      header={
+        <>
+          <NavBar title={title} fallbackHref={fallbackHref} />
+          <SearchInput value={query} onChange={onQueryChange} />
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchIcon}
+          title="Nothing matches"
+          text="Try fewer letters."
+          action="Show all"
+          onPress={() => onQueryChange('')}
+        />
+      }
+      {...listProps}
+    />
+  );
+}
