@@ -21,8 +21,9 @@ export interface Spread {
   title: string;
   /** What the spread is for, in a word or two. */
   topic: string;
-  chinese: string;
   theme: SpreadTheme;
+  /** The hexagram whose landscape illustrates the spread. */
+  coverCardNumber: number;
   description: string;
   sampleQuestion: string;
   cardCount: number;
@@ -35,7 +36,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   love: {
     title: 'The Red Thread',
     topic: 'Love',
-    chinese: '缘',
+    coverCardNumber: 38,
     theme: 'love',
     description:
       'An old saying gives Heaven the credit for a meeting, and people the credit for what follows. Three cards trace both.',
@@ -44,7 +45,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   career: {
     title: 'The Rising Dragon',
     topic: 'Career',
-    chinese: '龙',
+    coverCardNumber: 26,
     theme: 'career',
     description:
       'The first hexagram follows a dragon from deep water to open sky. Four cards find your work along that climb.',
@@ -53,7 +54,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   wealth: {
     title: 'The Granary',
     topic: 'Wealth',
-    chinese: '财',
+    coverCardNumber: 14,
     theme: 'wealth',
     description:
       'Spring sows, summer grows, autumn gathers and winter stores. Four cards walk your means through the farmer’s year.',
@@ -62,7 +63,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   answer: {
     title: 'The Pivot',
     topic: 'One question',
-    chinese: '问',
+    coverCardNumber: 10,
     theme: 'general',
     description:
       'Before yin and yang there is Taiji, the one point on which both turn. One card for one clear question.',
@@ -71,7 +72,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   choice: {
     title: 'Yin and Yang',
     topic: 'A decision',
-    chinese: '择',
+    coverCardNumber: 33,
     theme: 'general',
     description:
       'Every hill has a sunny side and a shaded one. Two cards set acting beside letting be.',
@@ -80,7 +81,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   wellbeing: {
     title: 'Three Treasures',
     topic: 'Wellbeing',
-    chinese: '养',
+    coverCardNumber: 58,
     theme: 'wellbeing',
     description:
       'Daoists count three treasures in a life: essence, breath and spirit. Three cards ask how you are keeping each.',
@@ -89,7 +90,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   home: {
     title: 'Four Guardians',
     topic: 'Home',
-    chinese: '家',
+    coverCardNumber: 37,
     theme: 'home',
     description:
       'A good site has a tortoise behind it, a dragon and a tiger at its sides and a bird in front. Five cards survey yours.',
@@ -98,7 +99,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   change: {
     title: 'Six Lines',
     topic: 'A change',
-    chinese: '变',
+    coverCardNumber: 49,
     theme: 'general',
     description:
       'A hexagram tells a story in six steps, from the bottom line up. Six cards follow one change from its start to its close.',
@@ -107,7 +108,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   couple: {
     title: 'Magpie Bridge',
     topic: 'A relationship',
-    chinese: '桥',
+    coverCardNumber: 31,
     theme: 'love',
     description:
       'On the seventh night, magpies bridge the Silver River so that the Weaver and the Herder can meet. Seven cards for two people.',
@@ -116,7 +117,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   life: {
     title: 'Nine Palaces',
     topic: 'Your whole life',
-    chinese: '宫',
+    coverCardNumber: 41,
     theme: 'general',
     description:
       'The Luo Shu square gives each part of life a room of its own. Nine cards look into every one.',
@@ -125,7 +126,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   year: {
     title: 'Ten Stems',
     topic: 'The year ahead',
-    chinese: '年',
+    coverCardNumber: 24,
     theme: 'general',
     description:
       'The ten Heavenly Stems follow one life from husk to seed. Ten cards lay out the year that starts today.',

@@ -1,0 +1,161 @@
+import type { Counsel } from '@fsf/lore/hexagrams';
+
+/** The first sentence for each position of the spreads of seven cards or more. */
+export const LONG_SPREAD_OPENINGS: Record<string, Record<Counsel, string>> = {
+  weaver: {
+    advance: 'You bring the warmth that gets things moving.',
+    wait: 'You bring the patience.',
+    mend: 'You bring an eye for what could be better.',
+    yield: 'You bring a readiness to give way.',
+  },
+  herder: {
+    advance: 'The other person brings momentum, and it invites an answer.',
+    wait: 'The other person moves at a slower pace, which you can learn to read.',
+    mend: 'The other person brings a matter that the two of you need to look at.',
+    yield: 'The other person may be holding something back, or holding it lightly.',
+  },
+  river: {
+    advance: 'What lies between you is shallower than it looks.',
+    wait: 'What lies between you is mostly a matter of time.',
+    mend: 'What lies between you has a cause, and causes can be worked on.',
+    yield: 'What lies between you widens when either of you pushes.',
+  },
+  loom: {
+    advance: 'Your daily life together has energy to spare.',
+    wait: 'Your daily life together is being woven slowly.',
+    mend: 'Your daily life together has a loose thread or two.',
+    yield: 'Your daily life together would be easier with less in it.',
+  },
+  magpies: {
+    advance: 'Help arrives when one of you makes a move.',
+    wait: 'Time is the ally that you have been overlooking.',
+    mend: 'Help comes in the form of honest work.',
+    yield: 'Help comes from whichever of you bends first.',
+  },
+  bridge: {
+    advance: 'You meet best when you are both leaning in.',
+    wait: 'You meet best when neither is watching the clock.',
+    mend: 'You meet in the act of working something out.',
+    yield: 'You meet where each has given up a little ground.',
+  },
+  night: {
+    advance: 'Together, you can become bolder than either is alone.',
+    wait: 'Together, you can become something that takes years to make.',
+    mend: 'Together, you can become good at repair, which is most of the art.',
+    yield: 'Together, you can become two people who leave each other free.',
+  },
+  career: {
+    advance: 'In the northern palace, your road is open.',
+    wait: 'In the northern palace, your road runs level for a while.',
+    mend: 'In the northern palace, your road needs some resurfacing.',
+    yield: 'In the northern palace, your road bends away from the obvious route.',
+  },
+  love: {
+    advance: 'The south-western palace, where bonds are kept, is warm.',
+    wait: 'The south-western palace, where bonds are kept, is quiet.',
+    mend: 'The south-western palace, where bonds are kept, wants airing.',
+    yield: 'The south-western palace, where bonds are kept, needs more space.',
+  },
+  family: {
+    advance: 'In the east, the family tree is putting out leaves.',
+    wait: 'In the east, the family tree is growing at the root.',
+    mend: 'In the east, the family tree could use a gardener.',
+    yield: 'In the east, the family tree does well to bend with the wind.',
+  },
+  wealth: {
+    advance: 'In the south-east, your means are in motion.',
+    wait: 'In the south-east, your means are best left to settle.',
+    mend: 'In the south-east, the accounts want a careful eye.',
+    yield: 'In the south-east, plainness serves you well.',
+  },
+  health: {
+    advance: 'The centre, on which the other eight lean, is lively.',
+    wait: 'The centre, on which the other eight lean, asks for an even pace.',
+    mend: 'The centre, on which the other eight lean, is due some care.',
+    yield: 'The centre, on which the other eight lean, would like a lighter load.',
+  },
+  helpers: {
+    advance: 'From the north-west, help comes to those already walking.',
+    wait: 'From the north-west, help comes in its own time.',
+    mend: 'From the north-west, help comes as frank advice.',
+    yield: 'From the north-west, help comes once you stop managing alone.',
+  },
+  children: {
+    advance: 'In the west, what you are making is ready for daylight.',
+    wait: 'In the west, what you are making is still forming.',
+    mend: 'In the west, what you are making needs another draft.',
+    yield: 'In the west, what you are making wants a looser hand.',
+  },
+  knowledge: {
+    advance: 'In the north-east, the lesson is confidence.',
+    wait: 'In the north-east, the lesson is patience.',
+    mend: 'In the north-east, the lesson is thoroughness.',
+    yield: 'In the north-east, the lesson is how to give way well.',
+  },
+  fame: {
+    advance: 'In the south, your name is travelling ahead of you.',
+    wait: 'In the south, your name is being made slowly.',
+    mend: 'In the south, you are known as the one who sees to things.',
+    yield: 'In the south, your lamp is turned low, which may suit you.',
+  },
+  jia: {
+    advance: 'The year opens with a strong push from below.',
+    wait: 'The year opens slowly, with the husk still on.',
+    mend: 'The year opens on unfinished business.',
+    yield: 'The year opens with something falling away.',
+  },
+  yi: {
+    advance: 'The young shoot is vigorous, and needs a stake to climb.',
+    wait: 'The young shoot must not be pulled to make it taller.',
+    mend: 'The young shoot needs its soil seen to.',
+    yield: 'The young shoot survives by bending.',
+  },
+  bing: {
+    advance: 'When the sun is up, it shows an opening.',
+    wait: 'When the sun is up, it shows how far there is still to walk.',
+    mend: 'When the sun is up, it shows where the work is needed.',
+    yield: 'When the sun is up, it shows what is not worth the struggle.',
+  },
+  ding: {
+    advance: 'Close at hand, the lamp burns brightly this year.',
+    wait: 'Close at hand, the lamp burns low and long.',
+    mend: 'Close at hand, the lamp needs its wick trimmed.',
+    yield: 'Close at hand, the lamp needs shielding from the wind.',
+  },
+  wu: {
+    advance: 'Your walls are sound enough to open the gate.',
+    wait: 'Your shelter this year lies in staying put.',
+    mend: 'Your shelter this year is as good as its upkeep.',
+    yield: 'Your shelter this year is small and sufficient.',
+  },
+  ji: {
+    advance: 'The field answers readily to work.',
+    wait: 'The field is a slow one, and favours the regular visitor.',
+    mend: 'The field repays ditching and fencing before anything else.',
+    yield: 'Part of the field should lie fallow.',
+  },
+  geng: {
+    advance: 'What has to go is the habit of holding back.',
+    wait: 'What has to go is the hurry.',
+    mend: 'What has to go is making do.',
+    yield: 'What has to go is the need to prevail.',
+  },
+  xin: {
+    advance: 'The stone worth polishing is your nerve.',
+    wait: 'The stone worth polishing is your sense of timing.',
+    mend: 'The stone worth polishing is your craft.',
+    yield: 'The stone worth polishing is your tact.',
+  },
+  ren: {
+    advance: 'Late in the year, a strong current takes you on.',
+    wait: 'Late in the year, the river runs slow and deep.',
+    mend: 'Late in the year, you move on by clearing the channel.',
+    yield: 'Late in the year, you go furthest by floating.',
+  },
+  gui: {
+    advance: 'The seed that you carry into the next year is eager to sprout.',
+    wait: 'The seed that you carry into the next year will keep.',
+    mend: 'The seed that you carry into the next year needs sorting from the chaff.',
+    yield: 'The seed that you carry into the next year weighs very little.',
+  },
+};

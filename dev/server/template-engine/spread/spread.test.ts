@@ -1,0 +1,71 @@
+import { findBannedTerms } from '@fsf/lore/banned-terms';
+import { getHexagramText } from '@fsf/lore/hexagram-texts';
+import { getSpreadSections, SPREADS } from '@fsf/lore/spreads';
+import { createRange, deriveChart, drawCardNumbers } from '@fsf/metaphysics';
+import { expect, test } from 'vitest';
+import { composeSpread } from '.';
+
+// Fire Tiger, Kua 1 (Water trigram), with no Earth and no Water.
+const chart = deriveChart({ birthDate: '1986-09-12', gender: 'female' });
+
+function getSectionText(key: string, inputs: Parameters<typeof composeSpread>[1]) {
+  return composeSpread(chart, inputs).find((section) => section.key === key)?.text;
+}
+
+test.each(SPREADS)('$id fills every section with permitted text over 100 draws', (spread) => {
+  for (const seed of createRange(1, 100)) {
+    const cardNumbers = drawCardNumbers(spread.cardCount, String(seed));
+    const sections = composeSpread(chart, { spreadId: spread.id, cardNumbers });
+
+    expect(sections).toEqual(
+      getSpreadSections(spread).map((section) => ({
+        ...section,
+        text: expect.stringMatching(/^[A-Z].+\.$/s),
+      })),
+    );
+    expect(findBannedTerms(sections.map(({ text }) => text).join(' '))).toEqual([]);
+  }
+});
+
+test('a card is read in the theme of its position', () => {
+  const inputs = { spreadId: 'life' as const, cardNumbers: createRange(1, 9) };
+
+  expect(getSectionText('career', inputs)).toContain(getHexagramText(1).career);
+  expect(getSectionText('love', inputs)).toContain(getHexagramText(2).love);
+});
+
+test('the same card reads differently in two positions of one theme', () => {
+  expect(getSectionText('affinity', { spreadId: 'love', cardNumbers: [31, 1, 2] })).not.toBe(
+    getSectionText('share', { spreadId: 'love', cardNumbers: [1, 31, 2] }),
+  );
+});
+
+test('a one-card spread takes its theme from the question', () => {
+  const text = getSectionText('pivot', {
+    spreadId: 'answer',
+    cardNumbers: [46],
+    question: 'Should I ask for a promotion?',
+  });
+
+  expect(text).toContain(getHexagramText(46).career);
+});
+
+test('a single card reveals its nuclear hexagram: 64 lies inside 63', () => {
+  expect(getSectionText('pattern', { spreadId: 'answer', cardNumbers: [63] })).toContain(
+    'a second figure, Not Yet',
+  );
+});
+
+test('two cards are compared by the elements of their lower trigrams', () => {
+  expect(getSectionText('pattern', { spreadId: 'love', cardNumbers: [1, 29, 30] })).toContain(
+    'The Water of Deep Water checks the Fire of Radiance',
+  );
+});
+
+test('the cards are related to the year element, a missing element and the Kua', () => {
+  const text = getSectionText('chart', { spreadId: 'love', cardNumbers: [2, 57, 5] });
+
+  expect(text).toContain('Gentleness is rooted in Wood, which feeds your Fire');
+  expect(text).toContain('no Earth of its own, and Receiving lends you some');
+  expect(text).toContain('Water, the trigram of your Kua 1, appears in Waiting');
+});
