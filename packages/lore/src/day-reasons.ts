@@ -52,7 +52,7 @@ export function describeDayRating({ rating, reason }: DayRating): ExplanationPoi
     case 'same':
       return {
         rating,
-        title: 'Your own animal',
+        title: `${day} is your own animal`,
         text: `${day} days share your year’s animal, which counts as neither a harmony nor a clash.`,
         term: 'dayRating',
       };
@@ -73,6 +73,11 @@ function describeOfficer({ officer }: AlmanacDay): ExplanationPoint {
     text: `${meaning} This holds for everyone, and does not change your rating.`,
     term: 'dayOfficer',
   };
+}
+
+export function summarizeDay({ dayRating, almanac }: DayFacts): string {
+  const officerName = OFFICER_LORE[almanac.officer].name;
+  return `${describeDayRating(dayRating).title}, and the almanac marks this day ${officerName}.`;
 }
 
 export function explainDayRating({ dayRating, almanac }: DayFacts): Explanation {

@@ -1,0 +1,118 @@
+import { MASTER_GREETING, MASTER_LABEL } from '@fsf/lore/master';
+import { useRef } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { useIsOnline } from '../../data/network';
+import { Divider } from '../../ui/divider';
+import { CONTENT_COLUMN, ScreenFrame } from '../../ui/screen-frame';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { TitleBar } from '../../ui/title-bar';
+import { Composer } from './composer';
+import { CrisisReply } from './crisis-reply';
+import { FailedMessage } from './failed-message';
+import { FreeMessageCount } from './free-message-count';
+import { MasterReply } from './master-reply';
+import { MasterTurn } from './master-turn';
+import { SeekerMessage } from './seeker-message';
+import { Suggestions } from './suggestions';
+import { TypingIndicator } from './typing-indicator';
+import { useMessageActions } from './use-message-actions';
+import { useThread, type ThreadMessage } from './use-thread';
+
+function Header() {
+  return (
+    <Stack gap="md">
+      <Stack>
+        <TitleBar title="Master" right={<FreeMessageCount />} />
+        <Text variant="note">{MASTER_LABEL}</Text>
+      </Stack>
+      <Divider />
+    </Stack>
+  );
+}
+
+function Greeting() {
+  return (
+    <MasterTurn>
+      <Text variant="reading">{MASTER_GREETING}</Text>
+    </MasterTurn>
+  );
+}
+
+export function MasterScreen() {
+  const isOnline = useIsOnline();
+  const { sendingId, askQuestion, resendMessage, removeMessage } = useMessageActions();
+  const { messages, isLoading, hasNextPage, loadNextPage } = useThread(sendingId);
+  const listRef = useRef<FlatList<ThreadMessage>>(null);
+  const isSending = sendingId !== undefined;
+  const [latestMessage] = messages;
+
+  function scrollToLatest() {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function handleSend(text: string) {
+    askQuestion(text);
+    scrollToLatest();
+  }
+
+  function renderMessage({ id, data }: ThreadMessage) {
+    if (data.role === 'master') {
+      return data.isCrisis ? (
+        <CrisisReply text={data.text} />
+      ) : (
+        <MasterReply id={id} message={data} />
+      );
+    }
+    if (data.status === 'sent' || id === sendingId) return <SeekerMessage text={data.text} />;
+    return (
+      <FailedMessage
+        text={data.text}
+        canResend={isOnline && !isSending}
+        onResend={() => {
+          resendMessage({ id, text: data.text });
+          scrollToLatest();
+        }}
+        onRemove={() => removeMessage(id)}
+      />
+    );
+  }
+
+  function renderThreadEnd() {
+    if (isSending) return latestMessage?.id === sendingId ? <TypingIndicator /> : null;
+    return isOnline && !isLoading ? (
+      <Suggestions latestMessage={latestMessage} onAsk={handleSend} />
+    ) : null;
+  }
+
+  return (
+    <ScreenFrame
+      header={<Header />}
+      footer={<Composer isSending={isSending} onSend={handleSend} />}
+    >
+      {/* In an inverted list the header is at the bottom, and the end is the oldest message. */}
+      <FlatList
+        ref={listRef}
+        inverted
+        data={messages}
+        renderItem={({ item }) => <Stack style={styles.message}>{renderMessage(item)}</Stack>}
+        ListHeaderComponent={renderThreadEnd()}
+        ListFooterComponent={isLoading || hasNextPage ? null : <Greeting />}
+        ListFooterComponentStyle={styles.message}
+        ListHeaderComponentStyle={styles.message}
+        onEndReached={loadNextPage}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[CONTENT_COLUMN, styles.thread]}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  thread: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: SPACING.md },
+  // A virtualized list cannot measure a container's gap, so the cells carry the spacing.
+  message: { paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,64 @@
+import { SUBSCRIPTION_PRODUCT_ID } from '@fsf/contract/entitlements';
+import { randomUUID } from 'expo-crypto';
+import { useRouter } from 'expo-router';
+
+import { getErrorMessage, hasErrorCode } from '../../data/api-error';
+import { useSendChatMessage, type OutgoingMessage } from '../../data/chat';
+import { useChatDraftWriter } from '../../data/chat-drafts';
+import { useRecordWriter } from '../../data/records';
+import { showToast } from '../../ui/toast';
+import { useAnnouncement } from '../../ui/use-announcement';
+
+export function useMessageActions() {
+  const router = useRouter();
+  const { mutateAsync, isPending, variables, data } = useSendChatMessage();
+  const { getDraft, setDraft, addUnsent, removeUnsent } = useChatDraftWriter();
+  const { deleteRecord } = useRecordWriter();
+  useAnnouncement(data?.text);
+
+  /** A message stays in the thread as unsent unless the outcome is `sent`. */
+  async function sendMessage(message: OutgoingMessage): Promise<'sent' | 'refused' | 'failed'> {
+    addUnsent(message);
+    try {
+      await mutateAsync(message);
+      removeUnsent(message.id);
+      return 'sent';
+    } catch (error) {
+      if (hasErrorCode(error, 'purchase_required')) {
+        router.push(`/paywall?productId=${SUBSCRIPTION_PRODUCT_ID}`);
+      } else {
+        showToast(getErrorMessage(error), 'error');
+      }
+      const isRefused = hasErrorCode(
+        error,
+        'purchase_required',
+        'ai_consent_required',
+        'limit_reached',
+      );
+      return isRefused ? 'refused' : 'failed';
+    }
+  }
+
+  /** A refused question returns to the composer, unless the seeker has typed another there. */
+  async function askQuestion(text: string): Promise<void> {
+    const id = randomUUID();
+    if ((await sendMessage({ id, text })) === 'refused' && getDraft() === '') {
+      setDraft(text);
+      removeUnsent(id);
+    }
+  }
+
+  function removeMessage(id: string): void {
+    removeUnsent(id);
+    deleteRecord('chatMessage', id).catch((error: unknown) =>
+      showToast(getErrorMessage(error), 'error'),
+    );
+  }
+
+  return {
+    sendingId: isPending ? variables.id : undefined,
+    askQuestion: (text: string) => void askQuestion(text),
+    resendMessage: (message: OutgoingMessage) => void sendMessage(message),
+    removeMessage,
+  };
+}

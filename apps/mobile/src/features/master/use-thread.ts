@@ -1,0 +1,28 @@
+import type { ChatMessage } from '@fsf/contract/chat';
+import { useMemo } from 'react';
+
+import { useUnsentMessages } from '../../data/chat-drafts';
+import { usePagedRecords } from '../../data/records';
+
+export type ThreadMessage = { id: string; data: ChatMessage };
+
+/** The loaded pages and this device's unsent messages, newest first. */
+export function useThread(sendingId: string | undefined) {
+  const { records, ...paging } = usePagedRecords('chatMessage');
+  const unsentMessages = useUnsentMessages();
+
+  const messages = useMemo(() => {
+    const unsent = (unsentMessages ?? [])
+      .filter(({ id }) => !records.some((record) => record.id === id))
+      .map(({ id, ...fields }): ThreadMessage => ({
+        id,
+        data: { role: 'user', status: 'failed', ...fields },
+      }));
+    // The message being sent is the newest, whatever the device's clock says.
+    const getSortKey = ({ id, data }: ThreadMessage) =>
+      id === sendingId && data.status === 'failed' ? Infinity : Date.parse(data.createdAt);
+    return [...unsent, ...records].sort((first, second) => getSortKey(second) - getSortKey(first));
+  }, [records, unsentMessages, sendingId]);
+
+  return { messages, ...paging };
+}
