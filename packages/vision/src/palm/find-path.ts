@@ -1,0 +1,117 @@
+import { getUnitVector, type Point } from '../geometry';
+import type { Station } from './corridors';
+import type { CreaseMap } from './crease-map';
+
+/** The largest change of offset in one step: about 40° from the corridor's direction. */
+const MAX_SLOPE = 5;
+const MAX_BEND = 2;
+const BEND_PENALTY = 0.15;
+const SLOPE_PENALTY = 0.02;
+const OFFSET_PENALTY = 0.4;
+/** Each step must earn this much, so that a path ends where its crease does. */
+const STEP_COST = 0.8;
+const SAMPLE_POSITIONS = [1 / 6, 1 / 2, 5 / 6];
+
+export interface PathStep {
+  from: Point;
+  to: Point;
+  depth: number;
+  isCore: boolean;
+}
+
+export interface Path {
+  steps: PathStep[];
+  score: number;
+}
+
+interface Node {
+  step: PathStep;
+  score: number;
+  previous: Node | undefined;
+}
+
+/** The best path to each offset and slope of one station. */
+type Layer = Map<number, Node>;
+
+function getStateKey(offset: number, slope: number): number {
+  return offset * 100 + slope;
+}
+
+function getStationPoint({ center, normal }: Station, offset: number): Point {
+  return { x: center.x + normal.x * offset, y: center.y + normal.y * offset };
+}
+
+function measureDepth(getDepth: CreaseMap, from: Point, to: Point): number {
+  const tangent = getUnitVector(from, to);
+  const normal = { x: -tangent.y, y: tangent.x };
+  let sum = 0;
+  for (const t of SAMPLE_POSITIONS) {
+    sum += getDepth({ x: from.x + (to.x - from.x) * t, y: from.y + (to.y - from.y) * t }, normal);
+  }
+  return sum / SAMPLE_POSITIONS.length;
+}
+
+function findPredecessor(layer: Layer, offset: number, slope: number, canStart: boolean) {
+  let previous: Node | undefined;
+  let score = canStart ? 0 : -Infinity;
+  for (let bend = -MAX_BEND; bend <= MAX_BEND; bend++) {
+    const node = layer.get(getStateKey(offset, slope - bend));
+    const candidateScore = node ? node.score - BEND_PENALTY * bend * bend : -Infinity;
+    if (candidateScore > score) {
+      previous = node;
+      score = candidateScore;
+    }
+  }
+  return { previous, score };
+}
+
+function extendLayer(
+  layer: Layer,
+  origin: Station,
+  target: Station,
+  getDepth: CreaseMap,
+  canStart: boolean,
+): Layer {
+  const nextLayer: Layer = new Map();
+  for (let offset = -target.halfWidth; offset <= target.halfWidth; offset++) {
+    const to = getStationPoint(target, offset);
+    const cost = STEP_COST + OFFSET_PENALTY * (offset / target.halfWidth) ** 2;
+    for (let slope = -MAX_SLOPE; slope <= MAX_SLOPE; slope++) {
+      const { previous, score } = findPredecessor(layer, offset - slope, slope, canStart);
+      if (score === -Infinity) continue;
+      const from = getStationPoint(origin, offset - slope);
+      const depth = measureDepth(getDepth, from, to);
+      // The logarithm favors a long faint crease over a short deep fold.
+      const gain = Math.log1p(depth) - cost - SLOPE_PENALTY * slope * slope;
+      const step = { from, to, depth, isCore: target.isCore };
+      nextLayer.set(getStateKey(offset, slope), { step, score: score + gain, previous });
+    }
+  }
+  return nextLayer;
+}
+
+/**
+ * The smooth path along the deepest crease of a corridor, by dynamic programming over offset and
+ * slope. It covers every core station, and may start and end anywhere outside them.
+ */
+export function findPath(stations: readonly Station[], getDepth: CreaseMap): Path {
+  const firstCoreIndex = stations.findIndex(({ isCore }) => isCore);
+  const lastCoreIndex = stations.findLastIndex(({ isCore }) => isCore);
+  let layer: Layer = new Map();
+  let best: Node | undefined;
+
+  for (const [index, target] of stations.entries()) {
+    const origin = stations[index - 1];
+    if (!origin) continue;
+    layer = extendLayer(layer, origin, target, getDepth, index <= firstCoreIndex);
+    if (index < lastCoreIndex) continue;
+    for (const node of layer.values()) {
+      if (!best || node.score > best.score) best = node;
+    }
+  }
+  if (!best) throw new RangeError('stations must hold at least two stations');
+
+  const steps: PathStep[] = [];
+  for (let node: Node | undefined = best; node; node = node.previous) steps.unshift(node.step);
+  return { steps, score: best.score };
+}

@@ -1,0 +1,126 @@
+import sharp from 'sharp';
+import type { Affine } from './geometry';
+
+const WORKING_SIDE = 1024;
+const MAX_SAMPLES_PER_AXIS = 4;
+
+/** Interleaved RGB, 0 to 255. */
+export interface Raster<Data = Uint8Array | Float32Array> {
+  width: number;
+  height: number;
+  data: Data;
+}
+
+/** Decodes a JPEG upright, with a long side of at most 1024 px. */
+export async function decodePhoto(jpeg: Uint8Array): Promise<Raster> {
+  const { data, info } = await sharp(jpeg)
+    .autoOrient()
+    .resize(WORKING_SIDE, WORKING_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .toColorspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { width: info.width, height: info.height, data };
+}
+
+/**
+ * Resamples `source` to a square of `size` pixels. `transform` maps output to source coordinates.
+ * Each output pixel averages a grid of bilinear samples, so downscaling does not alias. Pixels
+ * outside the source are black.
+ */
+export function warpRaster(source: Raster, transform: Affine, size: number): Raster<Float32Array> {
+  const { origin, xAxis, yAxis } = transform;
+  const scale = Math.max(Math.hypot(xAxis.x, xAxis.y), Math.hypot(yAxis.x, yAxis.y));
+  const sampleCount = Math.min(MAX_SAMPLES_PER_AXIS, Math.ceil(scale / 2));
+  const weight = 1 / sampleCount ** 2;
+  const data = new Float32Array(size * size * 3);
+
+  for (let row = 0; row < size * sampleCount; row++) {
+    const v = (row + 0.5) / sampleCount;
+    for (let column = 0; column < size * sampleCount; column++) {
+      const u = (column + 0.5) / sampleCount;
+      const x = origin.x + u * xAxis.x + v * yAxis.x - 0.5;
+      const y = origin.y + u * xAxis.y + v * yAxis.y - 0.5;
+      if (x >= 0 && y >= 0 && x < source.width - 1 && y < source.height - 1) {
+        addSample(source, x, y, weight, data, (Math.floor(v) * size + Math.floor(u)) * 3);
+      }
+    }
+  }
+  return { width: size, height: size, data };
+}
+
+function addSample(
+  { width, data }: Raster,
+  x: number,
+  y: number,
+  weight: number,
+  output: Float32Array,
+  outputOffset: number,
+): void {
+  const column = Math.floor(x);
+  const row = Math.floor(y);
+  const right = x - column;
+  const down = y - row;
+  for (let channel = 0; channel < 3; channel++) {
+    const above = (row * width + column) * 3 + channel;
+    const below = above + width * 3;
+    const top = (data[above] ?? 0) * (1 - right) + (data[above + 3] ?? 0) * right;
+    const bottom = (data[below] ?? 0) * (1 - right) + (data[below + 3] ?? 0) * right;
+    const offset = outputOffset + channel;
+    output[offset] = (output[offset] ?? 0) + weight * (top * (1 - down) + bottom * down);
+  }
+}
+
+/** Scales the whole of `source` to a square, without keeping its aspect ratio. */
+export function stretchRaster(source: Raster, size: number): Raster<Float32Array> {
+  const transform = {
+    origin: { x: 0.5, y: 0.5 },
+    xAxis: { x: (source.width - 1) / size, y: 0 },
+    yAxis: { x: 0, y: (source.height - 1) / size },
+  };
+  return warpRaster(source, transform, size);
+}
+
+export type Rgb = readonly [red: number, green: number, blue: number];
+
+export function getPixel({ data }: Raster, index: number): Rgb {
+  return [data[index * 3] ?? 0, data[index * 3 + 1] ?? 0, data[index * 3 + 2] ?? 0];
+}
+
+/** Rec. 601 luma, one value a pixel. */
+export function getLuminance({ width, height, data }: Raster): Float32Array {
+  const luminance = new Float32Array(width * height);
+  for (let index = 0; index < luminance.length; index++) {
+    const offset = index * 3;
+    luminance[index] =
+      0.299 * (data[offset] ?? 0) +
+      0.587 * (data[offset + 1] ?? 0) +
+      0.114 * (data[offset + 2] ?? 0);
+  }
+  return luminance;
+}
+
+/** Gaussian blur of a square single-channel plane, with clamped edges. */
+export function blurPlane(plane: Float32Array, size: number, sigma: number): Float32Array {
+  const radius = Math.ceil(sigma * 2.5);
+  const kernel = Float32Array.from({ length: 2 * radius + 1 }, (_, index) =>
+    Math.exp(-((index - radius) ** 2) / (2 * sigma ** 2)),
+  );
+  const kernelSum = kernel.reduce((sum, value) => sum + value, 0);
+
+  function blurRowsAndTranspose(input: Float32Array): Float32Array {
+    const output = new Float32Array(input.length);
+    for (let y = 0; y < size; y++) {
+      for (let x = 0; x < size; x++) {
+        let sum = 0;
+        for (let tap = -radius; tap <= radius; tap++) {
+          const column = Math.min(size - 1, Math.max(0, x + tap));
+          sum += (input[y * size + column] ?? 0) * (kernel[tap + radius] ?? 0);
+        }
+        output[x * size + y] = sum / kernelSum;
+      }
+    }
+    return output;
+  }
+
+  return blurRowsAndTranspose(blurRowsAndTranspose(plane));
+}
