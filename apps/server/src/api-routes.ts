@@ -8,6 +8,7 @@ import { registerChatRoutes } from './chat/routes';
 import type { App, Dependencies } from './dependencies';
 import { registerEntitlementRoutes, registerStoreWebhookRoute } from './entitlements/routes';
 import { registerRequestRateLimit } from './http/rate-limits';
+import { registerImageRoutes } from './images/routes';
 import { registerPrivacyRoutes } from './privacy/routes';
 import { registerReadingRoutes } from './readings/routes';
 import { registerSyncRoutes } from './records/routes';
@@ -53,6 +54,7 @@ export async function registerApiRoutes(app: App, dependencies: Dependencies): P
     requireSession(signedIn, dependencies.db);
     registerSignOutRoute(signedIn, dependencies);
     await registerSyncRoutes(signedIn, dependencies);
+    await registerImageRoutes(signedIn, dependencies);
     registerReadingRoutes(signedIn, dependencies);
     registerChatRoutes(signedIn, dependencies);
     registerEntitlementRoutes(signedIn, dependencies);

@@ -1,12 +1,14 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const MAX_IMAGE_BYTES = 4 * 1024 * 1024;
 /** Limit on the long side of a photo, in pixels. */
 export const MAX_IMAGE_SIDE = 1600;
+/** Uploads of one account that no reading uses. Each is deleted after a day. */
+export const MAX_UNUSED_IMAGES = 250;
 /** Free corrections of one photo's reading. */
 export const MAX_CORRECTIONS = 3;
 
-export const imageRefSchema = z.uuid();
+export const imageRefSchema = z.uuid().lowercase();
 export const uploadResponseSchema = z.object({ id: imageRefSchema });
 
 /** Why a photo could not be read. A `no_subject` response without one shows another subject. */

@@ -1,26 +1,6 @@
-import { ELEMENTS } from '@fsf/metaphysics';
-import { z } from 'zod';
+import { ELEMENTS, PALACES, PALM_LINES } from '@fsf/metaphysics';
+import * as z from 'zod';
 import { photoPointSchema } from './images';
-
-export const PALM_LINES = ['heart', 'head', 'life', 'fate'] as const;
-export type PalmLine = (typeof PALM_LINES)[number];
-
-/** The mounts: the eight trigram palaces around the palm, and Ming Tang in its hollow. */
-export const PALACES = [
-  'xun',
-  'li',
-  'kun',
-  'dui',
-  'qian',
-  'kan',
-  'gen',
-  'zhen',
-  'mingTang',
-] as const;
-export type Palace = (typeof PALACES)[number];
-
-export const PALM_SECTION_KEYS = ['overview', ...PALM_LINES, 'mounts', 'shape', 'action'] as const;
-export type PalmSectionKey = (typeof PALM_SECTION_KEYS)[number];
 
 export const palmInputsSchema = z.strictObject({
   /** `own` reuses the traits stored for that hand, `afresh` replaces them, `other` stores none. */
@@ -41,7 +21,6 @@ function createLineSchema<const Course extends string>(courses: readonly [Course
 const handTraitsSchema = z.object({
   shape: z.enum(ELEMENTS),
   isShapeConfirmed: z.boolean(),
-  /** A missing line was not clear in the photo, which does not mean that the hand lacks it. */
   lines: z.object({
     heart: createLineSchema(['straight', 'curved']).optional(),
     head: createLineSchema(['level', 'sloping']).optional(),
@@ -49,15 +28,13 @@ const handTraitsSchema = z.object({
     fate: createLineSchema(['upright', 'leaning']).optional(),
   }),
 });
-export type HandTraits = z.infer<typeof handTraitsSchema>;
 
+/** `MeasuredHand` of `@fsf/metaphysics`, with what the app draws over the photo. */
 export const palmFactsSchema = z.object({
   side: z.enum(['left', 'right']),
   isOwnHand: z.boolean(),
-  /** Whether `traits` were measured in an earlier photo of this hand. */
   usesStoredTraits: z.boolean(),
   traits: handTraitsSchema,
-  /** The palace of the seeker's Kua trigram. Absent for someone else's hand. */
   kuaPalace: z.enum(PALACES).optional(),
   correctionCount: z.int(),
   overlay: z.object({

@@ -1,7 +1,7 @@
 import type { IdentityProviderId } from '@fsf/contract/auth';
 import type { ConsentKind } from '@fsf/contract/consents';
 import type { RetakeReason } from '@fsf/contract/images';
-import type { HandTraits } from '@fsf/contract/palm';
+import type { HandTraits } from '@fsf/metaphysics';
 import type { RecordKind } from '@fsf/contract/records';
 import type { ReportReason } from '@fsf/contract/reports';
 import {

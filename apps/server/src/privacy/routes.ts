@@ -6,6 +6,7 @@ import {
 } from '@fsf/contract/consents';
 import * as z from 'zod';
 import { runAccountTransaction } from '../db/account-transaction';
+import { deleteExpiredImages, deletePalmData } from '../images/cleanup';
 import type { App, Dependencies } from '../dependencies';
 import { deleteAccount } from './account-deletion';
 import { serializeAccount } from './account-export';
@@ -32,6 +33,7 @@ export function registerPrivacyRoutes(app: App, dependencies: Dependencies): voi
       },
     },
     async ({ userId, params: { kind }, body: { granted } }) => {
+      const isPalmWithdrawn = kind === 'palm' && !granted;
       await runAccountTransaction(db, userId, async (tx) => {
         await saveConsent(tx, {
           userId,
@@ -39,7 +41,9 @@ export function registerPrivacyRoutes(app: App, dependencies: Dependencies): voi
           isGranted: granted,
           providerName: providerName ?? null,
         });
+        if (isPalmWithdrawn) await deletePalmData(tx, userId);
       });
+      if (isPalmWithdrawn) await deleteExpiredImages(dependencies, userId);
       return getConsents(db, userId, providerName);
     },
   );

@@ -6,6 +6,7 @@ import {
 import { deriveChart } from '@fsf/metaphysics';
 import type { App, Dependencies } from '../dependencies';
 import { generationHeadersSchema, getIdempotencyKey, getLocalDate } from '../http/request-headers';
+import { deleteExpiredImages } from '../images/cleanup';
 import { getProfile } from '../records/record-store';
 import { planChatSummary } from './kinds/chat-summary';
 import { prepareDailyReading } from './kinds/daily';
@@ -53,7 +54,10 @@ export function registerReadingRoutes(app: App, dependencies: Dependencies): voi
       const profile = await getProfile(dependencies.db, userId);
       const readingId = getIdempotencyKey(request);
       const context = { userId, readingId, date, profile, chart: deriveChart(profile) };
-      return runReadingPlan(dependencies, context, body, planReading(dependencies, context, body));
+      const plan = planReading(dependencies, context, body);
+      const response = await runReadingPlan(dependencies, context, body, plan);
+      if (response.status === 'no_subject') await deleteExpiredImages(dependencies, userId);
+      return response;
     },
   );
 }

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import multipart from '@fastify/multipart';
+import {
+  imageRefSchema,
+  MAX_IMAGE_BYTES,
+  MAX_UNUSED_IMAGES,
+  uploadResponseSchema,
+} from '@fsf/contract/images';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import { runAccountTransaction } from '../db/account-transaction';
+import { accounts, images } from '../db/schema';
+import type { App, Dependencies } from '../dependencies';
+import { ApiError } from '../http/api-error';
+import { callService } from '../outside-service';
+import { eraseAgain } from '../privacy/account-deletion';
+import { assertImageExists, readImage } from './image-access';
+import { normalizeJpeg } from './normalize-jpeg';
+
+const FILE_FIELD = 'file';
+
+async function readUpload(request: FastifyRequest): Promise<Buffer | undefined> {
+  if (!request.isMultipart()) return undefined;
+  try {
+    const part = await request.file();
+    return part?.fieldname === FILE_FIELD ? await part.toBuffer() : undefined;
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw new ApiError(
+        'payload_too_large',
+        `That photo is too large. The limit is ${MAX_IMAGE_BYTES / 1024 ** 2} MB.`,
+      );
+    }
+    throw new ApiError('invalid_request', 'The upload was cut short. Please try again.');
+  }
+}
+
+/** The row is written before the file, so that the expiry sweep knows of every file. */
+async function storeImage(
+  dependencies: Dependencies,
+  userId: string,
+  jpeg: Buffer,
+): Promise<string> {
+  const { db, imageStore, settings } = dependencies;
+  const id = randomUUID();
+  await runAccountTransaction(db, userId, async (tx) => {
+    const unusedCount = await tx.$count(
+      images,
+      and(eq(images.userId, userId), isNotNull(images.expiresAt)),
+    );
+    if (unusedCount >= MAX_UNUSED_IMAGES) {
+      throw new ApiError('limit_reached', 'You’ve sent too many photos today. Try again tomorrow.');
+    }
+    await tx.insert(images).values({ id, userId, expiresAt: sql`now() + interval '1 day'` });
+  });
+  await callService(settings, 'images', () => imageStore.putImage(userId, id, jpeg));
+
+  if ((await db.$count(accounts, eq(accounts.id, userId))) === 0) {
+    await eraseAgain(dependencies, userId);
+    throw new ApiError('account_deleted');
+  }
+  return id;
+}
+
+export async function registerImageRoutes(app: App, dependencies: Dependencies): Promise<void> {
+  // In its own scope, so that no other route accepts multipart bodies.
+  await app.register(async (uploads: App) => {
+    await uploads.register(multipart, {
+      limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 4, fieldSize: 1024 },
+    });
+    uploads.post(
+      '/images',
+      {
+        schema: {
+          summary: `Upload a JPEG as the multipart field "${FILE_FIELD}"`,
+          consumes: ['multipart/form-data'],
+          response: { 200: uploadResponseSchema },
+        },
+      },
+      async (request) => {
+        const upload = await readUpload(request);
+        if (!upload)
+          throw new ApiError(
+            'invalid_request',
+            `Send the photo as the multipart field "${FILE_FIELD}".`,
+          );
+        return { id: await storeImage(dependencies, request.userId, await normalizeJpeg(upload)) };
+      },
+    );
+  });
+
+  app.get(
+    '/images/:id',
+    {
+      schema: {
+        summary: 'Fetch one of the account’s photos',
+        params: z.object({ id: imageRefSchema }),
+      },
+    },
+    async ({ userId, params }, reply) => {
+      await assertImageExists(dependencies.db, userId, params.id);
+      const jpeg = await readImage(dependencies, userId, params.id);
+      // The app keeps its own copy, which it can delete. An HTTP cache would outlive the account.
+      return reply.type('image/jpeg').header('cache-control', 'no-store').send(jpeg);
+    },
+  );
+}

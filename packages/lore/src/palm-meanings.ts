@@ -1,0 +1,101 @@
+import type { Element, ElementRelation } from '@fsf/metaphysics';
+
+/** `observation` completes "The heart line …". `epithet` and `act` go into the reading's frame. */
+export const COURSE_MEANINGS = {
+  straight: {
+    observation: 'runs straight across the palm',
+    meaning: 'That marks affection shown by deeds more than words, and slow to change once given.',
+    epithet: 'steady heart',
+    act: 'Tell one person, in plain words, what you usually show by doing things for them.',
+  },
+  curved: {
+    observation: 'curves up towards the fingers',
+    meaning: 'That marks warmth that shows on the face, and a readiness to make the first move.',
+    epithet: 'open heart',
+    act: 'Let someone else go first this week: ask a question, and wait for the whole answer.',
+  },
+  level: {
+    observation: 'keeps a level course',
+    meaning: 'Such a mind likes evidence, and trusts a plan once it has been tried.',
+    epithet: 'practical mind',
+    act: 'Take one walk this week without a destination, and see what comes to mind.',
+  },
+  sloping: {
+    observation: 'slopes towards the heel of the hand',
+    meaning: 'Such a mind works in pictures, and often reaches the answer before the reasons.',
+    epithet: 'inventive mind',
+    act: 'Choose one idea that keeps returning, and write down its first step tonight.',
+  },
+  close: {
+    observation: 'keeps close to the thumb',
+    meaning: 'Strength returns in familiar places, among a few well-known people.',
+    epithet: 'love of home',
+    act: 'Keep one evening this week free, and spend it at home.',
+  },
+  wide: {
+    observation: 'sweeps wide into the palm',
+    meaning: 'Strength returns through movement, company and a change of scene.',
+    epithet: 'roving spirit',
+    act: 'Go somewhere nearby that you have never been, and take a friend.',
+  },
+  upright: {
+    observation: 'rises upright',
+    meaning: 'Tradition reads a path chosen for oneself and built up one step at a time.',
+    epithet: 'settled purpose',
+    act: 'Give the first hour of tomorrow to the work that matters most.',
+  },
+  leaning: {
+    observation: 'rises at a slant',
+    meaning: 'Tradition reads a path opened by other people, through meetings and introductions.',
+    epithet: 'gift for allies',
+    act: 'Write a few lines of thanks to someone who once opened a door.',
+  },
+};
+
+export const LENGTH_NAMES = { short: 'short', medium: 'of middling length', long: 'long' };
+
+export const LENGTH_MEANINGS = {
+  heart: {
+    short: 'Love is kept for a small circle.',
+    medium: 'Giving and receiving come about equally easily.',
+    long: 'Much is given, and much is hoped for in return.',
+  },
+  head: {
+    short: 'Decisions come quickly, and are seldom reopened.',
+    medium: 'A question is weighed, then let go.',
+    long: 'A question is turned over until every side has been seen.',
+  },
+  life: {
+    short: 'Length speaks of pace, never of years: effort comes in bursts, with rests between.',
+    medium: 'Length speaks of pace, never of years: work and rest keep an even rhythm.',
+    long: 'Length speaks of pace, never of years: there is patience here for slow undertakings.',
+  },
+  fate: {
+    short: 'Purpose gathers around one chapter at a time.',
+    medium: 'A main thread holds, with room to change course.',
+    long: 'One thread runs through many kinds of work.',
+  },
+};
+
+export const HAND_SHAPE_MEANINGS: Record<Element, string> = {
+  wood: 'It belongs to the scholar, who keeps growing and wants to know why.',
+  fire: 'It belongs to the one who begins things, quick to kindle and quick to share.',
+  earth: 'It belongs to the keeper, who finishes what is started and can be leaned on.',
+  metal: 'It belongs to the fair judge, who likes order and keeps a promise.',
+  water: 'It belongs to the go-between, who finds a way round what cannot be pushed through.',
+};
+
+/** Keyed by the relation of the hand's element to the year element. */
+export const SHAPE_RELATION_MEANINGS: Record<
+  ElementRelation,
+  (hand: string, year: string) => string
+> = {
+  same: (hand) => `Your year is ${hand} too, so the way you work and what you want agree.`,
+  generates: (hand, year) => `${hand} feeds your ${year} year: working in this way restores you.`,
+  generatedBy: (hand, year) =>
+    `Your ${year} year feeds ${hand}: you pour yourself into what you do, so plan your rests.`,
+  controls: (hand, year) =>
+    `${hand} checks your ${year} year: your habits keep your nature in proportion.`,
+  controlledBy: (hand, year) =>
+    `Your ${year} year shapes ${hand}: this gift does best when you give it a task.`,
+};

@@ -1,0 +1,128 @@
+import {
+  getElementRelation,
+  getItemAt,
+  PALM_LINES,
+  type DerivedChart,
+  type MeasuredHand,
+  type Palace,
+  type PalmLine,
+} from '@fsf/metaphysics';
+import type { Explanation } from './explanation';
+import { addArticle, ELEMENT_NAMES, formatList, formatYearSign } from './names';
+import { HAND_SHAPE_DESCRIPTIONS, PALACE_LORE, PALM_LINE_LORE, PALM_SECTIONS } from './palm';
+import {
+  COURSE_MEANINGS,
+  HAND_SHAPE_MEANINGS,
+  LENGTH_MEANINGS,
+  LENGTH_NAMES,
+  SHAPE_RELATION_MEANINGS,
+} from './palm-meanings';
+
+function getClearLines({ traits }: MeasuredHand) {
+  return PALM_LINES.flatMap((line) => {
+    const trait = traits.lines[line];
+    return trait ? [{ line, ...trait, ...COURSE_MEANINGS[trait.course] }] : [];
+  });
+}
+
+function formatPalace(palace: Palace): string {
+  return `${PALACE_LORE[palace].name}, the palace of ${PALACE_LORE[palace].subject}`;
+}
+
+function describeMeasurement(hand: MeasuredHand, line: PalmLine): string {
+  const trait = hand.traits.lines[line];
+  if (trait)
+    return `The ${line} line is ${LENGTH_NAMES[trait.length]} and ${COURSE_MEANINGS[trait.course].observation}.`;
+  return hand.usesStoredTraits
+    ? `The ${line} line was not clear in the first photo of this hand.`
+    : `The ${line} line is not clear in this photo.`;
+}
+
+function describeLine(hand: MeasuredHand, line: PalmLine): string {
+  const trait = hand.traits.lines[line];
+  const meaning = trait
+    ? `${COURSE_MEANINGS[trait.course].meaning} ${LENGTH_MEANINGS[line][trait.length]}`
+    : 'Nothing is read into that: fine lines often show only in light from the side.';
+  return `${describeMeasurement(hand, line)} ${meaning}`;
+}
+
+function describeOverview(chart: DerivedChart, hand: MeasuredHand): string {
+  const lines = getClearLines(hand);
+  const shape = addArticle(`${ELEMENT_NAMES[hand.traits.shape]} hand`);
+  const subject = hand.isOwnHand
+    ? `You are ${addArticle(formatYearSign(chart))} with ${shape}`
+    : `This is ${shape}`;
+  const lineNames = formatList(lines.map(({ line }) => line));
+  const epithets = formatList(lines.map(({ epithet }) => addArticle(epithet)));
+  return `${subject}. Its ${lineNames} lines speak of ${epithets}.`;
+}
+
+function describeMounts(chart: DerivedChart, hand: MeasuredHand): string {
+  const endings = getClearLines(hand).map(
+    ({ line, endPalace }) => `The ${line} line leads to ${formatPalace(endPalace)}.`,
+  );
+  const ownPalace =
+    hand.kuaPalace &&
+    `As Kua ${chart.kua}, your own is ${formatPalace(hand.kuaPalace)}, ${PALACE_LORE[hand.kuaPalace].location}.`;
+  return [
+    'A line carries its qi to the palace where it ends.',
+    ...endings,
+    ...(ownPalace ? [ownPalace] : []),
+  ].join(' ');
+}
+
+function describeShape(
+  chart: DerivedChart,
+  { isOwnHand, traits: { shape } }: MeasuredHand,
+): string {
+  const meaning = `${HAND_SHAPE_DESCRIPTIONS[shape]} is the ${ELEMENT_NAMES[shape]} shape. ${HAND_SHAPE_MEANINGS[shape]}`;
+  if (!isOwnHand) return meaning;
+  const describeRelation = SHAPE_RELATION_MEANINGS[getElementRelation(shape, chart.yearElement)];
+  return `${meaning} ${describeRelation(ELEMENT_NAMES[shape], ELEMENT_NAMES[chart.yearElement])}`;
+}
+
+/** What tradition says of the measured traits. The same traits always give the same text. */
+export function composePalmSections(chart: DerivedChart, hand: MeasuredHand) {
+  const lines = getClearLines(hand);
+  const leadingLine = lines.find(({ length }) => length === 'long') ?? getItemAt(lines, 0);
+  const headline = lines
+    .slice(0, 2)
+    .map(({ epithet }) => addArticle(epithet))
+    .join(', ')
+    .replace(/^a/, 'A');
+  const texts = {
+    overview: describeOverview(chart, hand),
+    heart: describeLine(hand, 'heart'),
+    head: describeLine(hand, 'head'),
+    life: describeLine(hand, 'life'),
+    fate: describeLine(hand, 'fate'),
+    mounts: describeMounts(chart, hand),
+    shape: describeShape(chart, hand),
+    action: leadingLine.act,
+  };
+  return PALM_SECTIONS.map(({ key, title }) => ({
+    key,
+    title: key === 'overview' ? headline : title,
+    text: texts[key],
+  }));
+}
+
+export function explainPalmLine(hand: MeasuredHand, line: PalmLine): Explanation {
+  const { classicalName, subject } = PALM_LINE_LORE[line];
+  const source = hand.usesStoredTraits ? 'the first photo of this hand' : 'this photo';
+  return {
+    title: `Why this reading of the ${line} line?`,
+    summary: describeMeasurement(hand, line),
+    points: [
+      {
+        title: 'What was measured',
+        text: `The crease was looked for in ${source}. Its length and course are judged against the size of the palm, and only if it stands out from the skin around it.`,
+      },
+      {
+        title: `The ${classicalName}`,
+        text: `Chinese palmistry reads this line for ${subject}.`,
+        term: 'palmLines',
+      },
+    ],
+  };
+}

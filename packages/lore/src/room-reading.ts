@@ -1,0 +1,115 @@
+import {
+  getElementBalance,
+  getElementRelation,
+  getItemAt,
+  getRelatedElement,
+  SECTOR_LIFE_AREAS,
+  type ClutterLevel,
+  type DerivedChart,
+  type PhotoRoomType,
+  type RoomChart,
+  type RoomSector,
+} from '@fsf/metaphysics';
+import { LIFE_AREA_LORE } from './bagua';
+import { ELEMENT_LORE } from './elements';
+import { addArticle, ELEMENT_NAMES, formatList, formatSector, SECTOR_NAMES } from './names';
+import { PHOTO_ROOM_NAMES, PRIORITY_SECTIONS } from './room';
+import { describeRoomPriority } from './room-priorities';
+import { STAR_LORE } from './stars';
+
+const CLUTTER_DESCRIPTIONS: Record<ClutterLevel, string> = {
+  tidy: 'It looks calm, with space for qi to move.',
+  lived_in: 'It looks lived-in, with a few places where qi lingers.',
+  crowded: 'It looks busy, so qi has to pick its way through.',
+};
+
+/** What belongs in a sector that suits the seeker, and in one that does not. */
+const PLACEMENTS: Record<PhotoRoomType, { good: string; caution: string }> = {
+  bedroom: { good: 'the bed or a reading chair', caution: 'the wardrobe' },
+  living_room: { good: 'your usual seat', caution: 'shelves or a cabinet' },
+  kitchen: { good: 'the worktop that you use most', caution: 'cupboards and the bin' },
+  dining_room: { good: 'your own chair', caution: 'the sideboard' },
+  office: { good: 'the desk', caution: 'files and the printer' },
+  bathroom: { good: 'the things that you use each morning', caution: 'the laundry basket' },
+  entrance: { good: 'a bench and your keys', caution: 'shoes and umbrellas' },
+};
+
+function describeOverview({ contents, view }: RoomChart): string {
+  const items = contents.items.map(({ furnishing }) => addArticle(furnishing));
+  const directions = view.map(({ direction }) => formatSector(direction));
+  return [
+    items.length > 0
+      ? `This room has ${formatList(items)}.`
+      : 'No furniture could be made out in this room.',
+    CLUTTER_DESCRIPTIONS[contents.clutter],
+    directions.length > 0
+      ? `The photo looks into the ${formatList(directions)}.`
+      : 'Without a facing, nothing in the photo is placed in a sector.',
+  ].join(' ');
+}
+
+function describePalette(
+  { yearElement }: DerivedChart,
+  { contents: { palette } }: RoomChart,
+): string {
+  const { strongest } = getElementBalance(palette);
+  const room = ELEMENT_NAMES[strongest];
+  const own = ELEMENT_NAMES[yearElement];
+  const support = getRelatedElement(yearElement, 'generatedBy');
+  const remedy = `A little ${getItemAt(ELEMENT_LORE[support].colors, 0).name} brings in ${ELEMENT_NAMES[support]}, which feeds you.`;
+  const verdicts = {
+    same: 'That is your own element, so the room already feels like you.',
+    generates: `${room} feeds your ${own}, so keep these colours.`,
+    generatedBy: `${room} draws on your ${own}. ${remedy}`,
+    controls: `${room} checks your ${own}. ${remedy}`,
+    controlledBy: `Your ${own} works to hold ${room} in check. ${remedy}`,
+  };
+  const verdict = verdicts[getElementRelation(strongest, yearElement)];
+  return `${room} colours fill ${palette[strongest]}% of the photo, and bring ${ELEMENT_LORE[strongest].quality}. ${verdict}`;
+}
+
+function describePlacement(
+  roomType: PhotoRoomType,
+  { star, starRating, isGoodDirection }: RoomSector,
+): string {
+  const { cure } = STAR_LORE[star];
+  if (isGoodDirection === undefined) return `Leave the middle of the floor open. ${cure}`;
+  if (!isGoodDirection)
+    return `It isn’t one of your directions, so give it to ${PLACEMENTS[roomType].caution}. ${cure}`;
+  if (starRating === 'caution')
+    return `The direction suits you, but let it rest this year. ${cure}`;
+  return `The direction suits you, so it’s a place for ${PLACEMENTS[roomType].good}. ${cure}`;
+}
+
+function composeSectorSection(roomType: PhotoRoomType, roomSector: RoomSector) {
+  const { sector, element, star, furnishings } = roomSector;
+  const lifeArea = LIFE_AREA_LORE[SECTOR_LIFE_AREAS[sector]].name;
+  const occupants = [
+    ...furnishings.map((furnishing) => `the ${furnishing}`),
+    `star ${star}, the star of ${STAR_LORE[star].theme}`,
+  ];
+  return {
+    key: sector,
+    title: `${SECTOR_NAMES[sector]} · ${lifeArea}`,
+    text: `This ${ELEMENT_NAMES[element]} sector holds ${formatList(occupants)}. ${describePlacement(roomType, roomSector)}`,
+  };
+}
+
+/** What tradition says of this room for this seeker, keyed like `ROOM_SECTIONS`. */
+export function composeRoomSections(chart: DerivedChart, room: RoomChart) {
+  const leadingElement = ELEMENT_NAMES[getElementBalance(room.contents.palette).strongest];
+  const prioritySections = room.priorities.map((priority, index) => {
+    const { title, text } = describeRoomPriority(priority);
+    return { key: getItemAt(PRIORITY_SECTIONS, index).key, title, text };
+  });
+  return [
+    {
+      key: 'overview',
+      title: `A ${PHOTO_ROOM_NAMES[room.roomType].toLowerCase()} led by ${leadingElement}`,
+      text: describeOverview(room),
+    },
+    ...prioritySections,
+    { key: 'palette', title: 'Colours and elements', text: describePalette(chart, room) },
+    ...room.sectors.map((sector) => composeSectorSection(room.roomType, sector)),
+  ];
+}
