@@ -190,6 +190,9 @@ describe('ads', () => {
 describe('Sentry', () => {
   const MARKER = 'zq7marker';
 
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+  afterEach(() => jest.useRealTimers());
+
   test.each([
     ['the message', new TypeError(`Invalid name ${MARKER}`)],
     ['a message line that resembles a frame', new Error(`Text:\n    at ${MARKER} (/home:1:2)`)],

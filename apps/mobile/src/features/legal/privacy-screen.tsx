@@ -21,7 +21,7 @@ const PRIVACY_POLICY: LegalText = {
       title: 'Photos and hand measurements',
       paragraphs: [
         'We remove location and camera details from a palm or room photo before storing it. With your consent, our server measures the shape and lines of your hand. We use those measurements only for your readings, never to identify you.',
-        'A photo and its measurements are deleted when you delete the reading. The traits that we remember for a hand are deleted with its last reading, or when you withdraw consent. A photo that never became a reading is deleted within a day.',
+        'A photo and its measurements are deleted when you delete the reading. The traits that we remember for a hand are deleted with its last reading. Withdrawing consent deletes them and your palm readings. A photo that never became a reading is deleted after a day.',
       ],
     },
     {
