@@ -1,4 +1,6 @@
 import type { AlmanacActivity, AlmanacDay, LunarMansion, Officer } from '@fsf/metaphysics';
+import { formatLunarDate } from './dates';
+import { formatPillar } from './names';
 
 interface OfficerLore {
   name: string;
@@ -148,4 +150,9 @@ export function formatAvoids({ avoids, restriction }: AlmanacDay): string {
   if (restriction === 'unlisted') names.push('other big undertakings');
   if (restriction === 'everything') names.push('any big undertaking');
   return formatEntries(names);
+}
+
+/** "Fire Dog day · Lunar month 11, day 30". */
+export function formatAlmanacDate({ pillar, lunar }: AlmanacDay): string {
+  return `${formatPillar(pillar)} day · Lunar ${formatLunarDate(lunar).toLowerCase()}`;
 }

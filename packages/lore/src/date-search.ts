@@ -9,7 +9,8 @@ import { describeObjection } from './date-objections';
 import { describeFactor, listNeutralPoints } from './date-factors';
 import { formatDay, formatDayAndMonth } from './dates';
 import type { Explanation } from './explanation';
-import type { NamedPerson } from './named-person';
+import { formatPerson, type NamedPerson } from './named-person';
+import { formatList } from './names';
 
 export const DATE_ACTIVITY_NAMES: Record<DateActivity, string> = {
   wedding: 'Wedding',
@@ -49,6 +50,15 @@ export function explainDateVerdict(
       ...listNeutralPoints(verdict, people),
     ],
   };
+}
+
+export function formatDateCount(dateCount: number): string {
+  if (dateCount === 0) return 'No day passes';
+  return dateCount === 1 ? '1 day passes' : `${dateCount} days pass`;
+}
+
+export function formatParticipants(people: readonly NamedPerson[]): string {
+  return people.length > 0 ? `For ${formatList(people.map(formatPerson))}` : 'By the almanac alone';
 }
 
 export function formatRelaxation(relaxation: Relaxation, people: readonly NamedPerson[]): string {

@@ -1,15 +1,15 @@
 import type { CalendarDay } from './calendar-day';
 import { createRange } from './cycle';
+import { STARS, type Star } from './flying-stars';
 import { createRandom, pickDistinct } from './random';
 
-function pickSortedNumbers(seed: string, poolMax: number, count: number): number[] {
-  const numbers = pickDistinct(createRange(1, poolMax), count, createRandom(seed));
-  return numbers.sort((first, second) => first - second);
+function pickSorted<Value extends number>(pool: readonly Value[], count: number, seed: string) {
+  return pickDistinct(pool, count, createRandom(seed)).sort((first, second) => first - second);
 }
 
 /** Three distinct numbers from 1 to 9, ascending. */
-export function getLuckyNumbers(birthDate: CalendarDay, date: CalendarDay): number[] {
-  return pickSortedNumbers(`lucky:${birthDate}:${date}`, 9, 3);
+export function getLuckyNumbers(birthDate: CalendarDay, date: CalendarDay): Star[] {
+  return pickSorted(STARS, 3, `lucky:${birthDate}:${date}`);
 }
 
 /** `picks` distinct numbers from 1 to `poolMax`, ascending. */
@@ -18,5 +18,6 @@ export function getLotteryPicks(
   date: CalendarDay,
   { poolMax, picks }: { poolMax: number; picks: number },
 ): number[] {
-  return pickSortedNumbers(`lottery:${birthDate}:${date}:${poolMax}:${picks}`, poolMax, picks);
+  const seed = `lottery:${birthDate}:${date}:${poolMax}:${picks}`;
+  return pickSorted(createRange(1, poolMax), picks, seed);
 }

@@ -1,5 +1,6 @@
 import { DATE_ACTIVITY_NAMES } from '@fsf/lore/date-search';
 import { addDays, countDaysBetween, type CalendarDay, type DateActivity } from '@fsf/metaphysics';
+import type { Href } from 'expo-router';
 
 import { useRecords } from './records';
 import { useToday } from './today';
@@ -31,4 +32,9 @@ export function useUpcomingDates(): SavedDate[] {
   const today = useToday();
   const lastDate = addDays(today, UPCOMING_DAY_COUNT);
   return useSavedDates().filter(({ date }) => date >= today && date <= lastDate);
+}
+
+/** The screen that explains, exports and removes a saved date. */
+export function getSavedDateHref({ date, activity, personIds }: SavedDate): Href {
+  return { pathname: '/find-date/day', params: { date, activity, personIds: personIds.join() } };
 }

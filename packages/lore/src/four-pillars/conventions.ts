@@ -7,7 +7,7 @@ import {
   type YearDisagreement,
 } from '@fsf/metaphysics';
 import { formatDayAndMonth, formatTime } from '../dates';
-import { formatPillar } from '../names';
+import { formatList, formatPillar } from '../names';
 
 export const PILLAR_POSITION_NAMES: Record<PillarPosition, string> = {
   year: 'Year',
@@ -38,6 +38,10 @@ export const CONVENTION_LORE: Record<Convention, { title: string; text: string }
     text: 'Some schools start the new day with the Rat hour. This calculator turns the day at midnight.',
   },
 };
+
+export function describeChangedPositions(positions: readonly PillarPosition[]): string {
+  return `It changes the ${formatList(positions)}.`;
+}
 
 function formatBirthYear({ pillar, kua }: BirthYear): string {
   return kua ? `${formatPillar(pillar)}, Kua ${kua}` : formatPillar(pillar);

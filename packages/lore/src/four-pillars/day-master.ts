@@ -66,19 +66,19 @@ export const DAY_MASTER_LORE: Record<Stem, { image: string; portrait: string }> 
   },
 };
 
-export const STRENGTH_LORE: Record<Strength, { name: string; reading: string }> = {
+export const STRENGTH_LORE: Record<Strength, { headline: string; reading: string }> = {
   weak: {
-    name: 'Weak',
+    headline: 'A weak day master',
     reading:
       'The rest of the chart asks more of the day master than it gives. That is no flaw of character: it does best with good allies and time to refill.',
   },
   balanced: {
-    name: 'Balanced',
+    headline: 'A balanced day master',
     reading:
       'The chart gives the day master about as much as it asks. It adapts easily, and gains most from what is scarce.',
   },
   strong: {
-    name: 'Strong',
+    headline: 'A strong day master',
     reading:
       'The day master is well supplied by the rest of the chart. It does best with something to make, look after or answer to.',
   },

@@ -1,4 +1,4 @@
-import type { CalendarDay } from '../calendar-day';
+import { isValidDay, type CalendarDay } from '../calendar-day';
 import table from './calendar.generated.json';
 
 export interface CalendarYear {
@@ -19,6 +19,10 @@ export const ALMANAC_RANGE: { from: CalendarDay; to: CalendarDay } = {
   from: '1900-01-01',
   to: '2100-12-31',
 };
+
+export function isAlmanacDate(text: string): boolean {
+  return isValidDay(text) && text >= ALMANAC_RANGE.from && text <= ALMANAC_RANGE.to;
+}
 
 export function assertInAlmanacRange(date: CalendarDay): void {
   const { from, to } = ALMANAC_RANGE;

@@ -6,8 +6,8 @@ import { CHINA_OFFSET_SECONDS, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../cloc
 import { calculateKua, KUA_YEAR_RANGE, type Kua } from '../kua';
 import { getCyclePillar, getDayCycleIndex, getYearPillar, type Pillar } from '../pillar';
 import { getBirthPillars, type BirthDetails, type TimeBasis } from './birth-details';
-import { PILLAR_POSITIONS, type PillarPosition, type Pillars } from './day-master';
 import { getYearAndMonth } from './four-pillars';
+import { PILLAR_POSITIONS, type PillarPosition, type Pillars } from './positions';
 
 const CONVENTIONS = ['lunarNewYear', 'chinaTime', 'solarTime', 'clockTime', 'dayAt23'] as const;
 export type Convention = (typeof CONVENTIONS)[number];
@@ -57,11 +57,11 @@ export interface YearDisagreement {
   byInstant: BirthYear;
 }
 
-/** Both years, if the fixed 4 February and the true instant of Li Chun disagree on this birth. */
+/** Both years, if the fixed 4 February and the true instant of Li Chun are known to disagree. */
 export function findYearDisagreement(person: BirthDetails): YearDisagreement | undefined {
   const chineseYear = getChineseYear(person.birthDate);
-  const { solarYear } = getBirthPillars(person);
-  if (chineseYear === solarYear) return undefined;
+  const { solarYear, other } = getBirthPillars(person);
+  if (other || chineseYear === solarYear) return undefined;
   const getBirthYear = (year: number): BirthYear => ({
     pillar: getYearPillar(year),
     kua:

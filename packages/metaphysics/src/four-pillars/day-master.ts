@@ -6,14 +6,9 @@ import {
   type Element,
   type ElementRelation,
 } from '../elements';
-import type { Pillar } from '../pillar';
 import { getStemElement, type Branch, type Stem } from '../stems-branches';
-import type { FourPillars } from './four-pillars';
+import { listPillars, type PillarPosition, type Pillars } from './positions';
 import { HIDDEN_STEMS } from './ten-gods';
-
-export const PILLAR_POSITIONS = ['year', 'month', 'day', 'hour'] as const;
-export type PillarPosition = (typeof PILLAR_POSITIONS)[number];
-export type Pillars = Pick<FourPillars, PillarPosition>;
 
 export const STRENGTHS = ['weak', 'balanced', 'strong'] as const;
 export type Strength = (typeof STRENGTHS)[number];
@@ -47,14 +42,6 @@ const HELPFUL_RELATIONS: Record<'weak' | 'strong', readonly ElementRelation[]> =
   weak: ['generatedBy', 'same'],
   strong: ['generates', 'controls', 'controlledBy'],
 };
-
-/** The pillars that are known, in the order of `PILLAR_POSITIONS`. */
-export function listPillars(pillars: Pillars): { position: PillarPosition; pillar: Pillar }[] {
-  return PILLAR_POSITIONS.flatMap((position) => {
-    const pillar = pillars[position];
-    return pillar ? [{ position, pillar }] : [];
-  });
-}
 
 function weighHiddenStems(branch: Branch, branchWeight: number) {
   const stems = HIDDEN_STEMS[branch];

@@ -8,7 +8,8 @@ import {
   type Branch,
   type BranchRelation,
 } from '../stems-branches';
-import { analyzeDayMaster, listPillars, type PillarPosition, type Pillars } from './day-master';
+import { analyzeDayMaster } from './day-master';
+import { listPillars, type PillarPosition, type Pillars } from './positions';
 import { getTenGod, type TenGod } from './ten-gods';
 
 export interface BranchContact {

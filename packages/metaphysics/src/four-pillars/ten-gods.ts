@@ -1,5 +1,6 @@
 import { getElementRelation, type ElementRelation } from '../elements';
 import { getStemElement, getStemPolarity, type Branch, type Stem } from '../stems-branches';
+import { listPillars, type Pillars } from './positions';
 
 /** The stems hidden in each branch, the main one first. */
 export const HIDDEN_STEMS: Record<Branch, readonly Stem[]> = {
@@ -32,4 +33,12 @@ export function getTenGod(dayMaster: Stem, stem: Stem): TenGod {
   const gods = TEN_GODS[getElementRelation(getStemElement(dayMaster), getStemElement(stem))];
   const hasSamePolarity = getStemPolarity(dayMaster) === getStemPolarity(stem);
   return hasSamePolarity ? gods.samePolarity : gods.oppositePolarity;
+}
+
+/** The distinct ten gods of a chart's stems and hidden stems, apart from the day master itself. */
+export function listTenGods(pillars: Pillars): TenGod[] {
+  const stems = listPillars(pillars).flatMap(({ position, pillar: { stem, branch } }) =>
+    position === 'day' ? HIDDEN_STEMS[branch] : [stem, ...HIDDEN_STEMS[branch]],
+  );
+  return [...new Set(stems.map((stem) => getTenGod(pillars.day.stem, stem)))];
 }

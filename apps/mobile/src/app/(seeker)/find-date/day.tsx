@@ -1,0 +1,1 @@
+export { DateVerdictScreen as default } from '../../../features/find-date/date-verdict-screen';

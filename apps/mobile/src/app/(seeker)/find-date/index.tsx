@@ -1,0 +1,1 @@
+export { FindDateScreen as default } from '../../../features/find-date/find-date-screen';

@@ -1,0 +1,1 @@
+export { FourPillarsScreen as default } from '../../features/four-pillars/four-pillars-screen';

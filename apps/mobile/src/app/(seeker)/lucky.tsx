@@ -1,0 +1,1 @@
+export { LuckyScreen as default } from '../../features/lucky/lucky-screen';

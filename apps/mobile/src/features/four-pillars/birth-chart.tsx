@@ -1,0 +1,78 @@
+import { DAY_MASTER_LORE } from '@fsf/lore/four-pillars/day-master';
+import { formatStem } from '@fsf/lore/names';
+import {
+  getBirthPillars,
+  getChineseYear,
+  getChineseYearRange,
+  getYearPillar,
+  type TimeBasis,
+} from '@fsf/metaphysics';
+import { useState } from 'react';
+
+import type { BirthPerson } from '../../data/birth-people';
+import { useToday } from '../../data/today';
+import { Reading } from '../../ui/reading';
+import { Section } from '../../ui/section';
+import { Segmented } from '../../ui/segmented';
+import { Stack } from '../../ui/stack';
+import { Term } from '../../ui/term';
+import { Text } from '../../ui/text';
+import { BirthNotices } from './birth-notices';
+import { CalculationSection } from './calculation-section';
+import { ElementSection } from './element-section';
+import { InfluencePanel } from './influence-panel';
+import { LuckTimeline } from './luck-timeline';
+import { PillarTable } from './pillar-table';
+import { StrengthSection } from './strength-section';
+import { TenGodList } from './ten-god-list';
+
+const VIEWS = [
+  { value: 'plain', label: 'Plain words' },
+  { value: 'classical', label: 'Classical table' },
+] as const;
+
+export function BirthChart({ person }: { person: BirthPerson }) {
+  const today = useToday();
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('plain');
+  const [timeBasis, setTimeBasis] = useState<TimeBasis>('solar');
+  const pillars = getBirthPillars(person, timeBasis);
+  const { image, portrait } = DAY_MASTER_LORE[pillars.day.stem];
+  const chineseYear = getChineseYear(today);
+
+  return (
+    <>
+      <Stack align="center">
+        <Text variant="title" align="center">
+          {image}
+        </Text>
+        <Term term="dayMaster">{`${formatStem(pillars.day.stem)} day master`}</Term>
+      </Stack>
+      <Reading align="center">{portrait}</Reading>
+      <Segmented label="View" options={VIEWS} value={view} onChange={setView} />
+      <PillarTable pillars={pillars} isClassical={view === 'classical'} />
+      {view === 'classical' && <TenGodList pillars={pillars} />}
+      <BirthNotices person={person} pillars={pillars} />
+      <StrengthSection person={person} pillars={pillars} />
+      <ElementSection pillars={pillars} />
+      <Section title="This year">
+        <InfluencePanel
+          birth={pillars}
+          pillar={getYearPillar(chineseYear)}
+          subject={String(chineseYear)}
+          range={getChineseYearRange(chineseYear)}
+        />
+      </Section>
+      <Section title="Ten years at a time" right={<Term term="luckPillars" />}>
+        {person.gender ? (
+          <LuckTimeline pillars={pillars} gender={person.gender} today={today} />
+        ) : (
+          <Text color="secondary">
+            The order of the luck pillars depends on gender. Add it to the birth details below to
+            see them.
+          </Text>
+        )}
+      </Section>
+      <CalculationSection person={person} timeBasis={timeBasis} onTimeBasisChange={setTimeBasis} />
+    </>
+  );
+}

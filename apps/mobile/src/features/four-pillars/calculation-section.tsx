@@ -1,0 +1,60 @@
+import { formatDay } from '@fsf/lore/dates';
+import { describeSolarTime } from '@fsf/lore/four-pillars/conventions';
+import { getBirthPillars, type TimeBasis } from '@fsf/metaphysics';
+import { useState } from 'react';
+
+import type { BirthPerson } from '../../data/birth-people';
+import { Divider } from '../../ui/divider';
+import { ListRow } from '../../ui/list-row';
+import { Panel } from '../../ui/panel';
+import { Section } from '../../ui/section';
+import { Sheet } from '../../ui/sheet';
+import { Stack } from '../../ui/stack';
+import { SwitchRow } from '../../ui/switch-row';
+import { SPACING } from '../../ui/theme';
+import { ConventionCharts } from './convention-charts';
+import { editBirthDetails } from './edit-birth-details';
+
+const CONVENTIONS_TITLE = 'Why does another calculator differ?';
+
+type Props = {
+  person: BirthPerson;
+  timeBasis: TimeBasis;
+  onTimeBasisChange: (timeBasis: TimeBasis) => void;
+};
+
+export function CalculationSection({ person, timeBasis, onTimeBasisChange }: Props) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { birthDate, birthTime, birthplace } = person;
+
+  return (
+    <Section title="How it is worked out">
+      <Panel isFlush>
+        <ListRow
+          title="Birth details"
+          subtitle={[
+            formatDay(birthDate),
+            birthTime ?? 'time unknown',
+            birthplace?.name ?? 'place unknown',
+          ].join(' · ')}
+          onPress={() => editBirthDetails(person)}
+        />
+        {birthTime && birthplace ? (
+          <Stack gap="sm" style={{ paddingBottom: SPACING.sm }}>
+            <Divider />
+            <SwitchRow
+              label="Use true solar time"
+              hint={describeSolarTime(getBirthPillars(person, 'solar'), birthTime)}
+              value={timeBasis === 'solar'}
+              onChange={(isSolar) => onTimeBasisChange(isSolar ? 'solar' : 'clock')}
+            />
+          </Stack>
+        ) : null}
+        <ListRow hasDivider title={CONVENTIONS_TITLE} onPress={() => setIsSheetOpen(true)} />
+      </Panel>
+      <Sheet isOpen={isSheetOpen} title={CONVENTIONS_TITLE} onClose={() => setIsSheetOpen(false)}>
+        <ConventionCharts person={person} timeBasis={timeBasis} />
+      </Sheet>
+    </Section>
+  );
+}

@@ -1,0 +1,54 @@
+import { WEEKDAY_NAMES } from '@fsf/lore/dates';
+import {
+  countDaysInMonth,
+  createDay,
+  createRange,
+  getWeekday,
+  parseDay,
+  WEEKDAYS,
+  type CalendarDay,
+} from '@fsf/metaphysics';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Grid } from '../../ui/grid';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
+
+type Props = { dateInMonth: CalendarDay; renderDay: (date: CalendarDay) => ReactNode };
+
+/** Weeks start on Monday. With large text, `Grid` is a list and needs no headings or blanks. */
+export function MonthGrid({ dateInMonth, renderDay }: Props) {
+  const isList = useLargeText();
+  const { year, month } = parseDay(dateInMonth);
+  const blankCount = WEEKDAYS.indexOf(getWeekday(createDay({ year, month, day: 1 })));
+
+  return (
+    // Cells pad themselves, so that the gaps between them are touchable.
+    <View
+      role="radiogroup"
+      aria-label="Days of the month"
+      style={{ marginHorizontal: -SPACING.xs / 2 }}
+    >
+      <Grid columnCount={7} gap="none">
+        {!isList &&
+          WEEKDAYS.map((weekday) => (
+            <Text
+              key={weekday}
+              variant="label"
+              align="center"
+              aria-hidden
+              style={{ marginBottom: SPACING.xs }}
+            >
+              {WEEKDAY_NAMES[weekday].charAt(0)}
+            </Text>
+          ))}
+        {!isList && createRange(1, blankCount).map((index) => <View key={index} />)}
+        {createRange(1, countDaysInMonth(year, month)).map((day) => (
+          <View key={day}>{renderDay(createDay({ year, month, day }))}</View>
+        ))}
+      </Grid>
+    </View>
+  );
+}
