@@ -48,7 +48,7 @@ export interface Station {
   isCore: boolean;
 }
 
-function getBezierPoint([p0, p1, p2, p3]: Corridor['spine'], t: number): Point {
+export function getBezierPoint([p0, p1, p2, p3]: Corridor['spine'], t: number): Point {
   function interpolate(axis: keyof Point): number {
     const s = 1 - t;
     return s ** 3 * p0[axis] + 3 * s * t * (s * p1[axis] + t * p2[axis]) + t ** 3 * p3[axis];
