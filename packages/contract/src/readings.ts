@@ -9,7 +9,7 @@ import { createTextSchema, daySchema, identifierSchema, timestampSchema } from '
 
 const cardNumbersSchema = z.array(z.int().min(1).max(64)).min(1).max(10);
 
-const spreadInputsSchema = z.strictObject({
+export const spreadInputsSchema = z.strictObject({
   question: createTextSchema(TEXT_LIMITS.question).optional(),
 });
 

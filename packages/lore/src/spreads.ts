@@ -151,6 +151,11 @@ export function findSpread(id: string | undefined): Spread | undefined {
   return SPREADS.find((spread) => spread.id === id);
 }
 
+/** For example "The Red Thread · 3 cards". */
+export function formatSpreadSummary({ title, cardCount }: Spread): string {
+  return `${title} · ${cardCount} ${cardCount === 1 ? 'card' : 'cards'}`;
+}
+
 /** The sections of a reading of `spread`, in order: one for each position, then three closing ones. */
 export function getSpreadSections(spread: Spread): { key: string; title: string }[] {
   return [

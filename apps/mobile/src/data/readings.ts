@@ -69,6 +69,8 @@ export function useRequestReading() {
         // The server may hold a failed or pending record, which History offers to retry.
         sync.requestSync();
       }
+      // The Paywall opens next, and must not find the product unlocked in an outdated cache.
+      if (hasErrorCode(error, 'purchase_required')) await refreshEntitlements(client);
       throw error;
     } finally {
       if (request.kind !== 'daily') void refreshEntitlements(client);

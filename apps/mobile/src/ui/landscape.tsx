@@ -2,10 +2,11 @@ import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { LANDSCAPE_IMAGES } from '../../assets/generated/cards';
-import { SEAL_COLORS } from './theme';
+import { RADII, SEAL_COLORS } from './theme';
 
 /** The size at which the cards are designed. Their other measures are in the same units. */
 export const ARTBOARD = { width: 300, height: 480 };
+export const THUMBNAIL_SIZE = 46;
 
 type Props = {
   /** The hexagram's number. */
@@ -35,7 +36,15 @@ export function Landscape({ number, cropTop = 0, cropHeight = ARTBOARD.height, s
   );
 }
 
+/** The square picture at the start of a list row. */
+export function LandscapeThumbnail({ number }: { number: number }) {
+  return (
+    <Landscape number={number} cropTop={85} cropHeight={ARTBOARD.width} style={styles.thumbnail} />
+  );
+}
+
 const styles = StyleSheet.create({
   frame: { width: '100%', overflow: 'hidden', backgroundColor: SEAL_COLORS.paper },
+  thumbnail: { width: THUMBNAIL_SIZE, borderRadius: RADII.cell },
   image: { position: 'absolute', width: '100%' },
 });

@@ -12,6 +12,8 @@ import { Seal } from './seal';
 import { RADII, SEAL_COLORS } from './theme';
 
 export const CARD_HEIGHT_RATIO = ARTBOARD.height / ARTBOARD.width;
+/** The width of a card that is the subject of its screen. */
+export const FULL_CARD_WIDTH = 230;
 
 /** Below this width the full lettering is illegible, so the card shows less of it, larger. */
 const MIN_DETAILED_WIDTH = 150;

@@ -1,0 +1,1 @@
+export { OracleScreen as default } from '../../../features/oracle/oracle-screen';

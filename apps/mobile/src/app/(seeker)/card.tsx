@@ -1,0 +1,1 @@
+export { DailyCardScreen as default } from '../../features/oracle/daily-card-screen';

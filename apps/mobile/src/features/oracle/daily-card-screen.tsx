@@ -1,0 +1,52 @@
+import { formatWeekdayAndDay } from '@fsf/lore/dates';
+import { useRouter } from 'expo-router';
+
+import { useDailyCard } from '../../data/daily-card';
+import { usePictureSharing } from '../../data/picture-sharing';
+import { CardHeading } from '../../ui/card-heading';
+import { CardPicture } from '../../ui/card-picture';
+import { NavBar } from '../../ui/nav-bar';
+import { FULL_CARD_WIDTH } from '../../ui/oracle-card';
+import { Reading } from '../../ui/reading';
+import { ReadingSections } from '../../ui/reading-sections';
+import { Screen } from '../../ui/screen';
+import { ShareButton } from '../../ui/share-button';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { CardKeywords } from './card-keywords';
+import { DailyFlipCard } from './daily-flip-card';
+
+export function DailyCardScreen() {
+  const router = useRouter();
+  const { date, cardNumber, reading } = useDailyCard();
+  const sharing = usePictureSharing(`card-${date}`);
+  const shareButton = reading && (
+    <ShareButton {...sharing}>
+      <CardPicture
+        number={cardNumber}
+        label={formatWeekdayAndDay(date)}
+        caption={reading.sections[0]?.text}
+      />
+    </ShareButton>
+  );
+
+  return (
+    <Screen header={<NavBar title="Today’s card" right={shareButton} />}>
+      <Stack align="center">
+        <DailyFlipCard width={FULL_CARD_WIDTH} onOpen={() => router.push(`/cards/${cardNumber}`)} />
+      </Stack>
+      {reading ? (
+        <>
+          <CardHeading number={cardNumber} />
+          <CardKeywords number={cardNumber} />
+          <ReadingSections sections={reading.sections} />
+          <Text variant="note" align="center">
+            Saved to History. A new card comes at midnight.
+          </Text>
+        </>
+      ) : (
+        <Reading align="center">Hold a question in mind, then tap the card.</Reading>
+      )}
+    </Screen>
+  );
+}
