@@ -93,7 +93,7 @@ export const GLOSSARY_TOPICS: Topic[] = [
       matchWords(
         'whats|what (\\w+ )?(is|are)|mean\\w*|explain\\w*|defin\\w+|tell me about|how (does|do) .* work|understand|heard',
       ),
-      /^(?!.*\b(my|mine|our|for me|todays?|best|should|this year|(hexagram|card) \d+)\b)/,
+      /^(?!.*\b(my|mine|our|for me|todays?|best|should|this year|drew|(wealth|money|love|career|lucky) (sector|area|corner)|(hexagram|card) \d+)\b)/,
     ],
     writeAnswer: answerTerm,
   },

@@ -63,7 +63,7 @@ const LIFE_CONCERNS: LifeConcern[] = [
   {
     subject: 'study',
     words:
-      'study\\w*|studies|exams?|revis\\w+|school|universit\\w+|college|learn\\w*|focus\\w*|concentrat\\w+|homework|thesis|grades',
+      'study\\w*|studies|exams?|revis\\w+|school|universit\\w+|college|learn\\w*|focus\\w*(?! on today)|concentrat\\w+|homework|thesis|grades',
     sector: 'NE',
     star: 4,
     mansion: 'fuWei',

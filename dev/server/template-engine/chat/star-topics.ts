@@ -77,7 +77,7 @@ export const CHANGE_TOPIC: Topic = {
     matchWords(
       '(will|does|do|would|when) .*chang\\w+|what changes|(stay|be) the same|still (be true|hold|apply)|permanent|for ?ever|stars (move|shift)',
     ),
-    matchWords('that|this|it|they|those|stars?|directions?|kua|february|year'),
+    matchWords('that|this(?! year)|it|they|those|stars?|directions?|kua|february'),
   ],
   writeAnswer({ facts, history }) {
     const { chineseYear, from, luckiestSectors } = facts.nextYear;

@@ -117,20 +117,19 @@ export const RELATION_OPENINGS: Record<
   ],
 };
 
-/** For a neutral day, on which the good hours matter more than the day's animal. */
-export const HOUR_OPENINGS: readonly ((day: string, own: string, hours: string) => string)[] = [
-  (day, own, hours) =>
-    `${day} days neither push nor pull your ${own} year, though ${hours} runs smoothly.`,
-  (day, own, hours) =>
-    `The ${day} day has no quarrel with your ${own} year, least of all at ${hours}.`,
-  (day, own, hours) =>
-    `This ${day} day gives your ${own} year a free hand, and good hours at ${hours}.`,
-  (day, own, hours) =>
-    `Your ${own} year and the ${day} day are polite neighbours, who warm up at ${hours}.`,
-  (day, own, hours) =>
-    `The ${day} day asks nothing of your ${own} year, so keep ${hours} for yourself.`,
-  (day, own, hours) =>
-    `This ${day} day is calm water for your ${own} year, with a fair breeze at ${hours}.`,
-  (day, own, hours) =>
-    `On this even-tempered ${day} day, your ${own} year is well served at ${hours}.`,
-];
+/** For a day that has no relation with the seeker's animal. Keyed by the day's animal. */
+// prettier-ignore
+export const NEUTRAL_OPENINGS: Record<Branch, (ownAnimal: string) => string> = {
+  rat: (own) => `The Rat day is busy with its own hoard, and leaves your ${own} year a free hand.`,
+  ox: (own) => `The Ox day plods beside your ${own} year, neither pulling nor in the way.`,
+  tiger: (own) => `The Tiger day is hunting elsewhere, though your ${own} year may borrow its nerve.`,
+  rabbit: (own) => `The Rabbit day treads softly round your ${own} year, so the pace is yours to set.`,
+  dragon: (own) => `The Dragon day passes high over your ${own} year, and its weather need not be yours.`,
+  snake: (own) => `The Snake day keeps its own counsel, which gives your ${own} year room to think.`,
+  horse: (own) => `The Horse day canters past your ${own} year, and you need not keep up.`,
+  goat: (own) => `The Goat day grazes quietly next to your ${own} year, and makes no demands.`,
+  monkey: (own) => `The Monkey day saves its tricks for others, and lets your ${own} year get on.`,
+  rooster: (own) => `The Rooster day runs to time, and finds no fault with your ${own} year.`,
+  dog: (own) => `The Dog day knows your ${own} year by sight, and lets you through without barking.`,
+  pig: (own) => `The Pig day is easy company for your ${own} year, and has no plans for you.`,
+};

@@ -32,10 +32,10 @@ export const STAR_TIPS: Record<Star, readonly StarTip[]> = {
   ],
   4: [
     (location) => `Leave the book you mean to read in ${location}. Star 4, the scholar’s star, is there this year.`,
-    (location) => `Stand four green stems in a vase in ${location}. It is the old way to greet star 4, there this year.`,
+    (location) => `Stand four green stems in ${location}. It is the old way to greet star 4, there this year.`,
     (location) => `Keep a pen and paper in ${location}. This year’s star 4 is said to bring ideas to that spot.`,
-    (location) => `Write a few affectionate lines in ${location}. Star 4 is there this year, and it favours letters and romance.`,
-    (location) => `Spend five minutes learning something in ${location}, where this year’s star 4 helps it stick.`,
+    (location) => `Leave an affectionate note in ${location}. Star 4 is there this year, and it favours letters and romance.`,
+    (location) => `Put up one thing you are trying to learn in ${location}, where this year’s star 4 helps it stick.`,
     (location) => `Show something you made yourself in ${location}. This year’s star 4 is fond of handiwork.`,
   ],
   5: [
@@ -49,7 +49,7 @@ export const STAR_TIPS: Record<Star, readonly StarTip[]> = {
   6: [
     (location) => `Keep a reminder of someone who taught you in ${location}. Star 6, the star of mentors, is there this year.`,
     (location) => `Shine one metal thing in ${location}, even a door handle. This year’s star 6 is Metal, and likes to gleam.`,
-    (location) => `Plan your week in ${location}. Star 6 is there this year, and lends a little authority.`,
+    (location) => `Keep your plan for the week on view in ${location}. Star 6 is there this year, and lends a little authority.`,
     (location) => `Set a stone or a piece of pottery in ${location}. Earth feeds the Metal of this year’s star 6.`,
     (location) => `Straighten one shelf in ${location}. This year’s star 6 has a soldier’s love of order.`,
     (location) => `Put a clock that keeps good time in ${location}. Moving metal wakes this year’s star 6.`,
@@ -64,7 +64,7 @@ export const STAR_TIPS: Record<Star, readonly StarTip[]> = {
   ],
   8: [
     (location) => `Start a coin jar in ${location}. Star 8, which favours slow and steady gain, is there this year.`,
-    (location) => `Do your household accounts in ${location}, in the level-headed company of this year’s star 8.`,
+    (location) => `Keep your bills and receipts together in ${location}, in the level-headed company of this year’s star 8.`,
     (location) => `Give a favourite stone or crystal a place in ${location}. This year’s star 8 is the mountain, and likes its own kind.`,
     (location) => `Linger in ${location} today. Star 8 is there this year, and a good star is woken by use.`,
     (location) => `Dust the lampshade or bulb in ${location}. Light is Fire, which feeds the Earth of this year’s star 8.`,

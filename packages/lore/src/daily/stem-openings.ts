@@ -70,9 +70,9 @@ export const STEM_OPENINGS: Record<Element, Record<Stem, string>> = {
 /** What the day's stem is to the day master of the seeker's Four Pillars, in plain words. */
 export const TEN_GOD_OPENINGS: Record<TenGod, (dayElement: string) => string> = {
   friend: (element) =>
-    `Today’s ${element} is a twin to your day master, so you know your own mind.`,
+    `Today’s ${element} matches the day you were born on, so you know your own mind.`,
   robWealth: (element) =>
-    `In your Four Pillars, today’s ${element} is the lively friend who lets you pay.`,
+    `In your Four Pillars, today’s ${element} is a lively friend: good company, hard on the purse.`,
   eatingGod: (element) =>
     `Today’s ${element} wakes the part of your birth chart that loves good food and unhurried work.`,
   hurtingOfficer: (element) =>
@@ -82,11 +82,11 @@ export const TEN_GOD_OPENINGS: Record<TenGod, (dayElement: string) => string> = 
   directWealth: (element) =>
     `Your birth chart reads today’s ${element} as earned reward, the kind that comes of showing up.`,
   sevenKillings: (element) =>
-    `Today’s ${element} is your day master’s sparring partner, and brings out your nerve.`,
+    `Today’s ${element} is your birth chart’s sparring partner, and brings out your nerve.`,
   directOfficer: (element) =>
     `In your Four Pillars, today’s ${element} stands for duty and a good name.`,
   indirectResource: (element) =>
     `Your birth chart reads today’s ${element} as intuition, so a hunch deserves a hearing.`,
   directResource: (element) =>
-    `Today’s ${element} is a parent to your day master, and you may feel looked after.`,
+    `Today’s ${element} is the parent in your birth chart, and you may feel looked after.`,
 };

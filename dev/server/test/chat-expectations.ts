@@ -1,0 +1,59 @@
+import { formatDay } from '@fsf/lore/dates';
+import { findDates, getItemAt, type DateActivity } from '@fsf/metaphysics';
+import { FIRE_TIGER, SAMPLE_DATE } from './sample-seekers';
+
+/** Matches the day that Find a date ranks first in the next three months. */
+function matchBestDate(activity: DateActivity): RegExp {
+  const verdicts = findDates({
+    activity,
+    from: SAMPLE_DATE,
+    to: '2027-04-06',
+    people: [FIRE_TIGER.profile],
+  });
+  return new RegExp(` ${formatDay(getItemAt(verdicts, 0).date)}`);
+}
+
+/** The fact that a reply to `FIRE_TIGER` on `SAMPLE_DATE` must state, for each kind of question. */
+export const EXPECTED_FACTS = {
+  bed: /(head pointing|headboard) east/,
+  desk: /(face|gaze to the) south-east/,
+  badHeading: /south-west is (your least helpful|Jue Ming)/i,
+  door: /door would face south-east|best direction is south-east/,
+  bestDirection: /Kua 1, of the East group, and your best direction is south-east/,
+  poorDirections: /avoid.* west, north-east, north-west and south-west/,
+  kitchen: /stove face east/,
+  bathroom: /lid down/,
+  livingRoom: /(seat face|looks) south,/,
+  colorToWear: /aura today is green/,
+  colorForHome: /yellow, ochre or sand/,
+  money: /wealth area of your home is the south-east/,
+  love: /love area of your home is the south-west/,
+  work: /career area of your home is the north\./,
+  movingDate: matchBestDate('moving'),
+  weddingDate: matchBestDate('wedding'),
+  openingDate: matchBestDate('opening'),
+  signingDate: matchBestDate('signing'),
+  travelDate: matchBestDate('travel'),
+  renovationDate: matchBestDate('renovation'),
+  today: /Fire Dog day, a good one/,
+  crystals: /Green Aventurine/,
+  citrine: /Citrine belongs to Earth/,
+  ownCard: /5, Waiting/,
+  card11: /11 is Peace/,
+  elements: /year element is Fire.* Earth is your weakest/,
+  sign: /Fire Tiger.* Horse, Dog and Pig/,
+  luckiestSector: /luckiest sector (this year )?is the south-east/,
+  sectorOfConcern: /(star 5|Five Yellow).* in the south\./,
+  qi: /breath or vitality/,
+  taiSui: /Grand Duke.* in the south\./,
+  bagua: /nine sectors one area of life/,
+};
+
+export type QuestionSet = Partial<Record<keyof typeof EXPECTED_FACTS, string[]>>;
+
+export function listQuestions(questionSet: QuestionSet): { question: string; expected: RegExp }[] {
+  const questionsByKind = new Map(Object.entries(questionSet));
+  return Object.entries(EXPECTED_FACTS).flatMap(([kind, expected]) =>
+    (questionsByKind.get(kind) ?? []).map((question) => ({ question, expected })),
+  );
+}
