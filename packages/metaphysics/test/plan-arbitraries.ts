@@ -6,7 +6,6 @@ import {
   OPENING_KINDS,
   PLAN_ROOM_TYPES,
   SIDES,
-  replacePiece,
   type FloorPlan,
 } from '../src/home';
 import {
@@ -15,10 +14,8 @@ import {
   addPiece,
   addRoom,
   flipDoor,
-  moveOpening,
-  moveRoom,
+  moveItem,
   moveWall,
-  translatePiece,
   turnPiece,
 } from '../src/home/editing';
 import { buildCouplePlan } from './plans';
@@ -44,13 +41,13 @@ const editArbitrary = fc
         const piece = getCyclicItem(plan.furniture, index);
         const edits = [
           () => addRoom(plan, roomType),
-          () => moveRoom(plan, room, delta, 20),
+          () => moveItem(plan, { category: 'room', room }, delta, 20),
           () => moveWall(plan, room, side, delta, 20),
           () => addOpening(plan, room, openingKind),
-          () => moveOpening(plan, opening, delta),
+          () => moveItem(plan, { category: 'opening', opening }, delta),
           () => flipDoor(plan, opening),
           () => addPiece(plan, room, furnitureKind),
-          () => replacePiece(plan, translatePiece(plan, piece, delta)),
+          () => moveItem(plan, { category: 'furniture', piece }, delta),
           () => turnPiece(plan, piece),
         ];
         return getCyclicItem(edits, editIndex)();

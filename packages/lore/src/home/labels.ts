@@ -1,10 +1,11 @@
 import { getMountainAtBearing } from '@fsf/metaphysics';
 import { getRoom, type Furniture, type Layout, type LengthUnit } from '@fsf/metaphysics/home';
 import type { Resident } from '@fsf/metaphysics/home/advice';
+import type { PlanItem } from '@fsf/metaphysics/home/editing';
 
 import type { NamedPerson } from '../named-person';
 import { SECTOR_NAMES, formatList } from '../names';
-import { FURNITURE_NAMES, PLAN_ROOM_NAMES } from '../plan-names';
+import { FURNITURE_NAMES, OPENING_NAMES, PLAN_ROOM_NAMES } from '../plan-names';
 
 export type NamedResident = Resident & NamedPerson;
 
@@ -35,6 +36,13 @@ export function formatRoomName(layout: Layout, roomId: string): string {
 export function formatRoom(layout: Layout, roomId: string): string {
   const name = formatRoomName(layout, roomId).toLowerCase();
   return /\d$/.test(name) ? name : `the ${name}`;
+}
+
+export function formatItemName(layout: Layout, item: PlanItem): string {
+  if (item.category === 'room') return formatRoomName(layout, item.room.id);
+  return item.category === 'opening'
+    ? OPENING_NAMES[item.opening.kind]
+    : FURNITURE_NAMES[item.piece.kind];
 }
 
 /** "You" or "Mei". */

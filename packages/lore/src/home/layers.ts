@@ -1,7 +1,9 @@
 import {
   SECTOR_ELEMENTS,
   SECTOR_LIFE_AREAS,
+  getAfflictions,
   getAnnualStars,
+  getChineseYear,
   getMonthlyStars,
   rateDirection,
   rateStar,
@@ -48,6 +50,8 @@ export interface Layer {
   id: string;
   name: string;
   caption: string;
+  /** Ranges of bearings to shade from the floor's centre of gravity. */
+  wedges?: { from: number; to: number }[];
   describeSector: (sector: Sector) => SectorNote;
 }
 
@@ -55,11 +59,11 @@ function formatLabel(sector: Sector, value: string | number): string {
   return `${sector === 'C' ? 'Centre' : sector} ${value}`;
 }
 
-export function createLifeAreaLayer(chart: DerivedChart, chineseYear: number): Layer {
+function createLifeAreaLayer(chart: DerivedChart, chineseYear: number): Layer {
   return {
     id: 'life_areas',
     name: 'Life areas',
-    caption: 'Life areas, coloured by element',
+    caption: 'Coloured by element',
     describeSector(sector) {
       const { name, meaning, upkeep } = LIFE_AREA_LORE[SECTOR_LIFE_AREAS[sector]];
       const { explanation } = getBaguaAdvice(chart, sector, chineseYear);
@@ -74,7 +78,7 @@ export function createLifeAreaLayer(chart: DerivedChart, chineseYear: number): L
   };
 }
 
-export function createResidentLayer(resident: NamedResident, kua: Kua): Layer {
+function createResidentLayer(resident: NamedResident, kua: Kua): Layer {
   return {
     id: resident.id,
     name: resident.isSeeker ? 'Your directions' : `${resident.name}’s directions`,
@@ -117,10 +121,7 @@ const ACTIVITY_ADVICE: Record<Rating, string> = {
   caution: 'Keep noisy activities elsewhere.',
 };
 
-export function createHouseLayer(
-  { period, facing, sectors }: HouseChart,
-  chineseYear: number,
-): Layer {
+function createHouseLayer({ period, facing, sectors }: HouseChart, chineseYear: number): Layer {
   return {
     id: 'house',
     name: 'House stars',
@@ -168,10 +169,12 @@ function describeStarSector(
 }
 
 export function createYearLayer(kua: Kua, chineseYear: number): Layer {
+  const { taiSui, suiPo, threeKillings } = getAfflictions(chineseYear);
   return {
     id: 'year',
     name: 'This year',
     caption: `${chineseYear} stars`,
+    wedges: [taiSui, suiPo, ...threeKillings.mountains],
     describeSector(sector) {
       const note = describeStarSector(
         kua,
@@ -181,13 +184,13 @@ export function createYearLayer(kua: Kua, chineseYear: number): Layer {
       );
       const afflictions = describeAfflictions(chineseYear)
         .filter(({ direction }) => direction === sector)
-        .map(({ name }) => `${name} is here too, so put off building work.`);
+        .map(({ name }) => `The shading marks ${name}: put off building work there.`);
       return { ...note, text: [note.text, ...afflictions].join(' ') };
     },
   };
 }
 
-export function createMonthLayer(kua: Kua, today: CalendarDay): Layer {
+function createMonthLayer(kua: Kua, today: CalendarDay): Layer {
   const { to, stars } = getMonthlyStars(today);
   return {
     id: 'month',
@@ -196,4 +199,24 @@ export function createMonthLayer(kua: Kua, today: CalendarDay): Layer {
     describeSector: (sector) =>
       describeStarSector(kua, sector, stars, explainMonthlyCenter(stars.C)),
   };
+}
+
+interface LayerSources {
+  seekerChart: DerivedChart;
+  residents: readonly NamedResident[];
+  houseChart: HouseChart | undefined;
+  today: CalendarDay;
+}
+
+export function listLayers({ seekerChart, residents, houseChart, today }: LayerSources): Layer[] {
+  const chineseYear = getChineseYear(today);
+  return [
+    createLifeAreaLayer(seekerChart, chineseYear),
+    ...residents.flatMap((resident) =>
+      resident.kua ? createResidentLayer(resident, resident.kua) : [],
+    ),
+    ...(houseChart ? [createHouseLayer(houseChart, chineseYear)] : []),
+    createYearLayer(seekerChart.kua, chineseYear),
+    createMonthLayer(seekerChart.kua, today),
+  ];
 }

@@ -35,6 +35,13 @@ export function formatPlacement({ piece, heading }: Verdict): string {
     : `Sit facing ${formatSector(heading)}`;
 }
 
+/** For the middle of a line: "head to the west" or "facing east". */
+export function formatHeading({ piece, heading }: Verdict): string {
+  return piece.kind === 'bed'
+    ? `head to the ${formatSector(heading)}`
+    : `facing ${formatSector(heading)}`;
+}
+
 /** One sentence on the form of a position: its most serious fault, or that it has none. */
 export function describeForm({ piece, fitProblem, findings }: Verdict): string {
   if (fitProblem) return FIT_PROBLEM_TEXTS[fitProblem];

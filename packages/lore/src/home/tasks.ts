@@ -1,4 +1,4 @@
-import { getItemAt, rateStar } from '@fsf/metaphysics';
+import { getItemAt, rateStar, type Sector } from '@fsf/metaphysics';
 import type { Layout } from '@fsf/metaphysics/home';
 import type {
   CureMove,
@@ -24,26 +24,59 @@ export const SEVERITY_NAMES: Record<Severity, string> = {
   low: 'Finishing touches',
 };
 
+export const NO_CHANGEOVER_DAY_TEXT =
+  'No day that is left suits everyone. These are small moves, so any quiet morning will do.';
+
 /** The object that follows each annual star round the home, and the task of placing it. */
-const STAR_CURES: Record<CuredStar, { name: string; action: string }> = {
+const STAR_CURES: Record<CuredStar, { name: string; action: string; reason: string }> = {
   5: {
     name: 'The solid metal object',
     action: 'Stand a solid metal object here, such as a heavy pan, and keep the area quiet.',
+    reason: 'Metal draws the strength out of this Earth star.',
   },
   2: {
     name: 'The brass object',
     action: 'Set something brass here, such as old keys, and take candles away.',
+    reason: 'Metal drains this Earth star, and Fire would feed it.',
   },
-  3: { name: 'The red cushion or cloth', action: 'Move a red cushion or cloth here.' },
-  7: { name: 'The glass of still water', action: 'Keep a glass of still water here.' },
-  9: { name: 'The bright lamp', action: 'Move a bright lamp here, and use it in the evenings.' },
-  8: { name: 'The smooth stone', action: 'Put a smooth stone here, in good light.' },
+  3: {
+    name: 'The red cushion or cloth',
+    action: 'Move a red cushion or cloth here.',
+    reason: 'Red is Fire, which gently uses up this Wood star.',
+  },
+  7: {
+    name: 'The glass of still water',
+    action: 'Keep a glass of still water here.',
+    reason: 'Water takes the edge off this Metal star.',
+  },
+  9: {
+    name: 'The bright lamp',
+    action: 'Move a bright lamp here, and use it in the evenings.',
+    reason: 'Light and company bring out this Fire star.',
+  },
+  8: {
+    name: 'The smooth stone',
+    action: 'Put a smooth stone here, in good light.',
+    reason: 'Stone and light both strengthen this Earth star.',
+  },
 };
 
 interface TaskLore {
   action: string;
   observation: string;
   explanation: Explanation;
+}
+
+export function explainStarCure(star: CuredStar, sector: Sector, chineseYear: number): Explanation {
+  const { name, meaning } = STAR_LORE[star];
+  return {
+    title: `Why the ${formatSector(sector)} in ${chineseYear}?`,
+    summary: STAR_CURES[star].reason,
+    points: [
+      { rating: rateStar(star), title: name, text: meaning, term: 'flyingStars' },
+      explainAnnualCenter(chineseYear),
+    ],
+  };
 }
 
 export function describeTask(
@@ -89,20 +122,12 @@ export function describeTask(
           points: [explainNatalStar(reason.natalStar)],
         },
       };
-    case 'annual_star': {
-      const { name, meaning } = STAR_LORE[reason.star];
+    case 'annual_star':
       return {
         action: STAR_CURES[reason.star].action,
         observation: `Star ${reason.star} is here until 3 February`,
-        explanation: {
-          title: `Why the ${formatSector(reason.sector)} this year?`,
-          points: [
-            { rating: rateStar(reason.star), title: name, text: meaning, term: 'flyingStars' },
-            explainAnnualCenter(chineseYear),
-          ],
-        },
+        explanation: explainStarCure(reason.star, reason.sector, chineseYear),
       };
-    }
     case 'affliction': {
       const matches = describeAfflictions(chineseYear).filter(
         ({ term }) => term === reason.affliction,

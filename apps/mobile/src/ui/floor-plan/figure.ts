@@ -1,4 +1,4 @@
-import type { Point, Rect } from '@fsf/metaphysics/home';
+import { inflateRect, type Point, type Rect } from '@fsf/metaphysics/home';
 
 import type { Palette } from '../palette';
 
@@ -74,4 +74,16 @@ export function drawText(
 /** SVG text cannot be measured before it is drawn. Half an em is a wide average for both fonts. */
 export function estimateTextWidth(text: string, fontSize: number): number {
   return text.length * fontSize * 0.5;
+}
+
+export function drawHighlight(area: Rect, color: string, { pointSize }: DrawingStyle): Figure {
+  const d = formatRectPath(inflateRect(area, 4 * pointSize), 5 * pointSize);
+  return {
+    type: 'path',
+    d,
+    fill: color,
+    fillOpacity: 0.1,
+    stroke: color,
+    strokeWidth: 2 * pointSize,
+  };
 }

@@ -1,6 +1,6 @@
 export * from './analysis';
 export * from './changeover';
-export { LAYOUT_CHECKS, type LayoutCheck, type Severity } from './checks/catalog';
+export { LAYOUT_CHECKS, SEVERITIES, type LayoutCheck, type Severity } from './checks/catalog';
 export type { FitProblem } from './clearance';
 export * from './compass-readings';
 export * from './compensation';

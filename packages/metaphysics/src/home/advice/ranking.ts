@@ -27,20 +27,28 @@ export function findConcedingUsers(userRatings: readonly UserRating[]): UserRati
   return cautions.length < userRatings.length ? cautions : [];
 }
 
-/** At a bed, the household's choice. At a desk, whoever concedes the direction of their bed. */
-function getPriorityIds(
-  piece: Furniture,
+/** The residents who concede the direction of a shared bed, as the plan stands. */
+export function listConcedingIds(
   { plan, residents }: HomeAnalysis,
   { facing }: Orientation,
 ): string[] {
-  if (piece.kind === 'bed') return plan.priorityResidentId ? [plan.priorityResidentId] : [];
-  if (piece.userIds.length < 2) return [];
   return plan.furniture
     .filter(({ kind }) => kind === 'bed')
     .flatMap((bed) =>
       findConcedingUsers(rateUsers(bed, residents, getSideDirection(facing, bed.backSide))),
     )
     .map(({ residentId }) => residentId);
+}
+
+/** At a bed, the household's choice. At a desk, whoever concedes the direction of their bed. */
+function getPriorityIds(
+  piece: Furniture,
+  analysis: HomeAnalysis,
+  orientation: Orientation,
+): string[] {
+  if (piece.kind === 'desk') return listConcedingIds(analysis, orientation);
+  const { priorityResidentId } = analysis.plan;
+  return priorityResidentId ? [priorityResidentId] : [];
 }
 
 /** Serves whoever has priority, then as many users as possible, then the user who fares worst. */

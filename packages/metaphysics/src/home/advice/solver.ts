@@ -6,7 +6,7 @@ import { checkPiece } from './checks/check-layout';
 import { findClearanceProblem } from './clearance';
 import { getNatalStar } from './natal-stars';
 import { listPositions } from './positions';
-import { isSamePosition, rankCandidates, type Candidate } from './ranking';
+import { isSamePosition, listConcedingIds, rankCandidates, type Candidate } from './ranking';
 import { getRoomContext, type RoomContext } from './room-context';
 import { judgePiece, type Verdict } from './verdict';
 import { isBlockingWalkway } from './walkways';
@@ -137,4 +137,14 @@ export function solvePiece(analysis: HomeAnalysis, current: Furniture): Solution
     };
   });
   return { status: 'solved', suggestions };
+}
+
+/** The order in which to place pieces: a partner who concedes the bed chooses a desk first. */
+export function listPiecesToPlace(analysis: HomeAnalysis, kind: 'bed' | 'desk'): Furniture[] {
+  const concedingIds = kind === 'desk' ? listConcedingIds(analysis, analysis.orientation) : [];
+  const getRank = ({ userIds }: Furniture) =>
+    Number(userIds.length === 0) - Number(userIds.some((id) => concedingIds.includes(id)));
+  return analysis.plan.furniture
+    .filter((piece) => piece.kind === kind)
+    .sort((first, second) => getRank(first) - getRank(second));
 }

@@ -3,6 +3,7 @@ import { listPositions } from '../advice/positions';
 import { createRoomContexts, getRoomContext } from '../advice/room-context';
 import { CLOCKWISE_SIDE, clamp, containsPoint, getCenter, type Point } from '../geometry';
 import {
+  PLAN_LIMITS,
   replacePiece,
   type FloorPlan,
   type Furniture,
@@ -13,7 +14,9 @@ import { centerPiece, getFootprint, getRoom } from '../shapes';
 import { assignFurniture } from './household';
 import { getNextItemId, snapToGrid } from './items';
 
-export type FurnitureSize = Pick<Furniture, 'width' | 'depth'>;
+type FurnitureSize = Pick<Furniture, 'width' | 'depth'>;
+
+const MIN_FURNITURE_LENGTH = 50;
 
 /** Mattress sizes with a frame. */
 export const BED_SIZES = {
@@ -103,5 +106,12 @@ export function resizePiece(
   piece: Furniture,
   size: Partial<FurnitureSize>,
 ): FloorPlan {
-  return replacePiece(plan, clampPieceToRoom({ ...piece, ...size }, getRoom(plan, piece.roomId)));
+  const getLength = (dimension: keyof FurnitureSize) =>
+    clamp(
+      size[dimension] ?? piece[dimension],
+      Math.min(MIN_FURNITURE_LENGTH, DEFAULT_FURNITURE_SIZES[piece.kind][dimension]),
+      PLAN_LIMITS.maxFurnitureSize,
+    );
+  const resized = { ...piece, width: getLength('width'), depth: getLength('depth') };
+  return replacePiece(plan, clampPieceToRoom(resized, getRoom(plan, piece.roomId)));
 }

@@ -7,7 +7,7 @@ import { PLAN_LIMITS, PLAN_ROOM_TYPES } from '../plan';
 import { addPiece, translatePiece, turnPiece } from './edit-furniture';
 import { addOpening, flipDoor, moveOpening } from './edit-openings';
 import { addRoom, moveRoom, moveWall } from './edit-rooms';
-import { removeResident, togglePieceUser } from './household';
+import { removeResident, setPieceUsers } from './household';
 import { removeItem } from './items';
 
 const plan = buildPlan([
@@ -137,7 +137,7 @@ describe('household', () => {
   });
 
   test('taking another bed gives up the first', () => {
-    const changed = togglePieceUser(couplePlan, getPiece(couplePlan, 'bed', 1), 'partner');
+    const changed = setPieceUsers(couplePlan, getPiece(couplePlan, 'bed', 1), ['partner']);
 
     expect([0, 1].map((index) => getPiece(changed, 'bed', index).userIds)).toEqual([
       ['profile'],

@@ -41,13 +41,9 @@ export function removeResident(plan: FloorPlan, residentId: string): FloorPlan {
 }
 
 /** A resident has one bed and one desk, so taking `piece` gives up their other piece of its kind. */
-export function togglePieceUser(plan: FloorPlan, piece: Furniture, residentId: string): FloorPlan {
-  const released = {
-    ...plan,
-    furniture: plan.furniture.map((other) =>
-      other.kind === piece.kind ? removeUser(other, residentId) : other,
-    ),
-  };
-  if (piece.userIds.includes(residentId)) return released;
-  return replacePiece(released, { ...piece, userIds: [...piece.userIds, residentId] });
+export function setPieceUsers(plan: FloorPlan, piece: Furniture, userIds: string[]): FloorPlan {
+  const furniture = plan.furniture.map((other) =>
+    other.kind === piece.kind ? userIds.reduce(removeUser, other) : other,
+  );
+  return replacePiece({ ...plan, furniture }, { ...piece, userIds });
 }

@@ -1,22 +1,22 @@
+export { BED_SIZES, addPiece, resizePiece, turnPiece } from './edit-furniture';
 export {
-  BED_SIZES,
-  addPiece,
-  placePieceInRoom,
-  resizePiece,
-  translatePiece,
-  turnPiece,
-} from './edit-furniture';
-export {
-  MIN_OPENING_WIDTH,
   addOpening,
   alignFacingWithDoor,
   flipDoor,
-  moveOpening,
   moveOpeningToNextWall,
   replaceOpening,
 } from './edit-openings';
-export * from './edit-rooms';
-export { addResident, removeResident, togglePieceUser } from './household';
-export * from './items';
+export { addRoom, moveWall, replaceRoom } from './edit-rooms';
+export { addResident, removeResident, setPieceUsers } from './household';
+export {
+  GRID_STEP,
+  findItem,
+  getItemRect,
+  getItemRoom,
+  getNextItemId,
+  removeItem,
+  type PlanItem,
+} from './items';
+export { moveItem, moveItemToRoom } from './move-item';
 export { PLAN_TEMPLATES, type PlanTemplate, type RoomSpec } from './template-layouts';
-export * from './templates';
+export { createLayout, createPlan, createTemplateLayout } from './templates';

@@ -22,7 +22,7 @@ export function getNextItemId({ rooms, openings, furniture }: Layout): string {
   return String(Math.max(0, ...numericIds) + 1);
 }
 
-export function findItem(layout: Layout, itemId: string): PlanItem | undefined {
+export function findItem(layout: Layout, itemId: string | undefined): PlanItem | undefined {
   const room = layout.rooms.find(({ id }) => id === itemId);
   if (room) return { category: 'room', room };
   const opening = layout.openings.find(({ id }) => id === itemId);

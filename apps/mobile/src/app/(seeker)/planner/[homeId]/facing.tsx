@@ -1,0 +1,1 @@
+export { FacingScreen as default } from '../../../../features/planner/setup/facing-screen';

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import type { Scene } from './draw-scene';
+import type { MapTarget } from './plan-map';
+
+/** What one tab of the plan screen puts on the plan and under it. */
+export interface TabContent {
+  /** Replaces parts of the default scene, which is the plan under this year's stars. */
+  scene: Partial<Scene>;
+  targets?: MapTarget[];
+  control?: ReactNode;
+  dock: ReactNode;
+  dockFooter?: ReactNode;
+}

@@ -1,0 +1,88 @@
+import { explainDateVerdict } from '@fsf/lore/date-search';
+import { formatDay, formatFullDay } from '@fsf/lore/dates';
+import { createYearLayer } from '@fsf/lore/home/layers';
+import { NO_CHANGEOVER_DAY_TEXT, describeCureMove, explainStarCure } from '@fsf/lore/home/tasks';
+import { isIndoorRoom } from '@fsf/metaphysics/home';
+import { planChangeover } from '@fsf/metaphysics/home/advice';
+import { useRouter } from 'expo-router';
+
+import { useSeeker } from '../../data/seeker';
+import { useToday } from '../../data/today';
+import { Button } from '../../ui/button';
+import { CalendarIcon } from '../../ui/icons';
+import { ListRow } from '../../ui/list-row';
+import { NavBar } from '../../ui/nav-bar';
+import { Panel } from '../../ui/panel';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { WhyLink } from '../../ui/why-link';
+import { EmptyPlanScreen } from './advice/empty-plan-screen';
+import { PlanMap } from './advice/plan-map';
+import { useHomePlan } from './home-plan';
+
+export function ChangeoverScreen() {
+  const router = useRouter();
+  const today = useToday();
+  const { chart } = useSeeker();
+  const { homeId, plan, analysis, residents } = useHomePlan();
+
+  if (!plan.rooms.some(isIndoorRoom)) return <EmptyPlanScreen />;
+  const { chineseYear, deadline, moves, day } = planChangeover(analysis, today, residents);
+
+  return (
+    <Screen header={<NavBar title="New-year changeover" fallbackHref={`/planner/${homeId}`} />}>
+      <Text variant="reading">
+        The stars change places on {formatDay(deadline)}. A few things move with them.
+      </Text>
+      <Panel>
+        <Row justify="space-between">
+          <Text variant="label">A day that suits the household</Text>
+          {day && <WhyLink explanation={explainDateVerdict(day, residents)} />}
+        </Row>
+        {day ? (
+          <Stack gap="sm">
+            <Text variant="heading">{formatFullDay(day.date)}</Text>
+            <Button
+              label="See it in the calendar"
+              variant="outline"
+              icon={CalendarIcon}
+              onPress={() => router.push({ pathname: '/lucky', params: { date: day.date } })}
+            />
+          </Stack>
+        ) : (
+          <Text>{NO_CHANGEOVER_DAY_TEXT}</Text>
+        )}
+      </Panel>
+      <Stack style={{ aspectRatio: 0.88 }}>
+        <PlanMap
+          scene={{
+            plan,
+            grid: analysis.orientation.grid,
+            layer: createYearLayer(chart.kua, chineseYear),
+          }}
+        />
+      </Stack>
+      <Section title="What to move">
+        <Panel isFlush>
+          {moves.map((move, index) => {
+            const { title, text } = describeCureMove(move, plan);
+            return (
+              <ListRow
+                key={move.star}
+                hasDivider={index > 0}
+                title={title}
+                subtitle={text}
+                trailing={
+                  <WhyLink explanation={explainStarCure(move.star, move.to.sector, chineseYear)} />
+                }
+              />
+            );
+          })}
+        </Panel>
+      </Section>
+    </Screen>
+  );
+}

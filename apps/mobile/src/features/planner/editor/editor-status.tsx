@@ -1,0 +1,145 @@
+import { formatLength, formatResidentName, getResident } from '@fsf/lore/home/labels';
+import {
+  MANSION_RATING_NAMES,
+  VERDICT_NAMES,
+  describeForm,
+  formatHeading,
+} from '@fsf/lore/home/placement';
+import { explainPlacement } from '@fsf/lore/home/placement-reasons';
+import { describeProblem } from '@fsf/lore/home/problems';
+import type { Rating } from '@fsf/metaphysics';
+import type { Furniture } from '@fsf/metaphysics/home';
+import { judgePiece, type PlanProblem } from '@fsf/metaphysics/home/advice';
+import type { PlanItem } from '@fsf/metaphysics/home/editing';
+import { memo } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { RatingMark } from '../../../ui/rating-mark';
+import { Row } from '../../../ui/row';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { RATING_COLORS } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { WhyLink } from '../../../ui/why-link';
+import { useHomePlan } from '../home-plan';
+
+const HEIGHT = 66;
+
+type Props = {
+  /** The selected item, at its current position during a drag. */
+  item: PlanItem | undefined;
+  problems: PlanProblem[];
+  onSelect: (itemId: string | undefined) => void;
+};
+
+/** Its height is constant, because the canvas below must not move while a finger is on it. */
+export function EditorStatus(props: Props) {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View role="status" style={{ height: HEIGHT * fontScale }}>
+      <StatusContent {...props} />
+    </View>
+  );
+}
+
+function getProblemItemId(problem: PlanProblem): string | undefined {
+  if (problem.rule === 'no_front_door') return undefined;
+  return problem.rule === 'piece_does_not_fit' ? problem.pieceId : problem.roomId;
+}
+
+function StatusContent({ item, problems: [problem], onSelect }: Props) {
+  const { plan } = useHomePlan();
+
+  if (item?.category === 'furniture') return <LiveVerdict piece={item.piece} />;
+  if (problem) {
+    return (
+      <Touchable onPress={() => onSelect(getProblemItemId(problem))} style={styles.fill}>
+        <StatusText rating="caution" {...describeProblem(problem, plan)} />
+      </Touchable>
+    );
+  }
+  if (item?.category === 'room') {
+    const size = [item.room.width, item.room.height]
+      .map((length) => formatLength(length, plan.unit))
+      .join(' × ');
+    return (
+      <StatusText
+        title={size}
+        text="Drag the room to move it, or a round handle to move one wall."
+      />
+    );
+  }
+  if (item)
+    return (
+      <StatusText
+        title={`${formatLength(item.opening.offset, plan.unit)} from the corner`}
+        text="Drag it along the wall, or to any other wall."
+      />
+    );
+  if (plan.rooms.length === 0)
+    return (
+      <StatusText
+        title="Start with any room"
+        text="Tap Room below. Everything is saved as you go."
+      />
+    );
+  return (
+    <StatusText title="Tap or drag anything" text="Pinch to zoom. Everything is saved as you go." />
+  );
+}
+
+function LiveVerdict({ piece }: { piece: Furniture }) {
+  const { analysis, residents } = useHomePlan();
+  const verdict = judgePiece(analysis, piece);
+  const hasHeading = piece.kind === 'bed' || piece.kind === 'desk';
+  const userNotes = verdict.userRatings.map(
+    ({ residentId, mansion }) =>
+      `${formatResidentName(getResident(residents, residentId))}: ${MANSION_RATING_NAMES[mansion].toLowerCase()}.`,
+  );
+  const ratingName = VERDICT_NAMES[verdict.rating];
+
+  return (
+    <Row flex align="flex-start">
+      <StatusText
+        rating={verdict.rating}
+        title={hasHeading ? `${ratingName} · ${formatHeading(verdict)}` : ratingName}
+        text={[describeForm(verdict), ...userNotes].join(' ')}
+      />
+      {hasHeading && (
+        <WhyLink explanation={explainPlacement(verdict, [], residents, analysis.chineseYear)} />
+      )}
+    </Row>
+  );
+}
+
+const StatusText = memo(function StatusText({
+  rating,
+  title,
+  text,
+}: {
+  rating?: Rating;
+  title: string;
+  text: string;
+}) {
+  useAnnouncement(rating && `${title}. ${text}`);
+
+  return (
+    <Stack flex>
+      <Row>
+        {rating && <RatingMark rating={rating} />}
+        <Text variant="strong" numberOfLines={1} color={rating ? RATING_COLORS[rating] : 'ink'}>
+          {title}
+        </Text>
+      </Row>
+      <Text variant="note" numberOfLines={2}>
+        {text}
+      </Text>
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

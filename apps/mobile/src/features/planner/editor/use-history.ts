@@ -1,0 +1,28 @@
+import type { FloorPlan } from '@fsf/metaphysics/home';
+import { useState } from 'react';
+
+import { useHomePlan } from '../home-plan';
+
+const MAX_UNDO_STEPS = 100;
+
+/** Saves each edit and remembers the plan before it. `undo` and `redo` are undefined when unavailable. */
+export function useHistory() {
+  const { plan, savePlan } = useHomePlan();
+  const [{ past, future }, setHistory] = useState<Record<'past' | 'future', FloorPlan[]>>({
+    past: [],
+    future: [],
+  });
+  const [previousPlan, ...earlierPlans] = past;
+  const [nextPlan, ...laterPlans] = future;
+
+  function showPlan(target: FloorPlan, newPast: FloorPlan[], newFuture: FloorPlan[]) {
+    setHistory({ past: newPast.slice(0, MAX_UNDO_STEPS), future: newFuture });
+    savePlan(target);
+  }
+
+  return {
+    applyEdit: (editedPlan: FloorPlan) => showPlan(editedPlan, [plan, ...past], []),
+    undo: previousPlan && (() => showPlan(previousPlan, earlierPlans, [plan, ...future])),
+    redo: nextPlan && (() => showPlan(nextPlan, [plan, ...past], laterPlans)),
+  };
+}
