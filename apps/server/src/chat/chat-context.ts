@@ -1,5 +1,6 @@
 import type { ChatContext, ChatTurn, DateFacts, RatedDate } from '@fsf/contract/chat';
 import { explainDateVerdict } from '@fsf/lore/date-search';
+import type { ExplanationPoint } from '@fsf/lore/explanation';
 import {
   checkDate,
   DATE_ACTIVITIES,
@@ -16,6 +17,12 @@ import { parseQuestionPeriod } from './question-period';
 
 const NEXT_BEST_COUNT = 5;
 
+/** Some texts begin with an "It" that refers to the point's title. */
+function toSentence({ term, title, text }: ExplanationPoint): string {
+  if (term === 'dayOfficer') return `${title}.`;
+  return term === 'almanac' ? text.replace(/^It /, 'The almanac ') : text;
+}
+
 /** The seeker is the first participant. The others are never named. */
 function toRatedDate(verdict: DateVerdict): RatedDate {
   const people = verdict.zodiacs.map((_, index) => ({
@@ -23,10 +30,7 @@ function toRatedDate(verdict: DateVerdict): RatedDate {
     isSeeker: index === 0,
   }));
   const { points } = explainDateVerdict(verdict, people);
-  const reasons = points.map(({ term, title, text }) =>
-    term === 'dayOfficer' ? `${title}.` : text,
-  );
-  return { date: verdict.date, rating: verdict.rating, reasons };
+  return { date: verdict.date, rating: verdict.rating, reasons: points.map(toSentence) };
 }
 
 function buildDateFacts(records: SeekerRecords, today: CalendarDay, question: string): DateFacts {

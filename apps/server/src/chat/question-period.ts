@@ -56,9 +56,10 @@ function findWeekdays(text: string): Weekday[] | undefined {
   return weekdays.length > 0 ? weekdays : undefined;
 }
 
-/** Rejects times of day, "now", a weekday that only restricts a search, and absurd years. */
+/** Rejects times of day, "now", durations, a weekday that only restricts a search, and absurd years. */
 function isPeriodPhrase({ start, text }: ParsedResult, hasWeekdayFilter: boolean): boolean {
-  if (/\bnow$/i.test(text) || !/^20\d\d$/.test(String(start.get('year')))) return false;
+  if (/^(now$|for |an? day\b)/i.test(text) || !/^20\d\d$/.test(String(start.get('year'))))
+    return false;
   if (start.isCertain('month') || start.isCertain('year')) return true;
   return start.isCertain('weekday')
     ? !hasWeekdayFilter || /\b(this|next)\b/i.test(text)

@@ -83,7 +83,10 @@ function answerDirections({ question, facts }: ChatInput): Answer {
 function answerElements({ question, facts }: ChatInput): Answer {
   const { elementScores, yearElement } = facts.chart;
   const { strongest, weakest } = facts.elementBalance;
-  const namedElement = findNamedItem(question, ELEMENTS, (element) => element);
+  const asksForOwnElement = matchWords('am i|person').test(question);
+  const namedElement = asksForOwnElement
+    ? undefined
+    : findNamedItem(question, ELEMENTS, (element) => element);
   const element = namedElement ?? weakest;
   const { strengthening, habit, materials, quality } = ELEMENT_LORE[element];
   const overview = namedElement
@@ -167,7 +170,10 @@ export const CHART_TOPICS: Topic[] = [
   {
     subject: 'your directions',
     patterns: [
-      matchWords('directions?|[kg]ua|face|facing|which way|compass|orient\\w*|(east|west) group'),
+      matchWords(
+        'directions?|[kg]ua|face|facing|which way|be looking|bearings?|compass|orient\\w*|(east|west) group',
+        '^is (the )?(north|south|east|west).* for me',
+      ),
     ],
     writeAnswer: answerDirections,
   },

@@ -1,7 +1,7 @@
 import type { DateFacts } from '@fsf/contract/chat';
 import { ALMANAC_ACTIVITY_NAMES } from '@fsf/lore/almanac';
 import { DATE_RATING_NAMES } from '@fsf/lore/date-search';
-import { formatDay, formatFullDay } from '@fsf/lore/dates';
+import { formatDay, formatFullDay, formatMonth } from '@fsf/lore/dates';
 import { formatList } from '@fsf/lore/names';
 import { DATE_ACTIVITIES, type DateActivity } from '@fsf/metaphysics';
 import { joinSentences } from './sentences';
@@ -15,17 +15,23 @@ import {
 } from './topic';
 
 const ACTIVITY_PATTERNS: Record<DateActivity, RegExp> = {
-  wedding: matchWords('wedding|wed|marry|married|marriage|tie the knot|elope|ceremony|hitched'),
+  wedding: matchWords(
+    'wedding|wed|marry|married|marriage|(tie|tying) the knot|big day|nuptials|vows|say i do|elope|ceremony|hitched',
+  ),
   moving: matchWords(
-    '(move|moving)(?! (my|the|our) (bed|desk|sofa|furniture))|relocat\\w+|house ?warming',
+    '(move|moving)(?! (my|the|our) (bed|desk|sofa|furniture))|relocat\\w+|house ?warming|removals?|movers|shift\\w* (to|into|house|home)|new (home|house|flat|place|apartment|address)',
   ),
   opening: matchWords(
-    'launch\\w*|opening|(open|start)\\w* .*(business|shop|store|cafe|café|restaurant|company|salon|studio|bakery)',
+    'launch\\w*|opening|go live|start trading|(open|start)\\w* .*(business|shop|store|cafe|café|restaurant|company|salon|studio|bakery)',
   ),
-  signing: matchWords('signing|(to|i|we) sign|contracts?|lease|agreement|deal|paperwork'),
-  travel: matchWords('travel\\w*|trips?|journey|fly|flight|holiday|vacation|abroad|set off'),
+  signing: matchWords(
+    'signing|(to|i|we) sign|contracts?|lease|agreement|deal|paperwork|papers|documents|signature',
+  ),
+  travel: matchWords(
+    'travel\\w*|trips?|journey|fly\\w*|flights?|overseas|depart\\w*|getaway|cruise|go away|holiday|vacation|abroad|set off',
+  ),
   renovation: matchWords(
-    'renovat\\w+|remodel\\w*|refurb\\w*|build(ers?|ing work)|construction|break ground|knock\\w*|extension|diy',
+    'renovat\\w+|remodel\\w*|refurb\\w*|build(ers?|ing work)|construction|break ground|knock\\w*|extension|diy|contractors?|demoli\\w+|refit\\w*|redo\\w*',
   ),
   clearing: matchWords('declutter\\w*|clear\\w* ?out|clean\\w*|throw\\w* (out|away)'),
 };
@@ -57,7 +63,7 @@ function answerDateSearch({ dates, facts }: ChatInput, activity: DateActivity): 
   return {
     text: joinSentences(
       keptDate && `You have already kept ${formatFullDay(keptDate.date)}.`,
-      `For ${activityName}, I would choose ${formatFullDay(best.date)}.`,
+      `Looking as far as ${formatMonth(dates.to)}, the best day for ${activityName} is ${formatFullDay(best.date)}.`,
       runnersUp.length > 0 && `Failing that, take ${formatList(runnersUp, 'or')}.`,
       describeParticipants(dates),
     ),
@@ -81,7 +87,10 @@ function answerActivity(input: ChatInput, activity: DateActivity): Answer {
       verdict.rating === 'caution' &&
         'If it is already fixed, go ahead and enjoy it. If not, ask me what else there is.',
     ),
-    reason: joinSentences(...verdict.reasons.slice(0, 4)),
+    reason: joinSentences(
+      `This is what I find for ${formatDay(verdict.date)}.`,
+      ...verdict.reasons.slice(0, 4),
+    ),
     more: [search.text, ...(search.more ?? [])],
   };
 }

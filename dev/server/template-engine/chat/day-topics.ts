@@ -163,7 +163,7 @@ export const DAY_TOPICS: Topic[] = [
     subject: 'your day',
     patterns: [
       matchWords(
-        'todays?|tomorrows?|tonight|\\w*day|morning|forecast|fortune|outlook|almanac|reading|\\d+(st|nd|rd|th)? (of )?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\\w*',
+        'todays?|tomorrows?|tonight|\\w*day|morning|forecast|fortune|outlook|head(ing)? out|in store|daily|afternoon|this evening|right now|almanac|reading|\\d+(st|nd|rd|th)? (of )?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\\w*',
       ),
     ],
     writeAnswer: answerDay,

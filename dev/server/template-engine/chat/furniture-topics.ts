@@ -1,14 +1,15 @@
+import { MANSION_LORE } from '@fsf/lore/directions';
 import { GLOSSARY } from '@fsf/lore/glossary';
 import { explainMansion } from '@fsf/lore/kua-reasons';
-import { formatSector } from '@fsf/lore/names';
-import { rateDirection, type Direction, type Mansion } from '@fsf/metaphysics';
+import { formatSector, SECTOR_NAMES } from '@fsf/lore/names';
+import { MANSIONS, rateDirection, type Direction, type Mansion } from '@fsf/metaphysics';
 import {
-  describeDirectionRank,
   describeMansion,
   describeStarPosition,
   findNamedDirection,
   formatDirections,
   formatMansionDirection,
+  getMansionDirection,
   getStarAdvice,
   joinSentences,
 } from './sentences';
@@ -33,13 +34,19 @@ function adviseHeading({ question, facts }: ChatInput, advice: HeadingAdvice): A
   const reason = describeMansion(facts, advice.mansion);
   if (!heading) return { text: recommendation, reason };
 
-  const verdict = joinSentences(
-    !namedHeading && `${advice.planPrefix} ${formatSector(heading)}.`,
-    describeDirectionRank(facts, heading),
-  );
-  return rateDirection(kua, heading).rating === 'good'
-    ? { text: `${verdict} ${advice.approval}`, reason: explainMansion(kua, heading).text }
-    : { text: `${verdict} ${recommendation}`, reason };
+  const { mansion, rating } = rateDirection(kua, heading);
+  const { rank } = MANSION_LORE[mansion];
+  const verdict = namedHeading
+    ? `${SECTOR_NAMES[heading]} is ${rank}.`
+    : `${advice.planPrefix} ${formatSector(heading)}, ${rank}.`;
+  if (rating !== 'good') return { text: `${verdict} ${recommendation}`, reason };
+
+  const hasBetterHeading = MANSIONS.indexOf(mansion) > MANSIONS.indexOf(advice.mansion);
+  const better = `${SECTOR_NAMES[getMansionDirection(facts, advice.mansion)]} would be a little better still.`;
+  return {
+    text: joinSentences(verdict, advice.approval, hasBetterHeading && better),
+    reason: explainMansion(kua, heading).text,
+  };
 }
 
 function answerBed(input: ChatInput): Answer {
@@ -72,7 +79,7 @@ function answerDesk(input: ChatInput): Answer {
       writeAdvice: (direction) =>
         `Turn your desk so that you face ${direction}, your best direction, with a wall behind your chair and the door in view.`,
       approval:
-        'That is a good way to work. Just keep a wall behind your chair, and the door in view.',
+        'It can stay that way, so long as you have a wall behind your chair and the door in view.',
     }),
     more: [
       `${describeStarPosition(facts, 4)} ${getStarAdvice(4)}`,
@@ -105,7 +112,7 @@ export const FURNITURE_TOPICS: Topic[] = [
     subject: 'your bed',
     patterns: [
       matchWords(
-        'beds?|bedhead|head ?board|pillows?|mattress|a?sleep\\w*|slept|insomnia|nap|my head|at night|lie down',
+        'beds?|bedhead|head ?board|pillows?|mattress|a?sleep\\w*|slept|insomnia|nap|my head|(at|all|every|the) night|overnight|nights rest|lie (down|awake)|(king|queen) size|toss\\w* and turn\\w*|wak(e|ing) up|nightmares?|dreams|snooze|doze|futon|bedtime|bedframe|(better|more|deeper|good) rest|rest (better|well)',
       ),
     ],
     writeAnswer: answerBed,
@@ -114,7 +121,7 @@ export const FURNITURE_TOPICS: Topic[] = [
     subject: 'your desk',
     patterns: [
       matchWords(
-        'desks?|work ?(station|space|table)|computer|laptop|monitor|office chair|cubicle|wfh',
+        'desks?|work ?(station|space|table)|computer|laptop|monitor|office chair|cubicle|wfh|(writing|study|office|drawing) (table|seat)|freelanc\\w+|remote\\w*',
         'work\\w* (from|at) home',
         '(sit|face|facing|look)\\w* .*work\\w*',
       ),
@@ -138,8 +145,8 @@ export const DOOR_TOPIC: Topic = {
   subject: 'your front door',
   patterns: [
     matchWords(
-      'doors?|doorway|doorstep|entrance|entry ?(way)?|porch|gate|foyer',
-      '(house|home|flat|apartment|building) (should |to )?fac\\w+',
+      'doors?|doorway|doorstep|entrance|entry ?(way)?|porch|gate|foyer|threshold',
+      '(house|home|flat|apartment|building|property|condo|place) (should |to |that )?(ideally |be )?fac\\w+',
       'facing (house|home|flat|apartment)',
     ),
   ],

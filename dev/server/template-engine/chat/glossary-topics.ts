@@ -31,6 +31,7 @@ const TERM_NAMES: (readonly [name: string, term: GlossaryTerm])[] = [
   ['command position', 'commandingPosition'],
   ['yi jing', 'iChing'],
   ['pa kua', 'bagua'],
+  ['ba gua', 'bagua'],
 ];
 
 /** Terms that nobody types by accident, so any mention of one is a question about it. */
@@ -93,7 +94,7 @@ export const GLOSSARY_TOPICS: Topic[] = [
       matchWords(
         'whats|what (\\w+ )?(is|are)|mean\\w*|explain\\w*|defin\\w+|tell me about|how (does|do) .* work|understand|heard',
       ),
-      /^(?!.*\b(my|mine|our|for me|todays?|best|should|this year|drew|(wealth|money|love|career|lucky) (sector|area|corner)|(hexagram|card) \d+)\b)/,
+      /^(?!.*\b(my|mine|our|for me|todays?|best|should|this year|drew|bed|desk|door|\w*room|kitchen|cures? for|(wealth|money|love|career|lucky) (sector|area|corner)|(hexagram|card) \d+)\b)/,
     ],
     writeAnswer: answerTerm,
   },
@@ -102,6 +103,6 @@ export const GLOSSARY_TOPICS: Topic[] = [
 /** Tried last: a bare term, such as "Bagua?". */
 export const BARE_TERM_TOPIC: Topic = {
   subject,
-  patterns: [matchWords('bagua|qi|chi|yin|yang|trigrams?|palm lines|ten gods|lo shu')],
+  patterns: [matchWords('ba ?gua|qi|chi|yin|yang|trigrams?|palm lines|ten gods|lo shu')],
   writeAnswer: answerTerm,
 };

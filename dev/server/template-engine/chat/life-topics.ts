@@ -43,7 +43,7 @@ const LIFE_CONCERNS: LifeConcern[] = [
   {
     subject: 'money',
     words:
-      'money|wealth\\w*|rich\\w*|financ\\w+|income|cash|prosper\\w*|abundan\\w+|earn\\w*|broke|bills|save|saving|profits?|sales|afford',
+      'money|wealth\\w*|rich\\w*|financ\\w+|income|cash|prosper\\w*|abundan\\w+|earn\\w*|broke(?! up)|bills|save|saving|profits?|sales|afford|skint|poor|budget|bank|wallet|purse|spending|expenses|rent|payday|windfall|ends meet|end of the month|overdraft|well off|revenue|funds|millionaire',
     sector: 'SE',
     star: 8,
     mansion: 'shengQi',
@@ -53,7 +53,7 @@ const LIFE_CONCERNS: LifeConcern[] = [
   {
     subject: 'love',
     words:
-      'love|romanc?\\w*|relationships?|partner|(boy|girl)friend|husband|wife|spouse|marri\\w+|marry|dating|single|soul ?mate|crush|my ex|meet (someone|somebody|the one)|peach blossom|lonely',
+      'love|romanc?\\w*|relationships?|partner|(boy|girl)friend|husband|wife|spouse|marri\\w+|marry|dating|single|soul ?mate|crush|my ex|meet (someone|somebody|the one)|peach blossom|lonely|(he|she) (like|fanc|want|miss)\\w* me|fianc\\w+|lover|break ?up|broke up|heart\\w*(?! line)|spark|passion|intimacy|find (someone|somebody|a man|a woman|the one)|(someone|somebody) special|mr right|other half|couple',
     sector: 'SW',
     star: 4,
     mansion: 'yanNian',
@@ -73,7 +73,7 @@ const LIFE_CONCERNS: LifeConcern[] = [
   {
     subject: 'work',
     words:
-      'work\\w*|career|jobs?|promot\\w+|boss|manager|interview\\w*|business|colleagues?|co ?workers?|profession\\w*|raise|pay rise|salary|clients?|customers|meetings?|presentation|negotiat\\w+|succe\\w+',
+      'work\\w*|career|jobs?|promot\\w+|boss|manager|interview\\w*|business|colleagues?|co ?workers?|profession\\w*|raise|pay rise|salary|clients?|customers|meetings?|presentation|negotiat\\w+|succe\\w+|redundan\\w+|laid off|fired|sacked|\\w*employ\\w+|hired?|resign\\w*|quit|cv|resume|company|ladder|get ahead|vocation',
     sector: 'N',
     star: 1,
     mansion: 'shengQi',

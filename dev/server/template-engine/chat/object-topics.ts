@@ -8,7 +8,7 @@ import { describeStarPosition, formatSectorAndRoom } from './sentences';
 import { AVOIDANCE_PATTERN, matchWords, type Answer, type ChatInput, type Topic } from './topic';
 
 const COLOR_PATTERN = matchWords(
-  'colou?r\\w*|shades?|hues?|palette|tones?|paint\\w*|repaint\\w*|wallpaper|wear\\w*|outfit|dress|shirt|clothes|aura',
+  'colou?r\\w*|shades?|hues?|palette|tones?|paint\\w*|repaint\\w*|wallpaper|wear\\w*|outfit|dress|shirt|clothes|clothing|aura|(which|what|a) (top|tie|suit)|jacket|jumper|sweater|scarf|blouse|lipstick|nail (polish|varnish)|dressed',
   'red|green|blue|yellow|white|black|purple|pink|grey|orange',
 );
 
@@ -39,7 +39,7 @@ function answerColor({ question, facts }: ChatInput): Answer {
     reason: GLOSSARY.controllingCycle.text,
   };
   const isForHome = matchWords(
-    '\\w*paint\\w*|walls?|wallpaper|\\w*room|kitchen|office|lounge|door|home|house|flat|decor\\w*|curtains|sheets|bedding|rug|sofa|car',
+    '\\w*paint\\w*|walls?|wallpaper|\\w*room|kitchen|office|lounge|door|home|house|flat|\\w*decor\\w*|hall\\w*|study|apartment|interior|cushions|carpet|tiles|furni\\w+|duvet|curtains|sheets|bedding|rug|sofa|car',
   ).test(question);
   const preferred = isForHome ? toLiveWith : toWear;
   const answer = AVOIDANCE_PATTERN.test(question) ? toLimit : preferred;

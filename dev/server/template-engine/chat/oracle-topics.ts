@@ -90,14 +90,18 @@ function answerCrystal({ question, facts }: ChatInput): Answer {
 export const ORACLE_TOPICS: Topic[] = [
   {
     subject: 'the cards',
-    patterns: [matchWords('(?<!(credit|debit|birthday) )cards?|hexagrams?|oracle|i ching')],
+    patterns: [
+      matchWords(
+        '(?<!(credit|debit|birthday) )cards?|hexagrams?|oracle|i ?ching|i (drew|pulled)|my draw',
+      ),
+    ],
     writeAnswer: answerCard,
   },
   {
     subject: 'crystals',
     patterns: [
       matchWords(
-        'crystals?|(gem|birth)?stones?|gems?|minerals?|quartz|obsidian|bracelet',
+        'crystals?|(gem|birth)?stones?|gems?|minerals?|rocks?|jewel\\w+|pendant|quartz|obsidian|bracelet',
         ...CRYSTALS.map(({ name }) => `${normalizeText(name)}(?! (plant|tree))`),
       ),
     ],

@@ -1,13 +1,11 @@
 import type { SeekerFacts } from '@fsf/contract/seeker-facts';
-import { MANSION_LORE } from '@fsf/lore/directions';
 import { explainMansion } from '@fsf/lore/kua-reasons';
-import { formatList, formatSector, SECTOR_NAMES } from '@fsf/lore/names';
+import { formatList, formatSector } from '@fsf/lore/names';
 import { STAR_LORE } from '@fsf/lore/stars';
 import {
   getAnnualStarSector,
   getItemAt,
   MANSIONS,
-  rateDirection,
   rateStar,
   type Direction,
   type Mansion,
@@ -42,15 +40,12 @@ export function findNamedDirection(question: string): Direction | undefined {
   return findSectors(question).find((sector) => sector !== 'C');
 }
 
-export function describeDirectionRank({ chart }: SeekerFacts, direction: Direction): string {
-  const { rank } = MANSION_LORE[rateDirection(chart.kua, direction).mansion];
-  return `${SECTOR_NAMES[direction]} is ${rank}.`;
-}
-
 /** "the north-east", or "the north-east, in your study" when the plan has a room there. */
 export function formatSectorAndRoom(facts: SeekerFacts, sector: Sector): string {
   const roomName = findRoomName(facts, sector);
-  return roomName ? `the ${formatSector(sector)}, in ${roomName}` : `the ${formatSector(sector)}`;
+  const sectorName = formatSector(sector);
+  if (!roomName) return `the ${sectorName}`;
+  return roomName.includes(sectorName) ? roomName : `the ${sectorName}, in ${roomName}`;
 }
 
 export function describeStarPosition(facts: SeekerFacts, star: Star): string {

@@ -52,7 +52,7 @@ export const AVOIDANCE_PATTERN = matchWords(
 );
 
 export const TIMING_PATTERN = matchWords(
-  '^(and |so )?whens?|when (should|can|could|is|would|do|to|shall|will|best|are)|dates?|days?|time|timing|today|tomorrow|tonight|weeks?|weekends?|months?|soon',
+  '^(and |so )?whens?|when$|auspicious|schedule|book|when (should|can|could|is|would|do|to|shall|will|best|are)|dates?|days?|time|timing|today|tomorrow|tonight|weeks?|weekends?|months?|soon',
   '(mon|tues|wednes|thurs|fri|satur|sun)days?|20\\d\\d|(this|next) year',
   'january|february|march|april|(in|of|\\d+\\w*) may|june|july|august|september|october|november|december',
 );
