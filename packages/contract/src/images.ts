@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+/** The multipart field of `POST /images`. */
+export const IMAGE_FIELD_NAME = 'file';
 export const MAX_IMAGE_BYTES = 4 * 1024 * 1024;
 /** Limit on the long side of a photo, in pixels. */
 export const MAX_IMAGE_SIDE = 1600;

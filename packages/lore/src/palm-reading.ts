@@ -7,9 +7,8 @@ import {
   type Palace,
   type PalmLine,
 } from '@fsf/metaphysics';
-import type { Explanation } from './explanation';
 import { addArticle, ELEMENT_NAMES, formatList, formatYearSign } from './names';
-import { HAND_SHAPE_DESCRIPTIONS, PALACE_LORE, PALM_LINE_LORE, PALM_SECTIONS } from './palm';
+import { HAND_SHAPE_DESCRIPTIONS, PALACE_LORE, PALM_SECTIONS } from './palm';
 import {
   COURSE_MEANINGS,
   HAND_SHAPE_MEANINGS,
@@ -29,7 +28,7 @@ function formatPalace(palace: Palace): string {
   return `${PALACE_LORE[palace].name}, the palace of ${PALACE_LORE[palace].subject}`;
 }
 
-function describeMeasurement(hand: MeasuredHand, line: PalmLine): string {
+export function describeMeasurement(hand: MeasuredHand, line: PalmLine): string {
   const trait = hand.traits.lines[line];
   if (trait)
     return `The ${line} line is ${LENGTH_NAMES[trait.length]} and ${COURSE_MEANINGS[trait.course].observation}.`;
@@ -105,24 +104,4 @@ export function composePalmSections(chart: DerivedChart, hand: MeasuredHand) {
     title: key === 'overview' ? headline : title,
     text: texts[key],
   }));
-}
-
-export function explainPalmLine(hand: MeasuredHand, line: PalmLine): Explanation {
-  const { classicalName, subject } = PALM_LINE_LORE[line];
-  const source = hand.usesStoredTraits ? 'the first photo of this hand' : 'this photo';
-  return {
-    title: `Why this reading of the ${line} line?`,
-    summary: describeMeasurement(hand, line),
-    points: [
-      {
-        title: 'What was measured',
-        text: `The crease was looked for in ${source}. Its length and course are judged against the size of the palm, and only if it stands out from the skin around it.`,
-      },
-      {
-        title: `The ${classicalName}`,
-        text: `Chinese palmistry reads this line for ${subject}.`,
-        term: 'palmLines',
-      },
-    ],
-  };
 }

@@ -80,7 +80,7 @@ export const PALACE_LORE = {
   },
   mingTang: {
     name: 'Ming Tang',
-    character: '堂',
+    character: '明堂',
     location: 'in the hollow of the palm',
     subject: 'present concerns',
   },

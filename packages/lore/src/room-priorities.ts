@@ -1,6 +1,5 @@
 import type { RoomPriority } from '@fsf/metaphysics';
 import { ELEMENT_LORE } from './elements';
-import type { GlossaryTerm } from './glossary';
 import { ELEMENT_NAMES, formatList, formatSector } from './names';
 import { STAR_LORE } from './stars';
 
@@ -28,18 +27,15 @@ const FACING_ADVICE = {
   }),
 };
 
-/** `term` is the glossary entry of the rule behind the advice. */
 export function describeRoomPriority(priority: RoomPriority): {
   title: string;
   text: string;
-  term: GlossaryTerm;
 } {
   switch (priority.rule) {
     case 'clear_clutter':
       return {
         title: 'Clear one surface',
         text: `The room looks busy, and qi slows where the eye can’t rest. Begin in the ${formatSector(priority.sector)}, your luckiest sector this year, and stop after ten minutes.`,
-        term: 'qi',
       };
     case 'calm_star': {
       const { theme, cure } = STAR_LORE[priority.star];
@@ -47,7 +43,6 @@ export function describeRoomPriority(priority: RoomPriority): {
       return {
         title: `Quieten the ${formatSector(priority.sector)}`,
         text: `Star ${priority.star}, the star of ${theme}, spends this year ${location}. ${cure}`,
-        term: 'annualStar',
       };
     }
     case 'face_direction': {
@@ -55,38 +50,32 @@ export function describeRoomPriority(priority: RoomPriority): {
       return {
         title,
         text: `That is Sheng Qi, the best of your eight directions. ${act}`,
-        term: 'shengQi',
       };
     }
     case 'cover_at_night':
       return {
         title: `Cover the ${priority.furnishing} at night`,
         text: `A ${priority.furnishing} throws back light and movement, which keeps a sleeping room awake. Drape a cloth over it, or turn it from the bed.`,
-        term: 'yinYang',
       };
     case 'see_door':
       return {
         title: `See the door from the ${priority.furnishing}`,
         text: `People settle best when nothing can arrive unseen. Check that the ${priority.furnishing} has the door in view without being in line with it.`,
-        term: 'commandingPosition',
       };
     case 'separate_fire_and_water':
       return {
         title: 'Put Wood between stove and sink',
         text: 'The sink’s Water quarrels with the stove’s Fire, and Wood makes peace between them. A board or a pot of herbs is enough.',
-        term: 'generatingCycle',
       };
     case 'close_drains':
       return {
         title: 'Close the lid and the door',
         text: 'Qi is said to leave a home with its water. Keep the lid down and the door shut, and mend any tap that drips.',
-        term: 'qi',
       };
     case 'use_lucky_sector':
       return {
         title: `Brighten the ${formatSector(priority.sector)}`,
         text: `Star ${priority.star}, the star of ${STAR_LORE[priority.star].theme}, meets one of your good directions here. Keep this part of the room clear and well lit.`,
-        term: 'annualStar',
       };
     case 'add_element': {
       const { quality, colors } = ELEMENT_LORE[priority.element];
@@ -97,7 +86,6 @@ export function describeRoomPriority(priority: RoomPriority): {
           colors.map((color) => color.name),
           'or',
         )} will do.`,
-        term: 'fiveElements',
       };
     }
   }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import {
+  IMAGE_FIELD_NAME,
   imageRefSchema,
   MAX_IMAGE_BYTES,
   MAX_UNUSED_IMAGES,
@@ -18,13 +19,11 @@ import { eraseAgain } from '../privacy/account-deletion';
 import { assertImageExists, readImage } from './image-access';
 import { normalizeJpeg } from './normalize-jpeg';
 
-const FILE_FIELD = 'file';
-
 async function readUpload(request: FastifyRequest): Promise<Buffer | undefined> {
   if (!request.isMultipart()) return undefined;
   try {
     const part = await request.file();
-    return part?.fieldname === FILE_FIELD ? await part.toBuffer() : undefined;
+    return part?.fieldname === IMAGE_FIELD_NAME ? await part.toBuffer() : undefined;
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       throw new ApiError(
@@ -73,7 +72,7 @@ export async function registerImageRoutes(app: App, dependencies: Dependencies):
       '/images',
       {
         schema: {
-          summary: `Upload a JPEG as the multipart field "${FILE_FIELD}"`,
+          summary: `Upload a JPEG as the multipart field "${IMAGE_FIELD_NAME}"`,
           consumes: ['multipart/form-data'],
           response: { 200: uploadResponseSchema },
         },
@@ -83,7 +82,7 @@ export async function registerImageRoutes(app: App, dependencies: Dependencies):
         if (!upload)
           throw new ApiError(
             'invalid_request',
-            `Send the photo as the multipart field "${FILE_FIELD}".`,
+            `Send the photo as the multipart field "${IMAGE_FIELD_NAME}".`,
           );
         return { id: await storeImage(dependencies, request.userId, await normalizeJpeg(upload)) };
       },

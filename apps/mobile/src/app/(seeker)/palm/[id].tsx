@@ -1,0 +1,1 @@
+export { PalmReadingScreen as default } from '../../../features/photo-readings/palm/palm-reading-screen';

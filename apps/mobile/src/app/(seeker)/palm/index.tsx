@@ -1,0 +1,1 @@
+export { PalmCaptureScreen as default } from '../../../features/photo-readings/palm/palm-capture-screen';

@@ -1,0 +1,1 @@
+export { RoomReadingScreen as default } from '../../../features/photo-readings/room/room-reading-screen';

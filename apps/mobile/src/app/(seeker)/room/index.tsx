@@ -1,0 +1,1 @@
+export { RoomCaptureScreen as default } from '../../../features/photo-readings/room/room-capture-screen';

@@ -1,0 +1,102 @@
+import { SUBSCRIPTION_PRODUCT_ID } from '@fsf/contract/entitlements';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { hasErrorCode } from '../../../data/api-error';
+import { useIsOnline } from '../../../data/network';
+import {
+  usePhotoSubmission,
+  type PhotoKind,
+  type PhotoSubject,
+} from '../../../data/photo-readings';
+import type { PhotoSource } from '../../../device/photos';
+import { useServices } from '../../../services';
+import { Button } from '../../../ui/button';
+import { NavBar } from '../../../ui/nav-bar';
+import { Notice } from '../../../ui/notice';
+import { Screen } from '../../../ui/screen';
+import { showToast } from '../../../ui/toast';
+import { getRetakeAdvice } from '../retake-advice';
+import { PhotoPreview } from './photo-preview';
+import { PickFailureNotice } from './pick-failure-notice';
+import { SourceButtons } from './source-buttons';
+import { SubmitFooter } from './submit-footer';
+import { usePhotoPicker } from './use-photo-picker';
+
+/** The room form is longer, and both should fit under the photo without scrolling. */
+const PREVIEW_HEIGHTS = { palm: 400, room: 240, submitting: 520 };
+
+type Props = {
+  kind: PhotoKind;
+  title: string;
+  guide: ReactNode;
+  /** Calls `onValid` if the fields are valid. */
+  validateFields: (onValid: (subject: PhotoSubject) => void) => void;
+  /** The fields that are shown under a picked photo. */
+  children: ReactNode;
+};
+
+export function CaptureScreen({ kind, title, guide, validateFields, children }: Props) {
+  const { CropperHost } = useServices().device.photos;
+  const isOnline = useIsOnline();
+  const picker = usePhotoPicker(kind === 'palm' ? 'Frame the whole hand' : 'Frame the room');
+  const submission = usePhotoSubmission();
+  const pick = picker.data;
+
+  function pickPhoto(source: PhotoSource) {
+    submission.reset();
+    picker.mutate(source);
+  }
+
+  function submitPhoto(photoUri: string, subject: PhotoSubject) {
+    if (!isOnline) return showToast('You’re offline, so nothing was sent.', 'error');
+    submission.mutate(
+      { photoUri, subject },
+      {
+        onSuccess: (outcome) => {
+          if (outcome.status === 'done') router.replace(`/${kind}/${outcome.record.id}`);
+          else picker.reset();
+        },
+        onError: (error) => {
+          if (hasErrorCode(error, 'purchase_required'))
+            router.push(`/paywall?productId=${SUBSCRIPTION_PRODUCT_ID}`);
+          else if (!hasErrorCode(error, 'palm_consent_required', 'ai_consent_required'))
+            showToast('That didn’t go through. Your photo is still here.', 'error');
+        },
+      },
+    );
+  }
+
+  if (pick?.status === 'picked') {
+    const { isPending, progress } = submission;
+    const retakeButton = <Button label="Retake" variant="text" onPress={picker.reset} />;
+    const submitForm = () => validateFields((subject) => submitPhoto(pick.photo.uri, subject));
+    return (
+      <Screen
+        header={<NavBar title={title} right={!isPending && retakeButton} fallbackHref="/tools" />}
+        footer={<SubmitFooter kind={kind} submission={submission} onSubmit={submitForm} />}
+      >
+        <PhotoPreview
+          photo={pick.photo}
+          maxHeight={PREVIEW_HEIGHTS[isPending ? 'submitting' : kind]}
+          isBeingRead={isPending && progress?.stage === 'reading'}
+        />
+        {!isPending && children}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={<NavBar title={title} fallbackHref="/tools" />}
+      footer={<SourceButtons kind={kind} onPick={pickPhoto} />}
+    >
+      {submission.data?.status === 'no_subject' && (
+        <Notice kind="failed" {...getRetakeAdvice(kind, submission.data.reason)} />
+      )}
+      {pick && pick.status !== 'cancelled' && <PickFailureNotice failure={pick.status} />}
+      {guide}
+      {CropperHost && <CropperHost />}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { SUBSCRIPTION_PRODUCT_ID } from '@fsf/contract/entitlements';
+import type { ReadingOfKind } from '@fsf/contract/readings';
+import { router } from 'expo-router';
+
+import { getErrorMessage, hasErrorCode } from '../../../data/api-error';
+import { useStoredPhotoRequest, type PhotoKind } from '../../../data/photo-readings';
+import { useReadingStatus } from '../../../data/readings';
+import { EmptyState } from '../../../ui/empty-state';
+import { CameraIcon } from '../../../ui/icons';
+import { NavBar } from '../../../ui/nav-bar';
+import { Notice } from '../../../ui/notice';
+import { Screen } from '../../../ui/screen';
+import { Skeleton } from '../../../ui/skeleton';
+import { getRetakeAdvice } from '../retake-advice';
+
+type Props = { kind: PhotoKind; title: string; id: string; reading?: ReadingOfKind<PhotoKind> };
+
+/** The screen of a reading that is pending, has failed or does not exist. */
+export function UnfinishedReading({ kind, title, id, reading }: Props) {
+  const retry = useStoredPhotoRequest();
+  const advice = retry.data?.status === 'no_subject' && getRetakeAdvice(kind, retry.data.reason);
+
+  return (
+    <Screen header={<NavBar title={title} fallbackHref="/history" />}>
+      {reading && !advice ? (
+        <ReadingState id={id} reading={reading} retry={retry} />
+      ) : (
+        <EmptyState
+          icon={CameraIcon}
+          {...(advice || { title: 'This reading isn’t here', text: 'It may have been deleted.' })}
+          action={`Read a ${kind}`}
+          onPress={() => router.replace(`/${kind}`)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+type StateProps = {
+  id: string;
+  reading: ReadingOfKind<PhotoKind>;
+  retry: ReturnType<typeof useStoredPhotoRequest>;
+};
+
+function ReadingState({ id, reading, retry }: StateProps) {
+  const currentStatus = useReadingStatus(reading);
+  if (currentStatus === 'pending' || retry.isPending) {
+    return <Skeleton lineCount={6} label={`Reading the ${reading.kind}`} />;
+  }
+
+  function retryReading() {
+    const { status, sections, facts, pendingUntil, createdAt, ...request } = reading;
+    retry.mutate(
+      { ...request, readingId: id },
+      {
+        onError: (error) => {
+          if (hasErrorCode(error, 'purchase_required'))
+            router.push(`/paywall?productId=${SUBSCRIPTION_PRODUCT_ID}`);
+        },
+      },
+    );
+  }
+
+  return (
+    <Notice
+      kind="failed"
+      title="This reading wasn’t finished"
+      text={
+        retry.error
+          ? getErrorMessage(retry.error)
+          : 'It has cost you nothing, and your photo is kept.'
+      }
+      onRetry={retryReading}
+    />
+  );
+}

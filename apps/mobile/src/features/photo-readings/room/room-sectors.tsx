@@ -1,0 +1,48 @@
+import type { RoomFacts } from '@fsf/contract/room';
+import { LIFE_AREA_LORE } from '@fsf/lore/bagua';
+import { ELEMENT_NAMES, SECTOR_NAMES } from '@fsf/lore/names';
+import { STAR_RATING_NAMES } from '@fsf/lore/stars';
+import {
+  getItemAt,
+  SECTOR_LIFE_AREAS,
+  SECTORS,
+  type RoomSector,
+  type Sector,
+} from '@fsf/metaphysics';
+
+import { GridCell } from '../../../ui/grid-cell';
+import { NineGrid } from '../../../ui/nine-grid';
+import { RatingLabel } from '../../../ui/rating-label';
+import { SectorHeading } from '../../../ui/sector-heading';
+import { Stack } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+
+type Props = { facts: RoomFacts; onSelect: (sector: RoomSector) => void };
+
+export function RoomSectors({ facts: { sectors, view }, onSelect }: Props) {
+  function renderCell(sector: Sector) {
+    const roomSector = getItemAt(sectors, SECTORS.indexOf(sector));
+    const { element, star, starRating } = roomSector;
+    const lifeArea = LIFE_AREA_LORE[SECTOR_LIFE_AREAS[sector]].name;
+    const isInView = view.some(({ direction }) => direction === sector);
+    const label = `${SECTOR_NAMES[sector]}, ${lifeArea}, ${ELEMENT_NAMES[element]}, star ${star}, ${STAR_RATING_NAMES[starRating]}`;
+    return (
+      <GridCell
+        label={isInView ? `${label}, in the photo` : label}
+        rating={starRating}
+        onPress={() => onSelect(roomSector)}
+      >
+        <SectorHeading sector={sector} badge={isInView ? 'In photo' : undefined} />
+        <Stack>
+          <Text variant="row" size={18}>
+            {lifeArea}
+          </Text>
+          <Text variant="note">{`${ELEMENT_NAMES[element]} · star ${star}`}</Text>
+        </Stack>
+        <RatingLabel rating={starRating} label={STAR_RATING_NAMES[starRating]} />
+      </GridCell>
+    );
+  }
+
+  return <NineGrid renderCell={renderCell} />;
+}
