@@ -1,6 +1,6 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
-import { flushSentry, startSentry } from './sentry';
+import { startSentry } from './sentry';
 import { startSentrySink } from './test/sentry-sink';
 
 const MARKER = 'zq7marker';
@@ -16,7 +16,7 @@ test('reports the type, code, stack and tags of an error and of its cause', asyn
   const cause = Object.assign(new Error('connect failed'), { code: 'ECONNREFUSED' });
 
   monitoring.captureError(new TypeError('fetch failed', { cause }), { kind: 'palm' });
-  await flushSentry();
+  await monitoring.flush();
 
   const [event] = sink.listEvents();
   expect(event).toMatchObject({
@@ -36,7 +36,7 @@ test.each([
   ['a thrown string', MARKER],
 ])('omits text in %s', async (_location, error) => {
   monitoring.captureError(error, { kind: 'chat' });
-  await flushSentry();
+  await monitoring.flush();
 
   expect(sink.listEvents()).toHaveLength(1);
   expect(sink.envelopes.join()).not.toContain(MARKER);

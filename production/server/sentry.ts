@@ -18,7 +18,7 @@ function listExceptions({ type, code, stack, cause }: SerializedError): Exceptio
 }
 
 /** Sends nothing without a `dsn`. */
-export function startSentry(dsn: string | undefined): Monitoring {
+export function startSentry(dsn: string | undefined): Required<Monitoring> {
   // The default integrations attach request bodies, query strings and console output.
   initWithoutDefaultIntegrations({ dsn });
 
@@ -27,9 +27,8 @@ export function startSentry(dsn: string | undefined): Monitoring {
       const values = listExceptions(serializeError(error));
       captureEvent({ level: 'error', tags, exception: { values } });
     },
+    async flush() {
+      await flush(FLUSH_TIMEOUT_MS);
+    },
   };
-}
-
-export async function flushSentry(): Promise<void> {
-  await flush(FLUSH_TIMEOUT_MS);
 }

@@ -10,7 +10,7 @@ import { createAppleProvider, createGoogleProvider } from './identity-providers'
 import { createLanguageModelEngine, type ModelUsage } from './language-model/engine';
 import { createRevenueCatStore } from './revenuecat';
 import { createS3ImageStore } from './s3-image-store';
-import { flushSentry, startSentry } from './sentry';
+import { startSentry } from './sentry';
 import type { Settings } from './settings';
 
 /** The origins that the web app's sign-in, Web Billing and Sentry connectors use. */
@@ -65,9 +65,8 @@ export async function startServer(settings: Settings): Promise<void> {
   process.on('uncaughtException', (error) => {
     app.log.fatal({ err: error }, 'crash');
     monitoring.captureError(error, { kind: 'crash' });
-    void flushSentry().finally(() => process.exit(1));
+    void monitoring.flush().finally(() => process.exit(1));
   });
-  app.addHook('onClose', flushSentry);
   closeOnSignals(app);
   await app.listen({ host: server.HOST, port: server.PORT });
 }

@@ -42,7 +42,10 @@ const PALM_INPUTS = {
 
 const modelServer = await startModelServer();
 afterAll(modelServer.close);
-beforeEach(modelServer.setValidAnswer);
+beforeEach(() => {
+  vi.clearAllMocks();
+  modelServer.setValidAnswer();
+});
 
 function getSentPrompt() {
   const [request] = modelServer.requests;
@@ -153,13 +156,15 @@ describe.each(['anthropic', 'openai'] as const)('the %s protocol', (protocol) =>
     });
   });
 
+  const filteredReason = protocol === 'anthropic' ? 'refusal' : 'content_filter';
+
   test.each([
-    { code: 'content-filter', answer: { content: CHAT_REPLY }, misbehavior: 'content-filter' },
+    { code: 'content-filter', answer: { content: CHAT_REPLY, finishReason: filteredReason } },
     { code: 'length', answer: { content: 'Face south', finishReason: 'length' } },
     { code: 'http_429', answer: { status: 429, error: { message: 'Rate limited' } } },
     { code: 'http_529', answer: { status: 529, error: { message: 'Overloaded' } } },
-  ] as const)('fails after exactly two calls on $code', async ({ code, answer, ...options }) => {
-    modelServer.setAnswer(answer, options);
+  ] as const)('fails after exactly two calls on $code', async ({ code, answer }) => {
+    modelServer.setAnswer(answer);
 
     await expect(sendChat('Hello')).rejects.toMatchObject({ code: 'generation_failed' });
 
@@ -170,15 +175,16 @@ describe.each(['anthropic', 'openai'] as const)('the %s protocol', (protocol) =>
   });
 
   test.each([
-    { fault: 'a refusal', content: '{}', options: { misbehavior: 'refusal' } },
+    { fault: 'a refusal', content: undefined, options: { misbehavior: 'refusal' } },
     { fault: 'truncated JSON', content: '{"sections":{"answer":"Pea', options: {} },
     { fault: 'a missing section', content: '{"sections":{}}', options: {} },
   ] as const)('fails a reading after exactly two calls on $fault', async ({ content, options }) => {
-    modelServer.setAnswer({ content }, options);
+    modelServer.setAnswer(() => ({ content: content ?? modelServer.composeAnswer() }), options);
 
     await expect(generateSpread()).rejects.toMatchObject({ code: 'generation_failed' });
 
     expect(modelServer.requests).toHaveLength(2);
+    expect(onUsage).toHaveBeenCalledTimes(2);
   });
 
   test('closes the connection when a response body outlasts the deadline', async () => {
