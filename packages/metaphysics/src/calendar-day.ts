@@ -67,10 +67,13 @@ export function parseDay(date: CalendarDay): DayParts {
   return parts;
 }
 
+function padToTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
 /** Joins the parts without validating them; see `isValidDay`. */
 export function createDay({ year, month, day }: DayParts): CalendarDay {
-  const pad = (value: number, length: number) => String(value).padStart(length, '0');
-  return `${pad(year, 4)}-${pad(month, 2)}-${pad(day, 2)}`;
+  return `${String(year).padStart(4, '0')}-${padToTwoDigits(month)}-${padToTwoDigits(day)}`;
 }
 
 /** Days since 1970-01-01. */

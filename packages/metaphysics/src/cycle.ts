@@ -1,6 +1,6 @@
 /** The remainder in 0..divisor-1, also for a negative dividend. */
 export function modulo(dividend: number, divisor: number): number {
-  return ((dividend % divisor) + divisor) % divisor;
+  return dividend >= 0 ? dividend % divisor : ((dividend % divisor) + divisor) % divisor;
 }
 
 /** Bounds-checked array access. */

@@ -1,4 +1,4 @@
-import { getSolarMonthIndex, getSolarMonthStartDay } from './almanac/solar-terms';
+import { getSolarMonthStartDay, getTermSpan } from './almanac/solar-terms';
 import { addDays, parseDay, type CalendarDay } from './calendar-day';
 import { getCyclicItem } from './cycle';
 import { mapSectors, type Sector } from './directions';
@@ -62,7 +62,7 @@ export interface MonthlyStars {
 
 /** The stars of the solar month that contains `date`. */
 export function getMonthlyStars(date: CalendarDay): MonthlyStars {
-  const monthIndex = getSolarMonthIndex(parseDay(date));
+  const monthIndex = getTermSpan(parseDay(date)).solarMonthIndex;
   // The center star is 8 in the first month of a Rat year, such as 1984, and falls by one a month.
   const centerStar = wrapStar(8 - (monthIndex - 1984 * 12));
   return {

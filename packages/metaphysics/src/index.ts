@@ -4,6 +4,7 @@ export * from './almanac/almanac-day';
 export { ALMANAC_RANGE, isAlmanacDate } from './almanac/calendar-table';
 export * from './almanac/good-hours';
 export { getLunarNewYear, type LunarDate } from './almanac/lunar-date';
+export { OFFICERS, type Officer } from './almanac/officers';
 export { SOLAR_TERMS, type SolarTerm } from './almanac/solar-terms';
 export * from './aura';
 export * from './bagua';

@@ -1,19 +1,24 @@
 import { getEpochDay, type CalendarDay } from './calendar-day';
-import { getCyclicItem, modulo } from './cycle';
+import { createRange, getCyclicItem, modulo } from './cycle';
 import { BRANCHES, STEMS, type Branch, type Stem } from './stems-branches';
 
 export interface Pillar {
-  stem: Stem;
-  branch: Branch;
+  readonly stem: Stem;
+  readonly branch: Branch;
 }
 
 /** 1970-01-01 is Xin Snake, which makes 1949-10-01 Jia Rat (GB/T 33661-2017). */
 const EPOCH_DAY_CYCLE_INDEX = 17;
 const JIA_RAT_YEAR = 1984;
 
+const CYCLE_PILLARS = createRange(0, 59).map((index) => ({
+  stem: getCyclicItem(STEMS, index),
+  branch: getCyclicItem(BRANCHES, index),
+}));
+
 /** The pillar at an index of the sixty-step cycle, which starts at Jia Rat and wraps around. */
 export function getCyclePillar(cycleIndex: number): Pillar {
-  return { stem: getCyclicItem(STEMS, cycleIndex), branch: getCyclicItem(BRANCHES, cycleIndex) };
+  return getCyclicItem(CYCLE_PILLARS, cycleIndex);
 }
 
 export function getDayCycleIndex(epochDay: number): number {

@@ -28,5 +28,7 @@ export function createCalendarFile({ id, date, title, notes }: CalendarEvent, no
   calendar.addPropertyWithValue('version', '2.0');
   calendar.addPropertyWithValue('prodid', '-//Feng Shui Fortune//EN');
   calendar.addSubcomponent(event);
+  // The limit of 75 octets includes a folded line's leading space, which ical.js does not count.
+  ICAL.foldLength = 74;
   return ICAL.stringify(calendar.toJSON());
 }

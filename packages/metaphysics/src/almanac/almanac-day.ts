@@ -6,33 +6,18 @@ import {
   type CalendarDay,
   type Weekday,
 } from '../calendar-day';
-import { createRange, getCyclicItem } from '../cycle';
+import { getCyclicItem, getItemAt } from '../cycle';
 import {
-  getCyclePillar,
   getDayCycleIndex,
   getMonthPillar,
   getSolarYear,
   getYearPillar,
   type Pillar,
 } from '../pillar';
-import { BRANCHES, type Branch } from '../stems-branches';
 import { assertInAlmanacRange } from './calendar-table';
-import { getListing, type Listing } from './listings';
+import { getListings, type Listing } from './listings';
 import { getLunarDate, type LunarDate } from './lunar-date';
-import {
-  findTermStartingOn,
-  getSolarMonthIndex,
-  getSolarTerm,
-  type SolarTerm,
-} from './solar-terms';
-import { isYellowPath } from './yellow-path';
-
-// prettier-ignore
-export const OFFICERS = [
-  'establish', 'remove', 'full', 'balance', 'stable', 'initiate',
-  'destruction', 'danger', 'success', 'receive', 'open', 'close',
-] as const;
-export type Officer = (typeof OFFICERS)[number];
+import { getTermSpan, type SolarTerm } from './solar-terms';
 
 /** The 28 lunar mansions: seven each in the east, north, west and south of the sky. */
 // prettier-ignore
@@ -51,11 +36,9 @@ const EPOCH_MANSION_INDEX = 7;
 export interface AlmanacDay extends Listing {
   date: CalendarDay;
   weekday: Weekday;
-  pillar: Pillar;
   monthPillar: Pillar;
   /** Turns on the date of Li Chun, which is not always 4 February. */
   yearPillar: Pillar;
-  officer: Officer;
   mansion: LunarMansion;
   lunar: LunarDate;
   /** The solar term in force. */
@@ -63,40 +46,40 @@ export interface AlmanacDay extends Listing {
   isTermStart: boolean;
   /** The solar term that starts on the next day, if any. */
   eveOfTerm: SolarTerm | undefined;
-  isYellowPath: boolean;
 }
 
-/** Establish falls on the month's own branch, so an officer repeats when the month turns. */
-function getOfficer(monthBranch: Branch, dayBranch: Branch): Officer {
-  return getCyclicItem(OFFICERS, BRANCHES.indexOf(dayBranch) - BRANCHES.indexOf(monthBranch));
-}
-
-function createAlmanacDay(epochDay: number): AlmanacDay {
-  const parts = fromEpochDay(epochDay);
-  const dayCycleIndex = getDayCycleIndex(epochDay);
-  const solarMonthIndex = getSolarMonthIndex(parts);
-  const pillar = getCyclePillar(dayCycleIndex);
+/** Up to `maxDayCount` days of one term span, whose shared values are looked up once. */
+function listSpanDays(firstEpochDay: number, maxDayCount: number): AlmanacDay[] {
+  const span = getTermSpan(fromEpochDay(firstEpochDay));
+  const { year, month, firstDay, lastDay, solarMonthIndex } = span;
   const monthPillar = getMonthPillar(solarMonthIndex);
-  const listing = getListing(monthPillar.branch, dayCycleIndex);
-  return {
-    date: createDay(parts),
-    weekday: getWeekdayOfEpochDay(epochDay),
-    pillar,
-    monthPillar,
-    yearPillar: getYearPillar(getSolarYear(solarMonthIndex)),
-    officer: getOfficer(monthPillar.branch, pillar.branch),
-    mansion: getCyclicItem(LUNAR_MANSIONS, epochDay + EPOCH_MANSION_INDEX),
-    lunar: getLunarDate(parts),
-    term: getSolarTerm(parts),
-    isTermStart: findTermStartingOn(parts) !== undefined,
-    // No term starts on the first of a month, so its eve is always in the same month.
-    eveOfTerm: findTermStartingOn({ year: parts.year, month: parts.month, day: parts.day + 1 }),
-    isYellowPath: isYellowPath(monthPillar.branch, pillar.branch),
-    suits: listing.suits,
-    avoids: listing.avoids,
-    restriction: listing.restriction,
-    hasVirtueStar: listing.hasVirtueStar,
-  };
+  const yearPillar = getYearPillar(getSolarYear(solarMonthIndex));
+  const listings = getListings(monthPillar.branch);
+  const days: AlmanacDay[] = [];
+  for (let day = firstDay; day <= lastDay && days.length < maxDayCount; day += 1) {
+    const epochDay = firstEpochDay + days.length;
+    const listing = getItemAt(listings, getDayCycleIndex(epochDay));
+    // A literal without a spread gives every day the same shape in this hot loop.
+    days.push({
+      date: createDay({ year, month, day }),
+      weekday: getWeekdayOfEpochDay(epochDay),
+      pillar: listing.pillar,
+      monthPillar,
+      yearPillar,
+      officer: listing.officer,
+      mansion: getCyclicItem(LUNAR_MANSIONS, epochDay + EPOCH_MANSION_INDEX),
+      lunar: getLunarDate(year, epochDay),
+      term: span.term,
+      isTermStart: day === firstDay && span.includesTermStart,
+      eveOfTerm: day === lastDay ? span.nextTerm : undefined,
+      isYellowPath: listing.isYellowPath,
+      suits: listing.suits,
+      avoids: listing.avoids,
+      restriction: listing.restriction,
+      hasVirtueStar: listing.hasVirtueStar,
+    });
+  }
+  return days;
 }
 
 function getAlmanacEpochDay(date: CalendarDay): number {
@@ -106,10 +89,16 @@ function getAlmanacEpochDay(date: CalendarDay): number {
 }
 
 export function almanacDay(date: CalendarDay): AlmanacDay {
-  return createAlmanacDay(getAlmanacEpochDay(date));
+  return getItemAt(listSpanDays(getAlmanacEpochDay(date), 1), 0);
 }
 
 /** Every day from `from` to `to`, inclusive. */
 export function listAlmanacDays(from: CalendarDay, to: CalendarDay): AlmanacDay[] {
-  return createRange(getAlmanacEpochDay(from), getAlmanacEpochDay(to)).map(createAlmanacDay);
+  const firstEpochDay = getAlmanacEpochDay(from);
+  const dayCount = getAlmanacEpochDay(to) - firstEpochDay + 1;
+  const days: AlmanacDay[] = [];
+  while (days.length < dayCount) {
+    days.push(...listSpanDays(firstEpochDay + days.length, dayCount - days.length));
+  }
+  return days;
 }

@@ -30,6 +30,12 @@ export function getDoubleHour(branch: Branch): DoubleHour {
   return { branch, startHour: modulo(middleHour - 1, 24), endHour: middleHour + 1 };
 }
 
+function createGoodHour(branch: Branch, dayBranch: Branch, zodiacs: readonly Branch[]): GoodHour {
+  const { startHour, endHour } = getDoubleHour(branch);
+  const harmonies = zodiacs.filter((zodiac) => isHarmony(getBranchRelation(branch, zodiac)));
+  return { branch, startHour, endHour, isYellowPath: isYellowPath(dayBranch, branch), harmonies };
+}
+
 function scoreHour(hour: GoodHour): number {
   return (hour.isYellowPath ? 2 : 0) + (hour.harmonies.length > 0 ? 1 : 0);
 }
@@ -41,11 +47,7 @@ function scoreHour(hour: GoodHour): number {
 export function getGoodHours(dayBranch: Branch, zodiacs: readonly Branch[]): GoodHour[] {
   const clashingBranches = [dayBranch, ...zodiacs].map(getClashingBranch);
   return DAYTIME_BRANCHES.filter((branch) => !clashingBranches.includes(branch))
-    .map((branch) => ({
-      ...getDoubleHour(branch),
-      isYellowPath: isYellowPath(dayBranch, branch),
-      harmonies: zodiacs.filter((zodiac) => isHarmony(getBranchRelation(branch, zodiac))),
-    }))
+    .map((branch) => createGoodHour(branch, dayBranch, zodiacs))
     .filter((hour) => scoreHour(hour) > 0)
     .sort((first, second) => scoreHour(second) - scoreHour(first))
     .slice(0, MAX_GOOD_HOURS)

@@ -1,4 +1,5 @@
-import { getItemAt } from '../cycle';
+import { createRange, getItemAt } from '../cycle';
+import { getCyclePillar, type Pillar } from '../pillar';
 import { BRANCHES, type Branch } from '../stems-branches';
 import {
   ALMANAC_ACTIVITIES,
@@ -7,9 +8,14 @@ import {
   type Restriction,
 } from './activities';
 import table from './listings.generated.json';
+import { getOfficer, type Officer } from './officers';
+import { isYellowPath } from './yellow-path';
 
-/** What the almanac prints for a day pillar in a solar month. */
+/** The part of an almanac page that depends only on the day's pillar and the month's branch. */
 export interface Listing {
+  pillar: Pillar;
+  officer: Officer;
+  isYellowPath: boolean;
   suits: readonly AlmanacActivity[];
   avoids: readonly AlmanacActivity[];
   restriction: Restriction;
@@ -17,24 +23,30 @@ export interface Listing {
   hasVirtueStar: boolean;
 }
 
-const listingCache = new Map<number, Listing>();
+const decodedListings: Partial<Record<Branch, Listing[]>> = {};
 
-function decodeListing(rowIndex: number): Listing {
-  const getActivity = (index: number) => getItemAt(ALMANAC_ACTIVITIES, index);
+function decodeActivities(indexes: number[]): AlmanacActivity[] {
+  return indexes.map((index) => getItemAt(ALMANAC_ACTIVITIES, index));
+}
+
+function decodeListing(monthBranch: Branch, dayCycleIndex: number): Listing {
+  const rowIndex = BRANCHES.indexOf(monthBranch) * 60 + dayCycleIndex;
+  const pillar = getCyclePillar(dayCycleIndex);
   return {
-    suits: getItemAt<number[]>(table.suits, rowIndex).map(getActivity),
-    avoids: getItemAt<number[]>(table.avoids, rowIndex).map(getActivity),
+    pillar,
+    officer: getOfficer(monthBranch, pillar.branch),
+    isYellowPath: isYellowPath(monthBranch, pillar.branch),
+    suits: decodeActivities(getItemAt(table.suits, rowIndex)),
+    avoids: decodeActivities(getItemAt(table.avoids, rowIndex)),
     restriction: getItemAt(RESTRICTIONS, getItemAt(table.restrictions, rowIndex)),
     hasVirtueStar: table.virtueRows.includes(rowIndex),
   };
 }
 
-export function getListing(monthBranch: Branch, dayCycleIndex: number): Listing {
-  const rowIndex = BRANCHES.indexOf(monthBranch) * 60 + dayCycleIndex;
-  let listing = listingCache.get(rowIndex);
-  if (!listing) {
-    listing = decodeListing(rowIndex);
-    listingCache.set(rowIndex, listing);
-  }
-  return listing;
+/** The sixty listings of a solar month, indexed by day cycle index. */
+export function getListings(monthBranch: Branch): readonly Listing[] {
+  decodedListings[monthBranch] ??= createRange(0, 59).map((index) =>
+    decodeListing(monthBranch, index),
+  );
+  return decodedListings[monthBranch];
 }

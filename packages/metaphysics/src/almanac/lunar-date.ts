@@ -22,9 +22,11 @@ export function getLunarYear(parts: DayParts): number {
   return toEpochDay(parts) < getCalendarYear(parts.year).newYear ? parts.year - 1 : parts.year;
 }
 
-export function getLunarDate(parts: DayParts): LunarDate {
-  const { newYear, leapMonth, monthLengths } = getCalendarYear(getLunarYear(parts));
-  let dayIndex = toEpochDay(parts) - newYear;
+/** `year` is the Gregorian year of `epochDay`. */
+export function getLunarDate(year: number, epochDay: number): LunarDate {
+  const { newYear, leapMonth, monthLengths } = getCalendarYear(year);
+  if (epochDay < newYear) return getLunarDate(year - 1, epochDay);
+  let dayIndex = epochDay - newYear;
   let monthIndex = 0;
   while (dayIndex >= getItemAt(monthLengths, monthIndex)) {
     dayIndex -= getItemAt(monthLengths, monthIndex);

@@ -1,4 +1,5 @@
 import {
+  countDaysInMonth,
   createDay,
   fromEpochDay,
   toEpochDay,
@@ -19,28 +20,37 @@ export const SOLAR_TERMS = [
 ] as const;
 export type SolarTerm = (typeof SOLAR_TERMS)[number];
 
-/** The index in `SOLAR_TERMS` of the term in force, or -1 before the year's first term. */
-function getSolarTermIndex({ year, month, day }: DayParts): number {
-  const { termDays } = getCalendarYear(year);
-  const firstIndex = (month - 1) * 2;
-  if (day >= getItemAt(termDays, firstIndex + 1)) return firstIndex + 1;
-  return day >= getItemAt(termDays, firstIndex) ? firstIndex : firstIndex - 1;
+/** Consecutive days that share a Gregorian month and a solar term. */
+export interface TermSpan {
+  year: number;
+  month: number;
+  firstDay: number;
+  lastDay: number;
+  term: SolarTerm;
+  /** Whether the term starts on `firstDay`. */
+  includesTermStart: boolean;
+  /** The term that starts on the day after `lastDay`, if any. */
+  nextTerm: SolarTerm | undefined;
+  /** In the almanac, the whole of a term's date belongs to the new month. */
+  solarMonthIndex: number;
 }
 
-export function getSolarTerm(parts: DayParts): SolarTerm {
-  return getCyclicItem(SOLAR_TERMS, getSolarTermIndex(parts));
-}
-
-export function findTermStartingOn({ year, month, day }: DayParts): SolarTerm | undefined {
-  const { termDays } = getCalendarYear(year);
-  const firstIndex = (month - 1) * 2;
-  if (day === termDays[firstIndex]) return SOLAR_TERMS[firstIndex];
-  return day === termDays[firstIndex + 1] ? SOLAR_TERMS[firstIndex + 1] : undefined;
-}
-
-/** In the almanac, the whole of a term's date belongs to the new month. */
-export function getSolarMonthIndex(parts: DayParts): number {
-  return parts.year * 12 + Math.floor(getSolarTermIndex(parts) / 2) - 1;
+/** The span from `day` to the end of its term or its Gregorian month, whichever comes first. */
+export function getTermSpan({ year, month, day }: DayParts): TermSpan {
+  const termDays = getCalendarYear(year).termDays.slice((month - 1) * 2, month * 2);
+  const startedTermCount = termDays.filter((termDay) => termDay <= day).length;
+  const termIndex = (month - 1) * 2 + startedTermCount - 1;
+  const nextTermDay = termDays[startedTermCount];
+  return {
+    year,
+    month,
+    firstDay: day,
+    lastDay: nextTermDay ? nextTermDay - 1 : countDaysInMonth(year, month),
+    term: getCyclicItem(SOLAR_TERMS, termIndex),
+    includesTermStart: termDays.includes(day),
+    nextTerm: nextTermDay ? SOLAR_TERMS[termIndex + 1] : undefined,
+    solarMonthIndex: year * 12 + Math.floor(termIndex / 2) - 1,
+  };
 }
 
 function getSolarMonthStart(solarMonthIndex: number): DayParts {

@@ -1,5 +1,5 @@
 import type { AlmanacActivity } from '../almanac/activities';
-import type { Officer } from '../almanac/almanac-day';
+import type { Officer } from '../almanac/officers';
 
 export const DATE_ACTIVITIES = [
   'wedding',

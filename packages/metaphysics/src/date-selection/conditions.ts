@@ -1,3 +1,4 @@
+import { getGoodHours, type GoodHour } from '../almanac/good-hours';
 import { getYearSign } from '../chart';
 import { getCyclicItem } from '../cycle';
 import { normalizeBearing } from '../directions';
@@ -26,6 +27,9 @@ export interface ResolvedConditions {
   participants: Participant[];
   avoidGhostMonth: boolean;
   sittingBranch: Branch | undefined;
+  zodiacs: Branch[];
+  /** Memoized, since a search meets each day branch many times. */
+  getGoodHours: (dayBranch: Branch) => GoodHour[];
 }
 
 function resolveParticipant(person: BirthDetails): Participant {
@@ -45,10 +49,15 @@ export function resolveConditions(conditions: DateConditions): ResolvedCondition
     const expected = DATE_ACTIVITIES.join(', ');
     throw new RangeError(`activity must be one of ${expected}, received "${activity}"`);
   }
+  const participants = people.map(resolveParticipant);
+  const zodiacs = participants.map(({ zodiac }) => zodiac);
+  const goodHours: Partial<Record<Branch, GoodHour[]>> = {};
   return {
     activity,
-    participants: people.map(resolveParticipant),
+    participants,
     avoidGhostMonth,
     sittingBranch: homeFacing === undefined ? undefined : getSittingBranch(homeFacing),
+    zodiacs,
+    getGoodHours: (dayBranch) => (goodHours[dayBranch] ??= getGoodHours(dayBranch, zodiacs)),
   };
 }

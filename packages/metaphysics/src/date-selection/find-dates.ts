@@ -1,6 +1,6 @@
 import { almanacDay, listAlmanacDays, type AlmanacDay } from '../almanac/almanac-day';
 import { clampToAlmanacRange } from '../almanac/calendar-table';
-import { getGoodHours, type GoodHour } from '../almanac/good-hours';
+import type { GoodHour } from '../almanac/good-hours';
 import {
   addDays,
   countDaysBetween,
@@ -46,7 +46,6 @@ function createVerdict(day: AlmanacDay, conditions: ResolvedConditions): DateVer
   const factors = listFactors(day, conditions);
   const score = factors.reduce((total, { rule }) => total + FACTOR_POINTS[rule], 0);
   const passingRating = score >= MIN_GOOD_SCORE ? 'good' : 'neutral';
-  const zodiacs = conditions.participants.map(({ zodiac }) => zodiac);
   return {
     date: day.date,
     activity: conditions.activity,
@@ -55,8 +54,8 @@ function createVerdict(day: AlmanacDay, conditions: ResolvedConditions): DateVer
     score,
     objections,
     factors,
-    zodiacs,
-    goodHours: getGoodHours(day.pillar.branch, zodiacs),
+    zodiacs: conditions.zodiacs,
+    goodHours: conditions.getGoodHours(day.pillar.branch),
   };
 }
 

@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+
+import { zones } from './cities.generated.json';
+import { searchCities } from './city-search';
+
+test('a city has its region, time zone and longitude', () => {
+  expect(searchCities('Los Angeles')[0]).toEqual({
+    name: 'Los Angeles',
+    region: 'California, United States',
+    zone: 'America/Los_Angeles',
+    longitude: -118.24,
+  });
+});
+
+test.each([
+  ['  SAO   paulo ', 'São Paulo'],
+  ['São Paulo', 'São Paulo'],
+  ['lodz', 'Łódź'],
+  ['İZMİR', 'İzmir'],
+  ['Hà Nội', 'Hanoi'],
+  ["xi'an", 'Xi’an'],
+  ['St. Petersburg', 'Saint Petersburg'],
+  ['new york', 'New York City'],
+])('"%s" finds %s first', (query, expected) => {
+  expect(searchCities(query)[0]?.name).toBe(expected);
+});
+
+test.each([
+  ['London', 'Europe/London'],
+  ['london, ontario', 'America/Toronto'],
+  ['urumqi', 'Asia/Shanghai'],
+])('the first match for "%s" is in %s', (query, expected) => {
+  expect(searchCities(query)[0]?.zone).toBe(expected);
+});
+
+test('a short name is found although larger cities start with it', () => {
+  expect(searchCities('Bo').map(({ name }) => name)).toContain('Bo');
+});
+
+test.each(['', '   ', '.*', '🏮', 'qqqq'])('"%s" finds nothing', (query) => {
+  expect(searchCities(query)).toEqual([]);
+});
+
+test('Intl accepts every zone in the list', () => {
+  expect(() => zones.map((timeZone) => new Intl.DateTimeFormat('en', { timeZone }))).not.toThrow();
+});

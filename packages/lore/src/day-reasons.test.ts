@@ -1,0 +1,21 @@
+import { getAura, getDayFacts } from '@fsf/metaphysics';
+import { expect, test } from 'vitest';
+import { explainAura, summarizeDay } from './day-reasons';
+
+test('a day’s summary names both animals and the officer', () => {
+  const facts = getDayFacts({ zodiac: 'tiger', yearElement: 'fire' }, '2027-01-07');
+
+  expect(summarizeDay(facts)).toBe('Dog sides with Tiger, and the almanac marks this day Receive.');
+});
+
+test('a shifted aura is explained with the usual color and the day that changed it', () => {
+  const metalDay = '2027-01-11';
+
+  expect(explainAura(getAura('fire', metalDay))).toMatchObject({
+    title: 'Why is your aura red?',
+    points: [
+      { text: expect.stringContaining('Wood, which is green') },
+      { text: expect.stringContaining('Metal controls Wood') },
+    ],
+  });
+});
