@@ -1,0 +1,38 @@
+import sqlite from 'node-sqlite3-wasm';
+
+import type { Device, SqlDatabase } from '../src/device/device';
+
+/** Real SQLite behind expo-sqlite's async API. Without `filePath` it is in memory. */
+export function openTestDatabase(filePath?: string): SqlDatabase {
+  const database = new sqlite.Database(filePath);
+  return {
+    execAsync: async (sql) => database.exec(sql),
+    runAsync: async (sql, params) => database.run(sql, params),
+    getAllAsync: async (sql, params) => database.all(sql, params),
+  };
+}
+
+/** A device whose database and session outlive a client, as they outlive a launch. */
+export function createTestDevice(overrides: Partial<Device> = {}): Device {
+  const database = openTestDatabase();
+  let storedSession: string | null = null;
+  const doNothing = async () => undefined;
+
+  return {
+    openDatabase: async () => database,
+    sessionStorage: {
+      read: async () => storedSession,
+      write: async (value) => void (storedSession = value),
+      clear: async () => void (storedSession = null),
+    },
+    haptics: { playEffect: () => undefined },
+    photos: {
+      pickPhoto: async () => ({ status: 'cancelled' }),
+      openFile: async () => new Blob(),
+      deletePickedPhotos: doNothing,
+      cache: { getUri: doNothing, save: doNothing, retainOnly: doNothing },
+    },
+    sharing: { shareTextFile: doNothing, shareViewImage: doNothing, sharePdf: doNothing },
+    ...overrides,
+  };
+}
