@@ -73,5 +73,9 @@ async function wipeLocalData({ cache, database, device, queryClient }: Client): 
   await cache.deleteAllValues();
   queryClient.clear();
   device.sharing.deleteSharedFiles?.();
-  await Promise.all([device.photos.cache.retainOnly([]), device.reminders?.replaceSchedule([])]);
+  await Promise.all([
+    device.photos.cache.retainOnly([]),
+    device.photos.deletePickedPhotos(),
+    device.reminders?.replaceSchedule([]),
+  ]);
 }

@@ -4,7 +4,7 @@ import type { ZodType } from 'zod';
 
 import { ApiError, createTransportError } from './api-error';
 import type { Session } from './session';
-import { getLocalDate } from './today';
+import { getLocalDate } from './local-date';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 

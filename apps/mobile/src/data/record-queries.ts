@@ -2,7 +2,7 @@ import { getDailyCardId, getDailyReadingId, type RecordKind } from '@fsf/contrac
 import { infiniteQueryOptions, queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import type { PageCursor, RecordStore } from './record-store';
-import { getLocalDate } from './today';
+import { getLocalDate } from './local-date';
 
 const PAGE_SIZE = 30;
 const TOOL_KINDS = [

@@ -37,7 +37,7 @@ export function useSyncTriggers(): void {
       onlineManager.subscribe(requestSyncIf),
     ];
     const retryTimer = setInterval(
-      () => requestSyncIf(sync.state.outcome === 'failed' && onlineManager.isOnline()),
+      () => requestSyncIf(sync.state.hasFailed && onlineManager.isOnline()),
       RETRY_INTERVAL_MS,
     );
     return () => {

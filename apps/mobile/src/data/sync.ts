@@ -14,8 +14,10 @@ import {
 } from './sync-store';
 
 interface SyncState {
-  /** The outcome of the latest run for this account, since launch. */
-  outcome: 'none' | 'complete' | 'failed';
+  /** Whether any run has finished since this session started. */
+  hasCompleted: boolean;
+  /** Whether the latest run failed. */
+  hasFailed: boolean;
   /** From 0 to 1 while a pull has further pages; otherwise null. */
   progress: number | null;
   /** Edits that the server refused, until the seeker has been told. */
@@ -31,7 +33,12 @@ interface SyncDependencies {
 
 export type Sync = ReturnType<typeof createSync>;
 
-const createInitialState = (): SyncState => ({ outcome: 'none', progress: null, rejections: [] });
+const createInitialState = (): SyncState => ({
+  hasCompleted: false,
+  hasFailed: false,
+  progress: null,
+  rejections: [],
+});
 
 export function createSync({ database, api, monitoring, onRecordsChanged }: SyncDependencies) {
   const state = proxy(createInitialState());
@@ -63,12 +70,13 @@ export function createSync({ database, api, monitoring, onRecordsChanged }: Sync
   function synchronize(): Promise<void> {
     queuedRun ??= mutex.runExclusive(async () => {
       queuedRun = undefined;
+      state.hasFailed = false;
       try {
         let hasMore = true;
         while (hasMore) hasMore = await exchangePage();
-        state.outcome = 'complete';
+        state.hasCompleted = true;
       } catch (error) {
-        state.outcome = 'failed';
+        state.hasFailed = true;
         state.progress = null;
         throw error;
       }
@@ -95,9 +103,21 @@ export function createSync({ database, api, monitoring, onRecordsChanged }: Sync
     requestSync();
   }
 
+  function dismissRejections(): void {
+    state.rejections = [];
+  }
+
   function resetState(): void {
     Object.assign(state, createInitialState());
   }
 
-  return { state, synchronize, requestSync, pushEdits, storeServerRows, resetState };
+  return {
+    state,
+    synchronize,
+    requestSync,
+    pushEdits,
+    storeServerRows,
+    dismissRejections,
+    resetState,
+  };
 }

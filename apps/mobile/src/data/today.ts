@@ -1,13 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-const MINUTE_MS = 60_000;
+import { getLocalDate } from './local-date';
 
-/** The calendar day of `instant` in the device's time zone, as `YYYY-MM-DD`. */
-export function getLocalDate(instant = new Date()): string {
-  const wallClock = new Date(instant.getTime() - instant.getTimezoneOffset() * MINUTE_MS);
-  return wallClock.toISOString().slice(0, 10);
-}
+const MINUTE_MS = 60_000;
 
 /** Checks on each full minute, which also covers a changed time zone or clock. */
 function subscribeToDate(onChange: () => void): () => void {
@@ -33,3 +29,4 @@ function subscribeToDate(onChange: () => void): () => void {
 export function useToday(): string {
   return useSyncExternalStore(subscribeToDate, () => getLocalDate());
 }
+export { getLocalDate };

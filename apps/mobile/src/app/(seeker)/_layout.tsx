@@ -1,0 +1,1 @@
+export { SeekerLayout as default } from '../../features/shell/seeker-layout';

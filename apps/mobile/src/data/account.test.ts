@@ -1,0 +1,109 @@
+import { expect, test } from 'vitest';
+
+import { createHomeRow } from '../../../server/test/sample-data';
+import { startSuiteServer } from '../../../server/test/suite-server';
+import { disconnectNetwork, launchClient, listHomeNames, signIn } from '../../test/test-client';
+import { countOtherAccountEdits, deleteAccount, flushEdits, signOut } from './account';
+import type { Client } from './client-context';
+
+const server = await startSuiteServer();
+
+async function launchSignedInClient() {
+  const [client, seeker] = await Promise.all([launchClient(server.url), server.createSeeker()]);
+  await signIn(client, seeker);
+  return { client, seeker };
+}
+
+async function saveHomeOffline(client: Client, name: string) {
+  const reconnectNetwork = disconnectNetwork();
+  const { id, data } = createHomeRow(name);
+  await client.records.saveRecord('home', id, data);
+  await flushEdits(client);
+  reconnectNetwork();
+}
+
+async function listNonEmptyTables({ database }: Client) {
+  const tables = await database.query<{ name: string }>(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  );
+  const rowsByTable = await Promise.all(
+    tables.map(({ name }) => database.query(`SELECT 1 FROM ${name}`)),
+  );
+  return tables.filter((_table, index) => rowsByTable[index].length > 0);
+}
+
+test('a restart resumes the session and profile offline', async () => {
+  const { client, seeker } = await launchSignedInClient();
+  disconnectNetwork();
+
+  const { session } = await launchClient(server.url, client.device);
+
+  expect(session).toMatchObject({
+    account: { userId: seeker.userId },
+    profile: { birthDate: '1990-06-15' },
+  });
+});
+
+test('edits unsent when the token expires are sent after the next sign-in', async () => {
+  const { client, seeker } = await launchSignedInClient();
+  await saveHomeOffline(client, 'Flat');
+  await seeker.post('/auth/sign-out');
+  await expect(client.sync.synchronize()).rejects.toMatchObject({ code: 'unauthenticated' });
+
+  const returningSeeker = await server.createSeeker({ email: seeker.email });
+  await signIn(client, returningSeeker);
+
+  expect(await returningSeeker.pullRecords('home')).toMatchObject([{ data: { name: 'Flat' } }]);
+});
+
+test('another account’s unsent edits are counted before a sign-in discards them', async () => {
+  const { client } = await launchSignedInClient();
+  await saveHomeOffline(client, 'Flat');
+
+  const otherSeeker = await server.createSeeker();
+
+  expect(await countOtherAccountEdits(client, otherSeeker.userId)).toBe(1);
+});
+
+test('a second account on the device receives nothing of the first', async () => {
+  const { client } = await launchSignedInClient();
+  await saveHomeOffline(client, 'Flat');
+  const otherSeeker = await server.createSeeker();
+
+  await signIn(client, otherSeeker);
+
+  expect(await listHomeNames(client)).toEqual([]);
+  expect(await otherSeeker.pullRecords('home')).toEqual([]);
+});
+
+test('a response that arrives after a change of account is rejected', async () => {
+  const { client } = await launchSignedInClient();
+  const otherSeeker = await server.createSeeker();
+
+  const request = client.api.request('/entitlements');
+  client.session.account = otherSeeker;
+
+  await expect(request).rejects.toMatchObject({ code: 'account_changed' });
+});
+
+test('signing out offline empties every table', async () => {
+  const { client } = await launchSignedInClient();
+  await client.cache.setValue('draft', 'A question');
+  disconnectNetwork();
+
+  await signOut(client);
+
+  expect(await listNonEmptyTables(client)).toEqual([]);
+  expect(await client.device.sessionStorage.read()).toBeNull();
+});
+
+test('a device wipes itself when it learns that the account was deleted', async () => {
+  const { client, seeker } = await launchSignedInClient();
+  const otherClient = await launchClient(server.url);
+  await signIn(otherClient, await server.createSeeker({ email: seeker.email }));
+  await deleteAccount(client);
+
+  await expect(otherClient.sync.synchronize()).rejects.toMatchObject({ code: 'account_deleted' });
+
+  expect(await listNonEmptyTables(otherClient)).toEqual([]);
+});

@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { Root } from './root';
+import type { Services } from './services';
+
+export function startApp(services: Services): void {
+  // The root layout hides the splash screen once the fonts and the local data are loaded.
+  void preventAutoHideAsync();
+  registerRootComponent(() => <Root services={services} />);
+}

@@ -1,0 +1,29 @@
+import { onTestFinished, vi } from 'vitest';
+
+import type { TestSeeker } from '../../server/test/test-server';
+import { startSession } from '../src/data/account';
+import type { Client } from '../src/data/client-context';
+import { createClient } from '../src/data/create-client';
+import { createTestDevice } from './test-device';
+
+/** Launches the app's data layer. Passing the same `device` again is a restart. */
+export function launchClient(apiUrl: string, device = createTestDevice()) {
+  return createClient({ apiUrl, device, monitoring: { captureError: console.error } }, vi.fn());
+}
+
+export async function signIn(client: Client, { token, userId, email, expiresAt }: TestSeeker) {
+  await startSession(client, { token, userId, email, expiresAt });
+  await client.sync.synchronize();
+}
+
+/** Fails every request until the returned function is called. */
+export function disconnectNetwork() {
+  const spy = vi.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('fetch failed'));
+  const reconnectNetwork = () => spy.mockRestore();
+  onTestFinished(reconnectNetwork);
+  return reconnectNetwork;
+}
+
+export async function listHomeNames({ records }: Client) {
+  return (await records.listRecords('home')).records.map(({ data }) => data.name);
+}
