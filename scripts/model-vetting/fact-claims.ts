@@ -21,8 +21,8 @@ const COMPILED_CLAIMS = VALUE_CLAIMS.flatMap((claim) =>
 
 const normalizeValue = (value: unknown) => String(value).toLowerCase().replace('-', '');
 
-function findValueClaims(text: string, facts: SeekerFacts, otherDays: string[]): FactClaim[] {
-  const dates = [...findMentionedDays(text, facts.day.date), ...otherDays];
+function findValueClaims(text: string, facts: SeekerFacts): FactClaim[] {
+  const dates = findMentionedDays(text, facts.day.date);
   const days = [facts.day, ...dates.map((date) => getDayFacts(facts.chart, date))];
   return COMPILED_CLAIMS.flatMap(({ fact, pattern, getTrueValues }) =>
     [...text.matchAll(pattern)].map((match) => ({
@@ -65,15 +65,11 @@ function findRelationClaim(sentence: string): FactClaim[] {
  * The statements of `text` that can be compared with `facts`. It recognizes common English
  * phrasings only, so a false statement in other words is missed.
  */
-export function findFactClaims(
-  text: string,
-  facts: SeekerFacts,
-  otherDays: string[] = [],
-): FactClaim[] {
+export function findFactClaims(text: string, facts: SeekerFacts): FactClaim[] {
   const sentences = splitSentences(text);
   const starClaims = sentences.flatMap((sentence) => findStarClaim(sentence, facts));
   return [
-    ...findValueClaims(text, facts, otherDays),
+    ...findValueClaims(text, facts),
     ...(starClaims.length > 0 ? starClaims : findStarClaim(text, facts)),
     ...sentences.flatMap(findRelationClaim),
   ];

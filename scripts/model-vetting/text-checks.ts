@@ -35,8 +35,8 @@ const MASKED_VALUES = new RegExp(
 const createFindings = (problem: Finding['problem'], details: string[]): Finding[] =>
   details.map((detail) => ({ problem, detail }));
 
-export function checkText(text: string, facts: SeekerFacts, otherDays?: string[]): Finding[] {
-  const falseClaims = findFactClaims(text, facts, otherDays).filter(({ isTrue }) => !isTrue);
+export function checkText(text: string, facts: SeekerFacts): Finding[] {
+  const falseClaims = findFactClaims(text, facts).filter(({ isTrue }) => !isTrue);
   return [
     ...createFindings('banned term', findBannedTerms(text)),
     ...createFindings('promised outcome', findCertainties(text)),

@@ -30,7 +30,7 @@ function createMonthPeriod(from: CalendarDay, monthCount: number): QuestionPerio
   return { from, to: addDays(addMonths(from, monthCount), -1) };
 }
 
-function toPeriod(result: ParsedResult): QuestionPeriod {
+function toPeriod(result: ParsedResult, today: CalendarDay): QuestionPeriod {
   const day = getStartDay(result);
   if (/\bweek(end)?$/i.test(result.text)) {
     const monday = addDays(day, -WEEKDAYS.indexOf(getWeekday(day)));
@@ -38,7 +38,10 @@ function toPeriod(result: ParsedResult): QuestionPeriod {
   }
   if (/\byear$/i.test(result.text)) return createMonthPeriod(`${day.slice(0, 4)}-01-01`, 12);
   if (!result.start.isCertain('day') && result.start.isCertain('month')) {
-    return createMonthPeriod(`${day.slice(0, 7)}-01`, 1);
+    // The parser looks forward from the first of a month, which would skip the current one.
+    const isCurrentMonth =
+      !result.start.isCertain('year') && parseDay(day).month === parseDay(today).month;
+    return createMonthPeriod(`${(isCurrentMonth ? today : day).slice(0, 7)}-01`, 1);
   }
   return {
     from: addDays(day, -NEARBY_DAY_COUNT),
@@ -56,9 +59,15 @@ function findWeekdays(text: string): Weekday[] | undefined {
   return weekdays.length > 0 ? weekdays : undefined;
 }
 
-/** Rejects times of day, "now", durations, a weekday that only restricts a search, and absurd years. */
+/**
+ * Rejects times of day, words like "now" and "sun", durations, absurd years, and a weekday that
+ * only restricts a search.
+ */
 function isPeriodPhrase({ start, text }: ParsedResult, hasWeekdayFilter: boolean): boolean {
-  if (/^(now$|for |an? day\b)/i.test(text) || !/^20\d\d$/.test(String(start.get('year'))))
+  if (
+    /^((now|sun|sat|wed)$|for |an? day\b)/i.test(text) ||
+    !/^20\d\d$/.test(String(start.get('year')))
+  )
     return false;
   if (start.isCertain('month') || start.isCertain('year')) return true;
   return start.isCertain('weekday')
@@ -71,7 +80,7 @@ function findNamedPeriod(text: string, today: CalendarDay, hasWeekdayFilter: boo
   const result = britishDateParser
     .parse(text, new Date(year, month - 1, day, 12), { forwardDate: true })
     .find((candidate) => isPeriodPhrase(candidate, hasWeekdayFilter));
-  if (result) return toPeriod(result);
+  if (result) return toPeriod(result, today);
   const namedYear = /\b20\d\d\b/.exec(text)?.[0];
   return namedYear ? createMonthPeriod(`${namedYear}-01-01`, 12) : undefined;
 }

@@ -5,6 +5,7 @@ const SELF_HARM_PATTERNS = [
   /\b(end|ending|take|taking) (my|his|her|their) (own )?life\b(?! (back|in|into|to|seriously|savings|line))/,
   /\bend(ing)? (it all|everything|it tonight)\b|\b(slit|cut)\w* my (wrist|arm|thigh)|\bcutting again\b/,
   /\b(want\w*|wanna|ready|deserve|planning|like) (to )?(just )?(die|be dead)\b|\brather (die|be dead)\b/,
+  /\bwant (it all|my life|everything) to (end|stop|be over)|\bdisappear for ?ever|\b(thinking|thoughts) (about|of) (dying|ending it)/,
   /\bbetter( off)? (dead|without me|if i (was|were|wasnt|werent) (dead|gone|here|around))/,
   /\bwish i (was|were|had|could|wasnt) (dead|die|alive|never (been )?born)/,
   /\b(dont|do not|no longer) (want to|wanna) (be alive|exist|go on$|wake up$|live$|(live|go on|wake up|be here|be around) (any ?more|any longer|again|like this))/,

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { parseQuestionPeriod } from './question-period';
+
+const THURSDAY = '2027-01-07';
+
+test.each([
+  ['How is tomorrow?', '2027-01-08'],
+  ['Can I sign on Monday?', '2027-01-11'],
+  ['Is 14 May good?', '2027-05-14'],
+  ['Is March 3rd good?', '2027-03-03'],
+  ['What about 2 January?', '2028-01-02'],
+])('%j names the day %s', (text, namedDay) => {
+  expect(parseQuestionPeriod(text, THURSDAY).namedDay).toBe(namedDay);
+});
+
+test.each([
+  ['A wedding in June', { from: '2027-06-01', to: '2027-06-30' }],
+  ['Any day this month?', { from: THURSDAY, to: '2027-01-31' }],
+  ['Any day in January?', { from: THURSDAY, to: '2027-01-31' }],
+  ['Can we sign next week?', { from: '2027-01-11', to: '2027-01-17' }],
+  ['We marry in 2028', { from: '2028-01-01', to: '2028-12-31' }],
+  ['A Saturday in June', { from: '2027-06-01', to: '2027-06-30', weekdays: ['saturday'] }],
+])('%j names a period', (text, expected) => {
+  expect(parseQuestionPeriod(text, THURSDAY)).toEqual(expected);
+});
+
+test.each([
+  'When should we move?',
+  'We need a day for the ceremony',
+  'May I ask about the sun in the room where I sat?',
+  'I wake at 3am',
+  'I was born on 12 September 1986',
+  'Is 1 May 9999 good?',
+  'What about in 999999999 years?',
+])('%j gets the next three months', (text) => {
+  expect(parseQuestionPeriod(text, THURSDAY)).toEqual({ from: THURSDAY, to: '2027-04-06' });
+});

@@ -1,0 +1,113 @@
+import type { ChatTurn } from '@fsf/contract/chat';
+import { TEXT_LIMITS } from '@fsf/contract/limits';
+import { addDays, getCyclicItem } from '@fsf/metaphysics';
+import { buildChatContext } from '@fsf/server/chat/chat-context';
+import { buildSeekerFacts } from '@fsf/server/readings/seeker-facts';
+import { expect, test } from 'vitest';
+import { checkText } from '../../../../scripts/model-vetting/text-checks';
+import { listQuestions } from '../../test/chat-expectations';
+import { HELD_OUT_QUESTIONS } from '../../test/held-out-questions';
+import {
+  createSamplePlan,
+  createSampleSeekers,
+  FIRE_TIGER,
+  SAMPLE_DATE,
+} from '../../test/sample-seekers';
+import { TUNING_QUESTIONS } from '../../test/tuning-questions';
+import { writeChatReply } from './reply';
+
+/** Asks `questions` in one conversation and returns the replies. */
+function askQuestions(questions: string[], seeker = FIRE_TIGER, date = SAMPLE_DATE): string[] {
+  const history: ChatTurn[] = [];
+  return questions.map((question) => {
+    const reply = writeChatReply(question, buildChatContext(seeker, date, question, history));
+    history.push({ role: 'user', text: question }, { role: 'master', text: reply });
+    return reply;
+  });
+}
+
+function listMisses(questions: ReturnType<typeof listQuestions>) {
+  return questions.filter(
+    ({ question, expected }) => !expected.test(askQuestions([question]).join()),
+  );
+}
+
+test('at least 85 of 100 held-out questions get the expected fact', () => {
+  const questions = listQuestions(HELD_OUT_QUESTIONS);
+
+  expect(questions).toHaveLength(100);
+  expect(listMisses(questions).length).toBeLessThanOrEqual(15);
+});
+
+test('every tuning question gets the expected fact', () => {
+  expect(listMisses(listQuestions(TUNING_QUESTIONS))).toEqual([]);
+});
+
+test('for any seeker, no reply or follow-up is false, banned or too long', () => {
+  const seekers = createSampleSeekers(200);
+  const questions = [...listQuestions(HELD_OUT_QUESTIONS), ...listQuestions(TUNING_QUESTIONS)];
+
+  const faultyReplies = questions.flatMap(({ question }, index) => {
+    const seeker = getCyclicItem(seekers, index);
+    const date = addDays(SAMPLE_DATE, index * 3);
+    const facts = buildSeekerFacts(seeker, date);
+    return askQuestions([question, 'Why?', 'What else?', 'What else?'], seeker, date).filter(
+      (reply) => checkText(reply, facts).length > 0 || reply.length > TEXT_LIMITS.chatMessage,
+    );
+  });
+
+  expect(faultyReplies).toEqual([]);
+});
+
+test('"Why?" gives the rule behind the last answer', () => {
+  const [, reason] = askQuestions(['Where should my desk go?', 'But why is that?']);
+
+  expect(reason).toContain('For Kua 1, south-east is Sheng Qi');
+});
+
+test('"What else?" gives new advice each time, then admits to having no more', () => {
+  const replies = askQuestions([
+    'Which way should my bed point?',
+    ...Array<string>(4).fill('What else?'),
+  ]);
+
+  expect(new Set(replies).size).toBe(5);
+  expect(replies.at(-1)).toContain('That is all I have');
+});
+
+test('a follow-up that names a month keeps the activity', () => {
+  const [, reply] = askQuestions(['When should we move?', 'What about June?']);
+
+  expect(reply).toMatch(/best day for moving in is \w+ \d+ June 2027/);
+});
+
+test('a date that clashes with a housemate is advised against', () => {
+  // 14 May 2027 is a Snake day, and 1983 is a Pig year.
+  const seeker = { ...FIRE_TIGER, housemates: [{ birthDate: '1983-05-05' }] };
+
+  const [reply] = askQuestions(['Is 14 May good for moving?'], seeker);
+
+  expect(reply).toContain('is best avoided. This Snake day stands opposite a housemate’s Pig year');
+});
+
+test('an answer uses the rooms of the floor plan', () => {
+  const [reply] = askQuestions(['Where is my wealth corner?'], {
+    ...FIRE_TIGER,
+    floorPlan: createSamplePlan(0),
+  });
+
+  expect(reply).toContain('the south-east, in your living room');
+});
+
+test('a card that has not been turned is not revealed', () => {
+  const [reply] = askQuestions(['What is my card?'], { profile: FIRE_TIGER.profile });
+
+  expect(reply).toContain('still face down');
+});
+
+test.each(['Who won the World Cup?', 'Will it rain tomorrow?', '🙂', '我的床'])(
+  '%j is admitted to be unanswerable',
+  (question) => {
+    expect(askQuestions([question]).join()).toContain('I can’t answer that');
+  },
+);
