@@ -1,0 +1,62 @@
+import { useRouter } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
+
+import { useSession } from '../../data/client-context';
+import { Button } from '../../ui/button';
+import { CompassIcon } from '../../ui/icons';
+import { Notice } from '../../ui/notice';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { WelcomeArt } from './welcome-art';
+
+const ART_HEIGHT_RATIO = 0.56;
+const ART_OVERLAP_RATIO = 0.1;
+
+const END_REASON_MESSAGES = {
+  expired: 'Please sign in again. Everything on this device is still here.',
+  deleted: 'Your account and its data have been deleted.',
+};
+
+export function WelcomeScreen() {
+  const { endReason } = useSession();
+  const router = useRouter();
+  const artHeight = useWindowDimensions().height * ART_HEIGHT_RATIO;
+
+  return (
+    <Screen background={<WelcomeArt height={artHeight} />}>
+      <Stack
+        gap="xl"
+        justify="flex-end"
+        style={{ flexGrow: 1, marginTop: artHeight * (1 - ART_OVERLAP_RATIO) }}
+      >
+        <Stack gap="sm">
+          <Text variant="title" size={38} align="center">
+            Feng Shui Fortune
+          </Text>
+          {endReason ? (
+            <Notice text={END_REASON_MESSAGES[endReason]} />
+          ) : (
+            <Text variant="reading" color="secondary" align="center">
+              A reading each morning, a good day for each plan, a place for everything at home.
+            </Text>
+          )}
+        </Stack>
+        <Stack gap="md">
+          <Button label="Create account" onPress={() => router.push('/sign-in?mode=sign-up')} />
+          <Button
+            label="Try Kua calculator"
+            variant="outline"
+            icon={CompassIcon}
+            onPress={() => router.push('/kua')}
+          />
+          <Row wrap justify="space-around">
+            <Button label="Look inside" variant="text" onPress={() => router.push('/preview')} />
+            <Button label="Sign in" variant="text" onPress={() => router.push('/sign-in')} />
+          </Row>
+        </Stack>
+      </Stack>
+    </Screen>
+  );
+}
