@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { useDeleteAccount } from '../../data/account-actions';
+import { getErrorMessage } from '../../data/api-error';
+import { Button } from '../../ui/button';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { NavBar } from '../../ui/nav-bar';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+
+export function DeleteAccountScreen() {
+  const deleteAccount = useDeleteAccount();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <Screen
+      header={<NavBar title="Delete my data" fallbackHref="/settings" />}
+      footer={
+        <Button label="Delete my account" isDestructive onPress={() => setIsConfirming(true)} />
+      }
+    >
+      <Text variant="title">Everything goes</Text>
+      <Text>
+        This removes your account with its profile, readings, photos, chat, people and homes, from
+        our server and from this device. Your other devices clear themselves when they next connect.
+      </Text>
+      <Text>To keep a copy, choose “Export my data” in Settings first.</Text>
+      <Notice
+        title="A subscription keeps renewing"
+        text="Deleting your account doesn’t cancel it. Cancel it first, under “Manage subscription” in Settings."
+      />
+      {deleteAccount.isError && (
+        <Notice kind="failed" text={getErrorMessage(deleteAccount.error)} />
+      )}
+      <ConfirmDialog
+        isOpen={isConfirming}
+        isDestructive
+        title="Delete for good?"
+        message="This can’t be undone."
+        confirmLabel="Delete everything"
+        isBusy={deleteAccount.isPending}
+        onConfirm={() => deleteAccount.mutate(undefined, { onError: () => setIsConfirming(false) })}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { describeDayRating, explainDayRating } from '@fsf/lore/day-reasons';
+import type { DayFacts } from '@fsf/metaphysics';
+import { useMutation } from '@tanstack/react-query';
+
+import { useEnsureConsent } from '../../data/consents';
+import type { DailyReadingState } from '../../data/daily-reading';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { Reading } from '../../ui/reading';
+import { Skeleton } from '../../ui/skeleton';
+
+type Props = { day: DayFacts; state: DailyReadingState; onRetry: () => void };
+
+export function Forecast({ day, state, onRetry }: Props) {
+  const why = explainDayRating(day);
+  if (state.status === 'done') return <Reading why={why}>{state.reading.forecast}</Reading>;
+  if (state.status === 'loading') return <Skeleton lineCount={4} label="Writing your reading" />;
+
+  const notices = {
+    offline: (
+      <Notice
+        kind="offline"
+        title="Reading needs a connection"
+        text="It will arrive when you are back online."
+      />
+    ),
+    failed: <Notice kind="failed" title="Today’s reading didn’t arrive" onRetry={onRetry} />,
+    limitReached: (
+      <Notice text="Your chart has changed several times today. A new reading comes tomorrow." />
+    ),
+    needsConsent: <ConsentNotice onAnswered={onRetry} />,
+  };
+  return (
+    <>
+      <Reading why={why}>{describeDayRating(day.dayRating).text}</Reading>
+      {notices[state.status]}
+    </>
+  );
+}
+
+function ConsentNotice({ onAnswered }: { onAnswered: () => void }) {
+  const ensureConsent = useEnsureConsent();
+  const consent = useMutation({ mutationFn: () => ensureConsent('ai'), onSettled: onAnswered });
+  return (
+    <Notice
+      title="Would you like it written out?"
+      text="An AI can turn these facts into a forecast and a tip each morning."
+    >
+      <Button label="See what is shared" variant="outline" onPress={consent.mutate} />
+    </Notice>
+  );
+}
