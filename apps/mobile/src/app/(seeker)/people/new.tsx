@@ -1,0 +1,1 @@
+export { NewPersonScreen as default } from '../../../features/profile/person-screen';

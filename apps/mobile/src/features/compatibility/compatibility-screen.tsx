@@ -1,0 +1,106 @@
+import type { Person } from '@fsf/contract/profile';
+import { composeCompatibilitySections, describeScore } from '@fsf/lore/compatibility';
+import { describePairNotes } from '@fsf/lore/pair-notes';
+import { getCompatibility, getPairNotes, getYearSign } from '@fsf/metaphysics';
+import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
+import { useState } from 'react';
+
+import { getErrorMessage } from '../../data/api-error';
+import { useDeletePerson } from '../../data/people';
+import { useRecord } from '../../data/records';
+import { useSeeker } from '../../data/seeker';
+import { Button } from '../../ui/button';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { ExplanationPoints } from '../../ui/explanation-points';
+import { IconButton } from '../../ui/icon-button';
+import { PencilIcon, TrashIcon } from '../../ui/icons';
+import { NavBar } from '../../ui/nav-bar';
+import { Reading } from '../../ui/reading';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { showToast } from '../../ui/toast';
+import { useGoBack } from '../../ui/use-go-back';
+import { PairHeader } from './pair-header';
+import { ScoreBreakdown } from './score-breakdown';
+
+export function CompatibilityScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const person = useRecord('person', id);
+  const deletePerson = useDeletePerson();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const router = useRouter();
+  const goBack = useGoBack('/compatibility');
+
+  if (!person) return deletePerson.isIdle ? <Redirect href="/compatibility" /> : null;
+  return (
+    <Screen
+      header={
+        <NavBar
+          title="Compatibility"
+          fallbackHref="/compatibility"
+          right={
+            <IconButton
+              icon={PencilIcon}
+              label="Edit person"
+              onPress={() => router.push(`/people/${id}`)}
+            />
+          }
+        />
+      }
+    >
+      <CompatibilityResult person={person} />
+      <Button
+        label="Delete person"
+        variant="text"
+        icon={TrashIcon}
+        isDestructive
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        isDestructive
+        title={`Delete ${person.name}?`}
+        message="Their birth details and this result are removed from all your devices."
+        confirmLabel="Delete"
+        isBusy={deletePerson.isPending}
+        onConfirm={() =>
+          deletePerson.mutate(id, {
+            onSuccess: goBack,
+            onError: (error) => showToast(getErrorMessage(error), 'error'),
+          })
+        }
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}
+
+function CompatibilityResult({ person }: { person: Person }) {
+  const { chart, profile } = useSeeker();
+  const sign = getYearSign(person.birthDate);
+  const compatibility = getCompatibility(chart, sign);
+
+  return (
+    <>
+      <PairHeader
+        seekerSign={chart}
+        personSign={sign}
+        personName={person.name}
+        compatibility={compatibility}
+      />
+      <Text variant="heading" align="center">
+        {describeScore(compatibility)}
+      </Text>
+      <ScoreBreakdown compatibility={compatibility} />
+      {composeCompatibilitySections(compatibility, person.name).map(({ key, title, text }) => (
+        <Section key={key} title={title}>
+          <Reading>{text}</Reading>
+        </Section>
+      ))}
+      <Section title="Beyond the score">
+        <ExplanationPoints points={describePairNotes(getPairNotes(profile, person), person.name)} />
+      </Section>
+    </>
+  );
+}
