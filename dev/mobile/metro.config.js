@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@fsf/mobile/config/metro');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,50 @@
+import { MONTH_NAMES } from '@fsf/lore/dates';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** A string must equal the whole accessible name. */
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function pressButton(scope: Page | Locator, name: string | RegExp) {
+  return getButton(scope, name).click();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export function getField(page: Page, label: string) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
+/** Screens lower in the stack stay in the document, hidden. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+/** `date` is `YYYY-MM-DD`. */
+export async function fillDate(page: Page, label: string, date: string) {
+  const [year, month, day] = date.split('-');
+  await getField(page, `${label}, day`).fill(day);
+  await pressButton(page, new RegExp(`^${label}, month`));
+  await page.getByRole('radio', { name: MONTH_NAMES[Number(month) - 1] }).click();
+  await getField(page, `${label}, year`).fill(year);
+}
+
+/** Starts on Welcome. */
+export async function signIn(page: Page, { email, password }: { email: string; password: string }) {
+  await pressButton(page, 'Sign in');
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill(password);
+  await pressButton(page, 'Sign in');
+}
+
+/** Needs `test.use({ serviceWorkers: 'allow' })`. Afterwards the app can reload offline. */
+export async function waitForPrecache(page: Page) {
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null), {
+      timeout: 60_000,
+    })
+    .toBe(true);
+}

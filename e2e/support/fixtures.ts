@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ReadySeeker, SeekerOptions } from '@fsf/dev-server/seekers';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+
+import { SESSION_KEY } from '../../apps/mobile/src/device/storage-names';
+
+export interface Seeker extends ReadySeeker {
+  /** Posts to the API as this seeker and returns the response body. */
+  post(path: string, body?: object): Promise<unknown>;
+  /** Stores records on the server, as another of the seeker's devices would. */
+  saveRecords(rows: { kind: string; id?: string; data: object }[]): Promise<void>;
+}
+
+interface Fixtures {
+  /** An account with a profile and both consents. */
+  createSeeker(options?: SeekerOptions): Promise<Seeker>;
+  /** A page in a separate browser profile, which is a second device. */
+  createDevicePage(): Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  page: async ({ page }, use) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await use(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  createSeeker: ({ request }, use) =>
+    use(async (options = {}) => {
+      const response = await request.post('/dev/seekers', {
+        data: options,
+        failOnStatusCode: true,
+      });
+      const account: ReadySeeker = await response.json();
+      const headers = { Authorization: `Bearer ${account.token}` };
+      const post = async (path: string, data = {}) =>
+        (await request.post(path, { data, headers, failOnStatusCode: true })).json();
+
+      return {
+        ...account,
+        post,
+        async saveRecords(rows) {
+          const changes = rows.map(({ kind, id = randomUUID(), data }, index) => ({
+            kind,
+            id,
+            data: { createdAt: new Date().toISOString(), ...data },
+            edit: index + 1,
+          }));
+          const { rejected } = await post('/sync', { deviceId: randomUUID(), cursor: 0, changes });
+          expect(rejected).toEqual([]);
+        },
+      };
+    }),
+
+  createDevicePage: async ({ browser }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async () => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+/** Opens `path` with the seeker's session already stored, skipping the sign-in form. */
+export async function openApp(page: Page, { token, userId, email, expiresAt }: Seeker, path = '/') {
+  await page.goto('/health');
+  await page.evaluate(
+    ([key, session]) => localStorage.setItem(key, session),
+    [SESSION_KEY, JSON.stringify({ token, userId, email, expiresAt })],
+  );
+  await page.goto('/');
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible({ timeout: 60_000 });
+  if (path !== '/') await page.goto(path);
+}
+
+export { expect };
