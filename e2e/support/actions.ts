@@ -1,4 +1,3 @@
-import { MONTH_NAMES } from '@fsf/lore/dates';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** A string must equal the whole accessible name. */
@@ -26,9 +25,10 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 /** `date` is `YYYY-MM-DD`. */
 export async function fillDate(page: Page, label: string, date: string) {
   const [year, month, day] = date.split('-');
+  const monthName = new Date(2000, Number(month) - 1).toLocaleString('en-GB', { month: 'long' });
   await getField(page, `${label}, day`).fill(day);
   await pressButton(page, new RegExp(`^${label}, month`));
-  await page.getByRole('radio', { name: MONTH_NAMES[Number(month) - 1] }).click();
+  await page.getByRole('radio', { name: monthName }).click();
   await getField(page, `${label}, year`).fill(year);
 }
 
