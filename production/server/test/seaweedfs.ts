@@ -38,13 +38,7 @@ export async function startSeaweedFs() {
       ...['-filer.localSocket=filer.sock', '-s3.localSocket=s3.sock'],
       ...PORT_OPTIONS.map((option, index) => `-${option}=${ports[index]}`),
     ],
-    {
-      cwd: directory,
-      // A new cluster stalls writes for 15 s if it must create more than one volume.
-      env: { WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' },
-      stdio: 'ignore',
-      reject: false,
-    },
+    { cwd: directory, stdio: 'ignore', reject: false },
   );
 
   const bucketUrl = `http://127.0.0.1:${ports[PORT_OPTIONS.indexOf('s3.port')]}/photos`;
@@ -54,6 +48,10 @@ export async function startSeaweedFs() {
     timeout: 60_000,
     interval: 250,
   });
+  // A new cluster holds its second write for about 15 s, which is the store's request timeout.
+  for (const key of ['warm-up-1', 'warm-up-2']) {
+    await client.fetch(`${bucketUrl}/${key}`, { method: 'PUT', body: key });
+  }
 
   return {
     settings: {
