@@ -48,3 +48,11 @@ export async function waitForPrecache(page: Page) {
     })
     .toBe(true);
 }
+
+/** Starts on the Compatibility list. */
+export async function addPerson(page: Page, name: string, birthDate: string) {
+  await pressButton(page, 'Add a person');
+  await getField(page, 'Name').fill(name);
+  await fillDate(page, 'Birth date', birthDate);
+  await pressButton(page, 'Save');
+}

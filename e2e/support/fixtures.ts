@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ReadySeeker, SeekerOptions } from '@fsf/dev-server/seekers';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
-import { SESSION_KEY } from '../../apps/mobile/src/device/storage-names';
+import { storeSession } from './session';
 
 export interface Seeker extends ReadySeeker {
   /** Posts to the API as this seeker and returns the response body. */
@@ -66,12 +66,8 @@ export const test = base.extend<Fixtures>({
 });
 
 /** Opens `path` with the seeker's session already stored, skipping the sign-in form. */
-export async function openApp(page: Page, { token, userId, email, expiresAt }: Seeker, path = '/') {
-  await page.goto('/health');
-  await page.evaluate(
-    ([key, session]) => localStorage.setItem(key, session),
-    [SESSION_KEY, JSON.stringify({ token, userId, email, expiresAt })],
-  );
+export async function openApp(page: Page, seeker: Seeker, path = '/') {
+  await storeSession(page, seeker);
   await page.goto('/');
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible({ timeout: 60_000 });
   if (path !== '/') await page.goto(path);

@@ -9,12 +9,13 @@ import { useSeeker } from './seeker';
 
 export type DailyReadingState =
   | { status: 'done'; reading: DailyReading }
-  | { status: 'loading' | 'offline' | 'needsConsent' | 'limitReached' | 'failed' };
+  | { status: 'loading' | 'offline' | 'needsConsent' | 'limitReached' | 'wrongClock' | 'failed' };
 
 function getPendingState(error: Error | null): DailyReadingState {
   if (!error) return { status: 'loading' };
   if (hasErrorCode(error, 'unreachable')) return { status: 'offline' };
   if (hasErrorCode(error, 'ai_consent_required')) return { status: 'needsConsent' };
+  if (hasErrorCode(error, 'invalid_local_date')) return { status: 'wrongClock' };
   return { status: hasErrorCode(error, 'limit_reached') ? 'limitReached' : 'failed' };
 }
 

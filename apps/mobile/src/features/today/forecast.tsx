@@ -28,6 +28,14 @@ export function Forecast({ day, state, onRetry }: Props) {
     limitReached: (
       <Notice text="Your chart has changed several times today. A new reading comes tomorrow." />
     ),
+    wrongClock: (
+      <Notice
+        kind="failed"
+        title="This device’s date looks wrong"
+        text="Set its date and time automatically, then try again."
+        onRetry={onRetry}
+      />
+    ),
     needsConsent: <ConsentNotice onAnswered={onRetry} />,
   };
   return (
