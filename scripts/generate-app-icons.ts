@@ -37,8 +37,8 @@ const ROUND_LANDSCAPE = `
 const ADAPTIVE_LANDSCAPE = `<g transform="translate(50 50) scale(.667) translate(-50 -50)">${LANDSCAPE}</g>`;
 
 const SILHOUETTE = `
-  <circle cx="50" cy="34" r="22" fill="#FFF"/>
-  <path d="M6 88C16 74 24 60 34 64S48 74 58 70 74 58 80 66 90 80 94 88Z" fill="#FFF"/>`;
+  <circle cx="70" cy="31" r="18" fill="#FFF"/>
+  <path d="M4 86C14 70 22 38 32 38S48 68 58 68 68 60 76 61 90 76 96 86Z" fill="#FFF"/>`;
 
 const ICONS = [
   { fileName: 'icon.png', size: 1024, content: LANDSCAPE, isOpaque: true },

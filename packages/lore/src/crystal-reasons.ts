@@ -23,7 +23,7 @@ const DAY_RELATIONS: Record<ElementRelation, { verb: string; rating: Rating; act
       verb: 'matches',
       rating: 'good',
       actions: [
-        'Carry it with you, and act on that once before noon.',
+        'Do one thing in that spirit before noon.',
         'Set it in plain view, and do what comes naturally.',
         'Hold it while you choose the day’s first task.',
       ],
@@ -33,7 +33,7 @@ const DAY_RELATIONS: Record<ElementRelation, { verb: string; rating: Rating; act
       rating: 'good',
       actions: [
         'Keep it beside the hardest thing on your list.',
-        'Take it along, and accept the help that is offered.',
+        'Let it remind you to accept the help that is offered.',
         'Move it to where you will spend most of the day.',
       ],
     },

@@ -15,18 +15,19 @@ type Props = {
   accessory?: ReactNode;
 };
 
+/** A label with its value at the right, or under it when the two do not fit on one line. */
 export function DetailRow({ label, value, icon, iconColor, accessory }: Props) {
   const { colors } = useTheme();
 
   return (
     <Row gap="md" align="flex-start" style={[styles.row, { borderColor: colors.hairline }]}>
       {icon && <Icon icon={icon} color={iconColor} size={20} />}
-      <Text variant="strong" style={styles.label}>
-        {label}
-      </Text>
-      <Row flex justify="flex-end">
-        {accessory}
-        <Text align="right">{value}</Text>
+      <Row flex wrap gap="lg" justify="space-between" style={styles.content}>
+        <Text variant="strong">{label}</Text>
+        <Row style={styles.value}>
+          {accessory}
+          <Text>{value}</Text>
+        </Row>
       </Row>
     </Row>
   );
@@ -34,5 +35,6 @@ export function DetailRow({ label, value, icon, iconColor, accessory }: Props) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md, borderTopWidth: 1 },
-  label: { maxWidth: '55%' },
+  content: { rowGap: 2 },
+  value: { maxWidth: '100%' },
 });

@@ -7,6 +7,7 @@ import { Stack } from './stack';
 import { Term } from './term';
 import { Text } from './text';
 import { SPACING, useTheme } from './theme';
+import { useLargeText } from './use-large-text';
 
 export function ExplanationPoints({ points }: { points: readonly ExplanationPoint[] }) {
   return (
@@ -20,6 +21,7 @@ export function ExplanationPoints({ points }: { points: readonly ExplanationPoin
 
 function PointRow({ point }: { point: ExplanationPoint }) {
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
 
   return (
     <Row gap="md" align="flex-start" style={[styles.point, { borderColor: colors.hairline }]}>
@@ -29,7 +31,13 @@ function PointRow({ point }: { point: ExplanationPoint }) {
         </View>
       )}
       <Stack flex gap="xs">
-        <Row wrap justify="space-between" style={styles.heading}>
+        <Row
+          wrap={isLargeText}
+          gap="md"
+          align="flex-start"
+          justify="space-between"
+          style={styles.heading}
+        >
           <Text variant="strong">{point.title}</Text>
           {point.term && <Term term={point.term} />}
         </Row>

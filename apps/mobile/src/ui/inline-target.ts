@@ -1,4 +1,4 @@
-import { MIN_TARGET_SIZE } from './theme';
+import { MIN_TARGET_SIZE, SPACING } from './theme';
 
 const LINE_HEIGHT = 22;
 
@@ -8,5 +8,7 @@ export const INLINE_TARGET = {
   minHeight: MIN_TARGET_SIZE,
   marginVertical: (LINE_HEIGHT - MIN_TARGET_SIZE) / 2,
   paddingVertical: (MIN_TARGET_SIZE - LINE_HEIGHT) / 2,
+  marginHorizontal: -SPACING.sm,
+  paddingHorizontal: SPACING.sm,
   justifyContent: 'center',
 } as const;

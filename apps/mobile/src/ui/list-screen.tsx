@@ -2,6 +2,7 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { CONTENT_COLUMN, ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { SPACING } from './theme';
+import { useScrollEdge } from './use-scroll-edge';
 
 type Props<Item> = Pick<ScreenFrameProps, 'header' | 'footer'> & FlatListProps<Item>;
 
@@ -12,10 +13,13 @@ export function ListScreen<Item>({
   contentContainerStyle,
   ...listProps
 }: Props<Item>) {
+  const { isScrolled, scrollProps } = useScrollEdge();
+
   return (
-    <ScreenFrame header={header} footer={footer}>
+    <ScreenFrame header={header} footer={footer} isScrolled={isScrolled && !listProps.inverted}>
       <FlatList
         keyboardShouldPersistTaps="handled"
+        {...scrollProps}
         {...listProps}
         contentContainerStyle={[CONTENT_COLUMN, styles.content, contentContainerStyle]}
       />

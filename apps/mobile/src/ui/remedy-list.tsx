@@ -9,8 +9,8 @@ import { Text } from './text';
 import { RADII, SPACING, useTheme } from './theme';
 
 const KINDS = {
-  cure: { title: 'To calm', icon: ShieldIcon, color: 'fire' },
-  enhancer: { title: 'To encourage', icon: SparklesIcon, color: 'wood' },
+  cure: { title: 'Take care', icon: ShieldIcon, color: 'fire' },
+  enhancer: { title: 'Make the most of it', icon: SparklesIcon, color: 'wood' },
 } as const;
 
 export function RemedyList({ kind, items }: { kind: keyof typeof KINDS; items: string[] }) {

@@ -16,7 +16,7 @@ export type ScreenFrameProps = {
   dockFooter?: ReactNode;
 };
 
-type Props = ScreenFrameProps & { children: ReactNode };
+type Props = ScreenFrameProps & { isScrolled?: boolean; children: ReactNode };
 
 export const CONTENT_COLUMN = {
   width: '100%',
@@ -26,7 +26,7 @@ export const CONTENT_COLUMN = {
 } as const;
 
 /** Owns the safe-area insets and keyboard avoidance of Screen and ListScreen. */
-export function ScreenFrame({ header, footer, dock, dockFooter, children }: Props) {
+export function ScreenFrame({ header, footer, dock, dockFooter, isScrolled, children }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -45,12 +45,19 @@ export function ScreenFrame({ header, footer, dock, dockFooter, children }: Prop
     >
       {/* Edge-to-edge Android does not resize the window for the keyboard, so it pads as iOS does. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header && <View style={CONTENT_COLUMN}>{header}</View>}
+        {header && (
+          <View
+            style={[styles.header, { borderColor: isScrolled ? colors.hairline : colors.page }]}
+          >
+            <View style={CONTENT_COLUMN}>{header}</View>
+          </View>
+        )}
         {children}
         {footer && <View style={[CONTENT_COLUMN, styles.footer]}>{footer}</View>}
         {dock && (
           <SheetSurface style={styles.dock}>
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.dockContent}
             >
@@ -66,6 +73,7 @@ export function ScreenFrame({ header, footer, dock, dockFooter, children }: Prop
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  header: { borderBottomWidth: 1 },
   footer: { gap: SPACING.sm, paddingVertical: SPACING.md },
   dock: { maxHeight: '45%', flexShrink: 0 },
   dockFooter: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },

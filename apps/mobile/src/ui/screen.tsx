@@ -3,6 +3,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { CONTENT_COLUMN, ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { SPACING, useTheme } from './theme';
+import { useScrollEdge } from './use-scroll-edge';
 
 type Props = ScreenFrameProps & {
   /** Full-width art behind the top of the content. It and the header scroll with the content. */
@@ -25,6 +26,7 @@ export function Screen({
   ...frameProps
 }: Props) {
   const { colors } = useTheme();
+  const { isScrolled, scrollProps } = useScrollEdge();
 
   if (!isScrollable) {
     return (
@@ -35,9 +37,11 @@ export function Screen({
   }
 
   return (
-    <ScreenFrame header={background ? undefined : header} {...frameProps}>
+    <ScreenFrame header={background ? undefined : header} isScrolled={isScrolled} {...frameProps}>
       <ScrollView
         ref={scrollRef}
+        tabIndex={0}
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContainer}
         refreshControl={

@@ -6,6 +6,8 @@ import { SearchIcon } from './icons';
 import { ListScreen } from './list-screen';
 import { NavBar } from './nav-bar';
 import { SearchInput } from './search-input';
+import { Stack } from './stack';
+import { SPACING } from './theme';
 
 type Props<Item> = FlatListProps<Item> & {
   title: string;
@@ -25,10 +27,10 @@ export function SearchScreen<Item>({
   return (
     <ListScreen
       header={
-        <>
+        <Stack style={{ paddingBottom: SPACING.sm }}>
           <NavBar title={title} fallbackHref={fallbackHref} />
           <SearchInput value={query} onChange={onQueryChange} />
-        </>
+        </Stack>
       }
       ListEmptyComponent={
         <EmptyState

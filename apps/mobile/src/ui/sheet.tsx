@@ -54,7 +54,11 @@ function SheetContent({ title, onClose, footer, isFullHeight, children }: Conten
         {isFullHeight ? (
           <View style={[styles.fill, styles.content]}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         )}

@@ -28,6 +28,6 @@ export function Term({ term, children }: { term: GlossaryTerm; children?: string
 }
 
 const styles = StyleSheet.create({
-  link: { flexShrink: 1 },
+  link: { maxWidth: '100%' },
   text: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
 });

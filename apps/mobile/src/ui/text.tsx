@@ -2,6 +2,7 @@ import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from '
 
 import { FONTS } from './fonts';
 import { useTheme, type ColorName } from './theme';
+import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 const variants = StyleSheet.create({
   title: { fontFamily: FONTS.serifMedium, fontSize: 34, lineHeight: 38, letterSpacing: -0.5 },
@@ -41,6 +42,7 @@ type Props = TextProps & {
 
 export function Text({ variant = 'body', color, align, size, style, ...textProps }: Props) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const { fontSize, lineHeight } = variants[variant];
   const defaultColor = variant === 'note' || variant === 'label' ? 'secondary' : 'ink';
   const headingLevel = textProps.role === undefined ? HEADING_LEVELS[variant] : undefined;
@@ -53,6 +55,7 @@ export function Text({ variant = 'body', color, align, size, style, ...textProps
       style={[
         variants[variant],
         styles.text,
+        variant === 'title' && isNarrow && styles.narrowTitle,
         { color: colors[color ?? defaultColor], textAlign: align },
         size !== undefined && {
           fontSize: size,
@@ -66,4 +69,5 @@ export function Text({ variant = 'body', color, align, size, style, ...textProps
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
+  narrowTitle: { fontSize: 29, lineHeight: 33 },
 });

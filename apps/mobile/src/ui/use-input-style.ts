@@ -11,5 +11,6 @@ export function useInputStyle(isInvalid = false) {
     borderRadius: RADII.cell,
     borderColor: isInvalid ? colors.fire : colors.outline,
     backgroundColor: colors.card,
+    outlineColor: isInvalid ? colors.fire : colors.ink,
   };
 }

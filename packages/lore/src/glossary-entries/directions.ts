@@ -5,7 +5,7 @@ export const DIRECTION_ENTRIES = {
     text: 'A number from 1 to 9, worked out from your Chinese birth year and gender. It ties you to one of the eight trigrams, and sorts the eight compass directions into four that support you and four that do not. Five has no trigram, so it becomes 2 for men and 8 for women.',
   },
   kuaGroup: {
-    title: 'East and West groups',
+    title: 'Kua group',
     text: 'The two families of Kua numbers. The East group (1, 3, 4 and 9) is at ease with north, south, east and south-east. The West group (2, 6, 7 and 8) has the other four directions. About half of all couples have one of each.',
   },
   eightMansions: {

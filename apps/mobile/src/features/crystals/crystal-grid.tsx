@@ -30,5 +30,5 @@ export function CrystalGrid({ crystals }: { crystals: Crystal[] }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2, paddingVertical: SPACING.md },
+  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 6, paddingVertical: SPACING.md },
 });

@@ -64,5 +64,5 @@ function StarNumeral({ sector, star }: { sector: Sector; star: Star }) {
 }
 
 const styles = StyleSheet.create({
-  numeral: { paddingTop: SPACING.sm, marginBottom: -SPACING.sm },
+  numeral: { paddingTop: SPACING.sm, marginBottom: -SPACING.xs },
 });

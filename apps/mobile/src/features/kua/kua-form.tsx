@@ -14,6 +14,7 @@ import { TermButton } from '../../ui/term-button';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { createKuaInputSchema, type KuaInput } from './kua-input';
 
 const GENDER_OPTIONS = [
@@ -29,6 +30,7 @@ type Props = {
 
 export function KuaForm({ initialInput, onSubmit, onBack }: Props) {
   const today = useToday();
+  const isNarrow = useIsNarrowScreen();
   const { control, handleSubmit } = useForm<KuaInput>({
     resolver: zodResolver(createKuaInputSchema(today)),
     defaultValues: initialInput ?? { birthYear: '', isBeforeSpring: false },
@@ -40,8 +42,8 @@ export function KuaForm({ initialInput, onSubmit, onBack }: Props) {
       header={<NavBar title="Kua" onBack={onBack} right={<TermButton term="kua" />} />}
       footer={<Button label="Find my directions" onPress={submitForm} />}
     >
-      <Stack gap="md" align="center" style={{ paddingVertical: SPACING.lg }}>
-        <Seal character="卦" size={56} />
+      <Stack gap="md" align="center" style={{ paddingBottom: SPACING.sm }}>
+        {!isNarrow && <Seal character="卦" size={56} />}
         <Text variant="title" align="center" style={{ marginTop: SPACING.md }}>
           Which way is yours?
         </Text>

@@ -26,6 +26,7 @@ export function KuaResult({ input, onEdit }: { input: KuaInput; onEdit: () => vo
   const compass = useCompassHeading(isCompassOn);
   const heading = compass.status === 'active' ? compass.degrees : undefined;
   const chineseYear = getKuaYear(input);
+  const yearLabel = input.isBeforeSpring ? `Early ${input.birthYear}` : input.birthYear;
   const kua = calculateKua(chineseYear, input.gender);
   const bestDirection = getBestDirection(kua);
   const wedges = getKuaDirections(kua).map(({ direction, mansion, rating }) => ({
@@ -63,7 +64,7 @@ export function KuaResult({ input, onEdit }: { input: KuaInput; onEdit: () => vo
         </Text>
         <Row justify="center" wrap>
           <Text variant="note">
-            {input.birthYear}, {input.gender} · Kua {kua} · {KUA_GROUP_NAMES[getKuaGroup(kua)]}
+            {yearLabel}, {input.gender} · Kua {kua} · {KUA_GROUP_NAMES[getKuaGroup(kua)]}
           </Text>
           <WhyLink explanation={explainKua(chineseYear, input.gender)} />
         </Row>
@@ -80,9 +81,14 @@ export function KuaResult({ input, onEdit }: { input: KuaInput; onEdit: () => vo
         <DirectionList kua={kua} rating="good" />
         <DirectionList kua={kua} rating="caution" />
       </Grid>
-      <Text variant="note" align="center">
-        Tap a direction to see what it is for.
-      </Text>
+      <Stack gap="xs">
+        <Text variant="reading" align="center">
+          Start with your desk: turn it to face {formatSector(bestDirection)}.
+        </Text>
+        <Text variant="note" align="center">
+          Tap any direction to see what it is for.
+        </Text>
+      </Stack>
     </Screen>
   );
 }
