@@ -52,6 +52,7 @@ export async function createServer(services: Services): Promise<App> {
     await stopMaintenance();
     await services.photoAnalyzer.close();
     await dependencies.db.$client.end();
+    await services.monitoring.flush?.();
   });
   registerRequestDrain(app);
 

@@ -101,6 +101,8 @@ export interface StoreService {
 export interface Monitoring {
   /** `error.message` may quote a seeker's text: send only the type, the stack frames and `tags`. */
   captureError(error: unknown, tags: Record<string, string>): void;
+  /** Sends buffered reports. The server awaits it as the last step of closing. */
+  flush?(): Promise<void>;
 }
 
 export interface RateLimits {

@@ -14,7 +14,7 @@ export interface ApiResponse<Body = ErrorResponse> {
 }
 
 /** A client over real HTTP that never throws on a status. */
-export function createApiClient(baseUrl: string, token?: string) {
+export function createApiClient(baseUrl: string, token?: string, signal?: AbortSignal) {
   async function request<Body = ErrorResponse>(
     method: string,
     path: string,
@@ -24,6 +24,7 @@ export function createApiClient(baseUrl: string, token?: string) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(baseUrl + path, {
       method,
+      signal,
       headers: {
         ...(token !== undefined && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),

@@ -1,9 +1,10 @@
+import type { ChatContext } from '@fsf/contract/chat';
 import { retakeReasonSchema } from '@fsf/contract/images';
 import { GENERATION_TIMEOUT_MS, TEXT_LIMITS } from '@fsf/contract/limits';
 import { sectionSchema, type Section } from '@fsf/contract/sections';
 import { createTextSchema } from '@fsf/contract/text';
 import { findBannedTerms } from '@fsf/lore/banned-terms';
-import type { ChatContext } from '@fsf/contract/chat';
+import { findCertainties } from '@fsf/lore/care/professional-advice';
 import type { DerivedChart } from '@fsf/metaphysics';
 import * as z from 'zod';
 import { ApiError } from '../http/api-error';
@@ -46,9 +47,12 @@ const noSubjectResultSchema = z.object({
 });
 const chatReplySchema = createTextSchema(TEXT_LIMITS.chatMessage, 'The reply is empty');
 
-function assertNoBannedTerms(text: string): void {
+function assertAllowedText(text: string): void {
   const terms = findBannedTerms(text);
   if (terms.length > 0) throw new EngineOutputError(`Output has banned terms: ${terms.join(', ')}`);
+  if (findCertainties(text).length > 0) {
+    throw new EngineOutputError('Output promises a medical, legal or financial outcome');
+  }
 }
 
 /** Returns exactly the sections of `inputs`, in their order. */
@@ -57,7 +61,7 @@ function parseSections(result: unknown, inputs: EngineInputs[EngineKind]): Secti
   return inputs.sections.map(({ key, title }) => {
     const section = sections.find((candidate) => candidate.key === key);
     if (!section) throw new EngineOutputError(`Output lacks the section "${key}"`);
-    assertNoBannedTerms(`${section.title}\n${section.text}`);
+    assertAllowedText(`${section.title}\n${section.text}`);
     return { key, title: section.title || title, text: section.text };
   });
 }
@@ -100,7 +104,7 @@ export function createGuardedEngine(
     chat: (text, context) =>
       runWithRetry('chat', async (signal) => {
         const reply = chatReplySchema.parse(await engine.chat(text, context, signal));
-        assertNoBannedTerms(reply);
+        assertAllowedText(reply);
         return reply;
       }),
   };

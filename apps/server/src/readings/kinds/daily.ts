@@ -20,6 +20,7 @@ type DailyDependencies = Pick<Dependencies, 'db' | 'engine'>;
 const HEADLINE = { key: 'headline', title: 'Today' };
 const FORECAST = { key: 'forecast', title: 'Forecast' };
 const TIP = { key: 'tip', title: 'Feng shui tip' };
+export const DAILY_SECTIONS = [HEADLINE, FORECAST, TIP];
 
 function createDailyResponse(data: DailyReading): ReadingResponse {
   const sections = [
@@ -44,7 +45,7 @@ async function generateDailyReading(
   const { chart } = facts;
   const sections = await engine.generateSections('daily', chart, {
     date,
-    sections: [HEADLINE, FORECAST, TIP],
+    sections: DAILY_SECTIONS,
     facts,
   });
   const tip = getItemAt(sections, 2);
