@@ -1,7 +1,8 @@
 import type { SessionResponse } from '@fsf/contract/auth';
 import type { Page } from '@playwright/test';
 
-import { SESSION_KEY } from '../../apps/mobile/src/device/storage-names';
+/** Part of the stored format: renaming it in the app would sign every user out. */
+const SESSION_KEY = 'session';
 
 /** Stores a session as a sign-in would, so that the next page load is signed in. */
 export async function storeSession(
