@@ -1,11 +1,13 @@
 import type { DerivedChart } from '@fsf/metaphysics';
 import { describeCardElement, describeKuaTrigram } from './hexagram-chart';
-import type { HexagramText } from './hexagram-texts';
-import type { Hexagram } from './hexagrams';
+import { getHexagramText } from './hexagram-texts';
+import { getHexagram } from './hexagrams';
 import { addArticle, formatYearSign } from './names';
 
 /** The sections of the free card's reading, which the device writes without the server. */
-export function composeDailyCard(hexagram: Hexagram, text: HexagramText, chart: DerivedChart) {
+export function composeDailyCard(number: number, chart: DerivedChart) {
+  const hexagram = getHexagram(number);
+  const text = getHexagramText(number);
   const chartSentences = [
     describeCardElement(hexagram, chart),
     describeKuaTrigram(hexagram, chart),

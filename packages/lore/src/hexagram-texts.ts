@@ -5,7 +5,7 @@ import { TEXTS_49_TO_64 } from './hexagram-texts/49-64';
 import type { SpreadTheme } from './spread-positions';
 
 /** `general` is the card's meaning. Each other theme applies that meaning to one part of life. */
-export interface HexagramText extends Record<SpreadTheme, string> {
+interface HexagramText extends Record<SpreadTheme, string> {
   /** The scene that the two trigrams make. */
   image: string;
   /** One small thing to do. */

@@ -1,29 +1,24 @@
 import { getDailyCardId } from '@fsf/contract/records';
 import { composeDailyCard } from '@fsf/lore/daily-card';
-import { getHexagram } from '@fsf/lore/hexagrams';
-import { useMutation, usePrefetchQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
-import { useClient } from './client-context';
-import { createHexagramTextQuery } from './hexagram-text';
+import { useRecordWriter } from './records';
 import { useSeeker } from './seeker';
 
 /** Composes the free card's reading on the device and saves it to History. It works offline. */
 export function useTurnDailyCard(date: string, cardNumber: number) {
-  const { queryClient, records } = useClient();
+  const { saveRecord } = useRecordWriter();
   const { chart } = useSeeker();
-  usePrefetchQuery(createHexagramTextQuery(cardNumber));
 
   return useMutation({
-    mutationFn: async () => {
-      const text = await queryClient.fetchQuery(createHexagramTextQuery(cardNumber));
-      await records.saveRecord('reading', getDailyCardId(date), {
+    mutationFn: () =>
+      saveRecord('reading', getDailyCardId(date), {
         kind: 'daily_card',
         date,
         cardNumbers: [cardNumber],
         status: 'done',
-        sections: composeDailyCard(getHexagram(cardNumber), text, chart),
+        sections: composeDailyCard(cardNumber, chart),
         createdAt: new Date().toISOString(),
-      });
-    },
+      }),
   });
 }

@@ -1,5 +1,5 @@
 import type { Line } from '@fsf/metaphysics';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, PixelRatio, StyleSheet, View } from 'react-native';
 
 type Props = {
   /** Bottom to top: six for a hexagram, three for a trigram. */
@@ -13,14 +13,14 @@ type Props = {
 export function HexagramLines({ lines, width, color, visibleLineCount }: Props) {
   const bar = {
     flex: 1,
-    height: Math.max(1.5, Math.round(width * 0.23) / 2),
+    height: PixelRatio.roundToNearestPixel(width * 0.115),
     backgroundColor: color,
   };
 
   return (
     <View
       aria-hidden
-      style={[styles.figure, { width, gap: Math.max(1, Math.round(width * 0.2) / 2) }]}
+      style={[styles.figure, { width, gap: PixelRatio.roundToNearestPixel(width * 0.1) }]}
     >
       {lines.map((line, index) => (
         <Animated.View

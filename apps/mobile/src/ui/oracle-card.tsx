@@ -17,7 +17,7 @@ export const FULL_CARD_WIDTH = 230;
 
 /** Below this width the full lettering is illegible, so the card shows less of it, larger. */
 const MIN_DETAILED_WIDTH = 150;
-const MIN_NAMED_WIDTH = 56;
+const MIN_NAMED_WIDTH = 52;
 const BACK_COLOR = '#172623';
 
 function CardSurface({
@@ -26,18 +26,17 @@ function CardSurface({
   children,
   ...viewProps
 }: ViewProps & { width: number; color: string }) {
-  const shape = {
-    borderRadius: Math.max(5, (RADII.card * width) / ARTBOARD.width),
-    backgroundColor: color,
-  };
+  const borderRadius = Math.max(5, (RADII.card * width) / ARTBOARD.width);
+  const height = width * CARD_HEIGHT_RATIO;
   return (
     <View
       {...viewProps}
-      style={[styles.shadow, shape, { width, height: width * CARD_HEIGHT_RATIO }]}
+      style={[styles.shadow, { width, height, borderRadius, backgroundColor: color }]}
     >
-      <View aria-hidden style={[styles.content, shape]}>
+      <View aria-hidden style={[styles.content, { borderRadius }]}>
         {children}
       </View>
+      <View style={[StyleSheet.absoluteFill, styles.edge, { borderRadius }]} />
     </View>
   );
 }
@@ -167,7 +166,8 @@ export function OracleCardBack({ width }: { width: number }) {
 }
 
 const styles = StyleSheet.create({
-  shadow: { boxShadow: '0 0 1px #1E232166, 0 3px 10px #1E232126' },
+  shadow: { boxShadow: '0 3px 10px #1E232126' },
+  edge: { borderWidth: 1, borderColor: '#85807340' },
   content: { flex: 1, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
   inscription: { position: 'absolute', top: '4.5%', alignItems: 'center' },
   numberSeal: {

@@ -10,6 +10,7 @@ import { useContentWidth } from './use-content-width';
 const CARD_WIDTH_RANGE = { min: 58, max: 200 };
 const TARGET_HEIGHT = 480;
 const LABEL_HEIGHT = 38;
+const MAX_LABEL_SIZE = 13;
 const MIN_LABEL_WIDTH = 104;
 
 type Props = {
@@ -36,6 +37,7 @@ export function SpreadLayout({ positions, inset = 0, renderCard }: Props) {
     Math.max(MIN_LABEL_WIDTH, cardWidth + SPACING.lg),
   );
   const cellHeight = cardWidth * CARD_HEIGHT_RATIO + LABEL_HEIGHT;
+  const labelSize = Math.min(MAX_LABEL_SIZE, cellWidth / 5.8);
 
   return (
     <View
@@ -50,7 +52,12 @@ export function SpreadLayout({ positions, inset = 0, renderCard }: Props) {
           ]}
         >
           {renderCard(position, index, cardWidth)}
-          <Text variant="note" align="center" maxFontSizeMultiplier={1.1} style={styles.label}>
+          <Text
+            variant="note"
+            align="center"
+            maxFontSizeMultiplier={1.1}
+            style={[styles.label, { fontSize: labelSize }]}
+          >
             {position.name}
           </Text>
         </View>
@@ -62,5 +69,5 @@ export function SpreadLayout({ positions, inset = 0, renderCard }: Props) {
 const styles = StyleSheet.create({
   layout: { alignSelf: 'center' },
   cell: { position: 'absolute', alignItems: 'center', gap: SPACING.xs },
-  label: { fontSize: 13, lineHeight: 15 },
+  label: { lineHeight: 15 },
 });

@@ -22,6 +22,8 @@ import { Text } from '../../ui/text';
 import { RADII, useTheme, type ColorName } from '../../ui/theme';
 import { getEntryDate } from './entry-date';
 
+const MAX_TITLE_LENGTH = 56;
+
 interface EntrySummary {
   title: string;
   typeName: string;
@@ -35,6 +37,12 @@ function IconThumbnail({ icon, color }: { icon: IconComponent; color: ColorName 
       <Icon icon={icon} color={color} />
     </View>
   );
+}
+
+function truncateTitle(title: string): string {
+  const characters = [...title];
+  if (characters.length <= MAX_TITLE_LENGTH) return title;
+  return `${characters.slice(0, MAX_TITLE_LENGTH).join('').trimEnd()}…`;
 }
 
 function summarizeEntry({ kind, data }: HistoryEntry): EntrySummary {
@@ -57,7 +65,7 @@ function summarizeEntry({ kind, data }: HistoryEntry): EntrySummary {
     case 'spread': {
       const spread = findSpread(data.spreadId) ?? { title: 'Oracle spread', topic: 'Spread' };
       return {
-        title: data.inputs.question || spread.title,
+        title: truncateTitle(data.inputs.question || spread.title),
         typeName: spread.topic,
         thumbnail: <LandscapeThumbnail number={getItemAt(data.cardNumbers, 0)} />,
       };

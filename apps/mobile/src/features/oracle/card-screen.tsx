@@ -1,18 +1,16 @@
+import { getHexagramText } from '@fsf/lore/hexagram-texts';
 import { HEXAGRAMS, type Hexagram } from '@fsf/lore/hexagrams';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { useCardDrawCounts } from '../../data/card-draw-counts';
-import { useHexagramText } from '../../data/hexagram-text';
 import { usePictureSharing } from '../../data/picture-sharing';
 import { CardHeading } from '../../ui/card-heading';
 import { CardPicture } from '../../ui/card-picture';
 import { NavBar } from '../../ui/nav-bar';
-import { Notice } from '../../ui/notice';
 import { FULL_CARD_WIDTH, OracleCard } from '../../ui/oracle-card';
 import { ReadingSections } from '../../ui/reading-sections';
 import { Screen } from '../../ui/screen';
 import { ShareButton } from '../../ui/share-button';
-import { Skeleton } from '../../ui/skeleton';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { CardKeywords } from './card-keywords';
@@ -38,10 +36,10 @@ function formatDrawCount(drawCount = 0): string {
 
 function CardDetails({ hexagram }: { hexagram: Hexagram }) {
   const { number } = hexagram;
-  const { data: text, isError, isPending, refetch } = useHexagramText(number);
+  const text = getHexagramText(number);
   const drawCounts = useCardDrawCounts();
   const sharing = usePictureSharing(`card-${number}`);
-  const shareButton = text && (
+  const shareButton = (
     <ShareButton {...sharing}>
       <CardPicture number={number} label="From the I Ching" caption={text.image} />
     </ShareButton>
@@ -59,15 +57,9 @@ function CardDetails({ hexagram }: { hexagram: Hexagram }) {
       </Stack>
       <CardHeading number={number} />
       <CardKeywords number={number} />
-      {isPending && <Skeleton lineCount={6} />}
-      {isError && (
-        <Notice kind="failed" title="This card’s text didn’t load" onRetry={() => void refetch()} />
-      )}
-      {text && (
-        <ReadingSections
-          sections={TEXT_SECTIONS.map((section) => ({ ...section, text: text[section.key] }))}
-        />
-      )}
+      <ReadingSections
+        sections={TEXT_SECTIONS.map((section) => ({ ...section, text: text[section.key] }))}
+      />
       <CardTrigrams hexagram={hexagram} />
     </Screen>
   );

@@ -85,8 +85,8 @@ export function QuestionStep({ spread, initialQuestion, onQuestionChange, onDraw
     >
       <Landscape
         number={spread.coverCardNumber}
-        cropTop={245}
-        cropHeight={130}
+        cropTop={228}
+        cropHeight={150}
         style={{ borderRadius: RADII.panel }}
       />
       <Text variant="title">{spread.title}</Text>

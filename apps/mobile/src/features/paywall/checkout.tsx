@@ -64,6 +64,9 @@ export function Checkout({
     return (
       <Notice {...AWAITED_PURCHASE_NOTICES[attemptStatus]}>
         <Button label="Check again" variant="outline" isBusy={isRefreshing} onPress={refresh} />
+        {attemptStatus === 'pending' && (
+          <Button label="Pay another way" variant="text" onPress={onPurchase} />
+        )}
       </Notice>
     );
   }
@@ -84,7 +87,7 @@ export function Checkout({
       <Text variant="note" align="center">
         {period
           ? `Renews at ${price} every ${period} until you cancel. Your daily reading, card and calculators stay free.`
-          : 'One payment. The spread is yours to keep, and ads go.'}
+          : 'One payment. Yours to keep, and no more ads.'}
       </Text>
     </>
   );

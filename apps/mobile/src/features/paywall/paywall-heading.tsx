@@ -10,7 +10,7 @@ import { Text } from '../../ui/text';
 const MIN_HEIGHT_FOR_CARDS = 700;
 
 function getTitle(spread: Spread | undefined, isUnlocked: boolean): string {
-  if (spread) return isUnlocked ? `${spread.title} is yours` : `Open ${spread.title}`;
+  if (spread) return isUnlocked ? `${spread.title} is yours` : spread.title;
   return isUnlocked ? 'Everything is yours' : 'Open everything';
 }
 
@@ -26,8 +26,8 @@ export function PaywallHeading({
     <Stack gap="xl">
       {height >= MIN_HEIGHT_FOR_CARDS && (
         <CardFan
-          left={<OracleCard number={56} width={96} />}
-          right={<OracleCard number={53} width={96} />}
+          left={<OracleCard number={11} width={96} />}
+          right={<OracleCard number={42} width={96} />}
           offset={92}
         >
           <OracleCard number={spread?.coverCardNumber ?? 31} width={112} />

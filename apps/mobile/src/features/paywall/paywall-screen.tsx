@@ -33,11 +33,16 @@ export function PaywallScreen() {
   const goBack = useGoBack('/oracle');
   const requestedSpread = findSpreadOfProduct(params.productId);
   const requestedId = requestedSpread?.productId ?? SUBSCRIPTION_PRODUCT_ID;
-  const [selectedId, setSelectedId] = useState<string>(requestedId);
+  const [chosenId, setChosenId] = useState<string>(requestedId);
   const { getAccess, isSubscribed, isRefreshing, refresh } = useEntitlements();
   const products = useProducts();
   const purchase = usePurchase();
   const restore = useRestorePurchases();
+  const requestedAccess = getAccess(requestedId);
+  const offeredProducts = (products.data ?? []).filter(
+    ({ productId }) => requestedAccess === 'locked' && getAccess(productId) === 'locked',
+  );
+  const selectedId = requestedAccess === 'locked' ? chosenId : requestedId;
 
   function continueWithProduct(productId: string) {
     const otherSpread = productId === requestedId ? undefined : findSpreadOfProduct(productId);
@@ -116,17 +121,16 @@ export function PaywallScreen() {
       }
       footer={renderFooter()}
     >
-      <PaywallHeading spread={requestedSpread} isUnlocked={getAccess(requestedId) === 'unlocked'} />
-      {isSubscribed && <SubscriptionBenefits />}
-      {products.data && getAccess(requestedId) === 'locked' && (
-        <ProductOptions
-          products={products.data.filter(({ productId }) => getAccess(productId) === 'locked')}
-          requestedId={requestedId}
-          selectedId={selectedId}
-          onSelect={setSelectedId}
-        />
-      )}
-      <PaywallLinks />
+      <PaywallHeading spread={requestedSpread} isUnlocked={requestedAccess === 'unlocked'} />
+      <ProductOptions
+        products={offeredProducts}
+        requestedId={requestedId}
+        selectedId={selectedId}
+        onSelect={setChosenId}
+      >
+        {(isSubscribed || requestedAccess === 'locked') && <SubscriptionBenefits />}
+        <PaywallLinks />
+      </ProductOptions>
     </Screen>
   );
 }

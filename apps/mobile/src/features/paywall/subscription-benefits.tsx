@@ -8,14 +8,8 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 
 const BENEFITS = [
-  {
-    icon: LayersIcon,
-    text: `All ${SPREADS.length} spreads, up to ${DAILY_CEILINGS.spread} readings a day`,
-  },
-  {
-    icon: HandIcon,
-    text: `Up to ${DAILY_CEILINGS.palm} palm and ${DAILY_CEILINGS.room} room readings a day`,
-  },
+  { icon: LayersIcon, text: `All ${SPREADS.length} spreads` },
+  { icon: HandIcon, text: 'Palm and room readings' },
   { icon: MessageCircleIcon, text: `Up to ${DAILY_CEILINGS.chat} messages a day to the master` },
   { icon: EyeOffIcon, text: 'No ads' },
 ];
@@ -30,6 +24,7 @@ export function SubscriptionBenefits() {
           <Text>{text}</Text>
         </Row>
       ))}
+      <Text variant="note">{`Daily limits: ${DAILY_CEILINGS.spread} spreads, ${DAILY_CEILINGS.palm} palms and ${DAILY_CEILINGS.room} rooms.`}</Text>
     </Stack>
   );
 }
