@@ -1,2 +1,5 @@
-// Jest reads this file. Metro applies the same preset by default.
-module.exports = { presets: ['babel-preset-expo'] };
+// Only Jest reads this file. Metro applies the same preset by default, and handles import() itself.
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: ['@babel/plugin-transform-dynamic-import'],
+};
