@@ -14,7 +14,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
   useAnnouncement(error);
 
   return (
-    <Stack gap="xs">
+    <Stack style={{ gap: 6 }}>
       <Text variant="strong" size={15}>
         {label}
       </Text>

@@ -2,7 +2,7 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { CONTENT_COLUMN, ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { SPACING } from './theme';
-import { useScrollEdge } from './use-scroll-edge';
+import { useScrollEdges } from './use-scroll-edges';
 
 type Props<Item> = Pick<ScreenFrameProps, 'header' | 'footer'> & FlatListProps<Item>;
 
@@ -13,10 +13,10 @@ export function ListScreen<Item>({
   contentContainerStyle,
   ...listProps
 }: Props<Item>) {
-  const { isScrolled, scrollProps } = useScrollEdge();
+  const { edges, scrollProps } = useScrollEdges();
 
   return (
-    <ScreenFrame header={header} footer={footer} isScrolled={isScrolled && !listProps.inverted}>
+    <ScreenFrame header={header} footer={footer} {...(!listProps.inverted && edges)}>
       <FlatList
         keyboardShouldPersistTaps="handled"
         {...scrollProps}

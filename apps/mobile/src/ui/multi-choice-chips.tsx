@@ -1,7 +1,6 @@
-import { Chip } from './chip';
-import { Field, type FieldProps } from './field';
+import { ChipGroup } from './chip-group';
+import type { FieldProps } from './field';
 import type { Option, OptionValue } from './option';
-import { Row } from './row';
 
 type Props<Value extends OptionValue> = FieldProps & {
   options: readonly Option<Value>[];
@@ -10,32 +9,17 @@ type Props<Value extends OptionValue> = FieldProps & {
 };
 
 export function MultiChoiceChips<Value extends OptionValue>({
-  label,
-  hint,
-  error,
-  options,
   value,
   onChange,
+  ...groupProps
 }: Props<Value>) {
-  function toggleValue(toggled: Value) {
-    onChange(
-      value.includes(toggled) ? value.filter((item) => item !== toggled) : [...value, toggled],
-    );
+  const isSelected = (option: Value) => value.includes(option);
+
+  function toggleOption(option: Value) {
+    onChange(isSelected(option) ? value.filter((item) => item !== option) : [...value, option]);
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
-      <Row wrap role="group" aria-label={label}>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role="checkbox"
-            label={option.label}
-            isSelected={value.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
-          />
-        ))}
-      </Row>
-    </Field>
+    <ChipGroup {...groupProps} role="checkbox" isSelected={isSelected} onPress={toggleOption} />
   );
 }

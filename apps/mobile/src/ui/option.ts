@@ -1,3 +1,11 @@
+import type { FieldProps } from './field';
+
 export type OptionValue = string | number;
 
 export type Option<Value extends OptionValue> = { value: Value; label: string; detail?: string };
+
+export type SingleChoiceProps<Value extends OptionValue> = FieldProps & {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: NoInfer<Value>) => void;
+};

@@ -2,12 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from './row';
-import { RADII, SPACING, useTheme, type ColorName } from './theme';
+import { RADII, SPACING } from './theme';
 
-/** The tinted capsule behind RatingChip and FactChip. */
-export function Pill({ color, children }: { color: ColorName; children: ReactNode }) {
-  const { getTint } = useTheme();
-  return <Row style={[styles.pill, { backgroundColor: getTint(color) }]}>{children}</Row>;
+/** The capsule behind RatingChip and FactChip. */
+export function Pill({
+  backgroundColor,
+  children,
+}: {
+  backgroundColor: string;
+  children: ReactNode;
+}) {
+  return <Row style={[styles.pill, { backgroundColor }]}>{children}</Row>;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
 import { Pill } from './pill';
 import { RatingLabel, type RatingLabelProps } from './rating-label';
-import { RATING_COLORS } from './theme';
+import { RATING_COLORS, useTheme } from './theme';
 
 export function RatingChip({ rating, label, color = RATING_COLORS[rating] }: RatingLabelProps) {
+  const { getTint } = useTheme();
   return (
-    <Pill color={color}>
+    <Pill backgroundColor={getTint(color)}>
       <RatingLabel rating={rating} label={label} color={color} />
     </Pill>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetSurface } from './sheet-surface';
 import { GUTTER, MAX_CONTENT_WIDTH, SPACING, useTheme } from './theme';
+import type { ScrollEdges } from './use-scroll-edges';
 
 export type ScreenFrameProps = {
   header?: ReactNode;
@@ -16,7 +17,7 @@ export type ScreenFrameProps = {
   dockFooter?: ReactNode;
 };
 
-type Props = ScreenFrameProps & { isScrolled?: boolean; children: ReactNode };
+type Props = ScreenFrameProps & ScrollEdges & { children: ReactNode };
 
 export const CONTENT_COLUMN = {
   width: '100%',
@@ -26,7 +27,15 @@ export const CONTENT_COLUMN = {
 } as const;
 
 /** Owns the safe-area insets and keyboard avoidance of Screen and ListScreen. */
-export function ScreenFrame({ header, footer, dock, dockFooter, isScrolled, children }: Props) {
+export function ScreenFrame({
+  header,
+  footer,
+  dock,
+  dockFooter,
+  hasContentAbove,
+  hasContentBelow,
+  children,
+}: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -47,13 +56,25 @@ export function ScreenFrame({ header, footer, dock, dockFooter, isScrolled, chil
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header && (
           <View
-            style={[styles.header, { borderColor: isScrolled ? colors.hairline : colors.page }]}
+            style={[
+              styles.header,
+              { borderColor: hasContentAbove ? colors.hairline : colors.page },
+            ]}
           >
             <View style={CONTENT_COLUMN}>{header}</View>
           </View>
         )}
         {children}
-        {footer && <View style={[CONTENT_COLUMN, styles.footer]}>{footer}</View>}
+        {footer && (
+          <View
+            style={[
+              styles.footer,
+              { borderColor: hasContentBelow ? colors.hairline : colors.page },
+            ]}
+          >
+            <View style={[CONTENT_COLUMN, styles.footerContent]}>{footer}</View>
+          </View>
+        )}
         {dock && (
           <SheetSurface style={styles.dock}>
             <ScrollView
@@ -74,7 +95,8 @@ export function ScreenFrame({ header, footer, dock, dockFooter, isScrolled, chil
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { borderBottomWidth: 1 },
-  footer: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  footer: { borderTopWidth: 1 },
+  footerContent: { gap: SPACING.sm, paddingVertical: SPACING.md },
   dock: { maxHeight: '45%', flexShrink: 0 },
   dockFooter: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
   dockContent: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: GUTTER },

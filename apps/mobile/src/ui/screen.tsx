@@ -3,7 +3,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { CONTENT_COLUMN, ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { SPACING, useTheme } from './theme';
-import { useScrollEdge } from './use-scroll-edge';
+import { useScrollEdges } from './use-scroll-edges';
 
 type Props = ScreenFrameProps & {
   /** Full-width art behind the top of the content. It and the header scroll with the content. */
@@ -26,7 +26,7 @@ export function Screen({
   ...frameProps
 }: Props) {
   const { colors } = useTheme();
-  const { isScrolled, scrollProps } = useScrollEdge();
+  const { edges, scrollProps } = useScrollEdges();
 
   if (!isScrollable) {
     return (
@@ -37,7 +37,7 @@ export function Screen({
   }
 
   return (
-    <ScreenFrame header={background ? undefined : header} isScrolled={isScrolled} {...frameProps}>
+    <ScreenFrame header={background ? undefined : header} {...edges} {...frameProps}>
       <ScrollView
         ref={scrollRef}
         tabIndex={0}

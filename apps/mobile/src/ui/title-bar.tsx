@@ -5,14 +5,27 @@ import { Row } from './row';
 import { Text } from './text';
 import { SPACING } from './theme';
 
+type Props = {
+  title: string;
+  /** Text, aligned to the gutter. */
+  right?: ReactNode;
+  /** Icon buttons, whose padding reaches into the gutter as in NavBar. */
+  actions?: ReactNode;
+};
+
 /** The large title of a tab. */
-export function TitleBar({ title, right }: { title: string; right?: ReactNode }) {
+export function TitleBar({ title, right, actions }: Props) {
   return (
     <Row justify="space-between" wrap style={styles.bar}>
       <Text variant="title" style={styles.title}>
         {title}
       </Text>
       {right}
+      {actions && (
+        <Row gap="none" style={styles.actions}>
+          {actions}
+        </Row>
+      )}
     </Row>
   );
 }
@@ -20,4 +33,5 @@ export function TitleBar({ title, right }: { title: string; right?: ReactNode })
 const styles = StyleSheet.create({
   bar: { paddingVertical: SPACING.xs },
   title: { paddingTop: SPACING.md },
+  actions: { marginRight: -SPACING.md },
 });

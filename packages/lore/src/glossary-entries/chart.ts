@@ -62,9 +62,9 @@ export const CHART_ENTRIES = {
     text: 'Six pairs of animals that are said to complete each other: Rat and Ox, Tiger and Pig, Rabbit and Dog, Dragon and Rooster, Snake and Monkey, Horse and Goat. Your partner in the pair is sometimes called your secret friend.',
   },
   trine: {
-    title: 'Three Harmonies',
+    title: 'Trine',
     characters: '三合',
-    text: 'Four teams of three animals, also called trines, that pull the same way: Monkey, Rat and Dragon; Pig, Rabbit and Goat; Tiger, Horse and Dog; Snake, Rooster and Ox. Team-mates are born four or eight years apart.',
+    text: 'One of four teams of three animals, also called the Three Harmonies, that pull the same way: Monkey, Rat and Dragon; Pig, Rabbit and Goat; Tiger, Horse and Dog; Snake, Rooster and Ox. Team-mates are born four or eight years apart.',
   },
   clash: {
     title: 'Clash',

@@ -18,15 +18,13 @@ import { Icon } from '../../ui/icon';
 import { CalendarClockIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { NavBar } from '../../ui/nav-bar';
-import { NineGrid } from '../../ui/nine-grid';
 import { Screen } from '../../ui/screen';
-import { Stack } from '../../ui/stack';
 import { TermButton } from '../../ui/term-button';
 import { AfflictionList } from './affliction-list';
 import { LuckiestSectorPanel } from './luckiest-sector-panel';
 import { MonthlyStars } from './monthly-stars';
 import { SectorList } from './sector-list';
-import { StarCell } from './star-cell';
+import { StarGrid } from './star-grid';
 import { StarSheet } from './star-sheet';
 import { YearStepper } from './year-stepper';
 
@@ -59,19 +57,13 @@ export function FlyingStarsScreen() {
       }
     >
       <YearStepper year={year} currentYear={currentYear} onChange={setYear} />
-      <Stack role="group" aria-label={`Stars of ${year}`}>
-        <NineGrid
-          renderCell={(sector) => (
-            <StarCell
-              kua={kua}
-              sector={sector}
-              star={stars[sector]}
-              isSelected={sector === (openSector ?? luckiest.sector)}
-              onPress={() => setOpenSector(sector)}
-            />
-          )}
-        />
-      </Stack>
+      <StarGrid
+        label={`Stars of ${year}`}
+        kua={kua}
+        stars={stars}
+        selectedSector={openSector ?? luckiest.sector}
+        onSelect={setOpenSector}
+      />
       <LuckiestSectorPanel kua={kua} year={year} luckiest={luckiest} />
       {year === currentYear && (
         <ListRow

@@ -4,12 +4,11 @@ import { explainMonthlyCenter } from '@fsf/lore/star-reasons';
 import { getMonthlyStars, type CalendarDay, type Kua, type Sector } from '@fsf/metaphysics';
 import { useState } from 'react';
 
-import { NineGrid } from '../../ui/nine-grid';
 import { Section } from '../../ui/section';
 import { Stack } from '../../ui/stack';
 import { Term } from '../../ui/term';
 import { Text } from '../../ui/text';
-import { StarCell } from './star-cell';
+import { StarGrid } from './star-grid';
 import { StarSheet } from './star-sheet';
 
 export function MonthlyStars({ kua, today }: { kua: Kua; today: CalendarDay }) {
@@ -24,18 +23,13 @@ export function MonthlyStars({ kua, today }: { kua: Kua; today: CalendarDay }) {
           {formatDayAndMonth(from)} to {formatDayAndMonth(to)}
         </Text>
       </Stack>
-      <Stack role="group" aria-label="Stars of the month">
-        <NineGrid
-          renderCell={(sector) => (
-            <StarCell
-              kua={kua}
-              sector={sector}
-              star={stars[sector]}
-              onPress={() => setOpenSector(sector)}
-            />
-          )}
-        />
-      </Stack>
+      <StarGrid
+        label="Stars of the month"
+        kua={kua}
+        stars={stars}
+        selectedSector={openSector}
+        onSelect={setOpenSector}
+      />
       {openSector && (
         <StarSheet
           kua={kua}

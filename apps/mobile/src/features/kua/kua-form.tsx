@@ -5,6 +5,7 @@ import { useToday } from '../../data/today';
 import { Button } from '../../ui/button';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { FormField } from '../../ui/form-field';
+import { GENDER_OPTIONS } from '../../ui/gender-options';
 import { NavBar } from '../../ui/nav-bar';
 import { Screen } from '../../ui/screen';
 import { Seal } from '../../ui/seal';
@@ -16,11 +17,6 @@ import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
 import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { createKuaInputSchema, type KuaInput } from './kua-input';
-
-const GENDER_OPTIONS = [
-  { value: 'female', label: 'Female' },
-  { value: 'male', label: 'Male' },
-] as const;
 
 type Props = {
   initialInput: KuaInput | null;

@@ -40,7 +40,7 @@ export function ToolsScreen() {
       header={
         <TitleBar
           title="Tools"
-          right={
+          actions={
             <IconButton
               icon={HistoryIcon}
               label="History"
