@@ -7,8 +7,11 @@ import { createClient } from '../src/data/create-client';
 import { createTestDevice } from './test-device';
 
 /** Launches the app's data layer. Passing the same `device` again is a restart. */
-export function launchClient(apiUrl: string, device = createTestDevice()) {
-  return createClient({ apiUrl, device, monitoring: { captureError: console.error } }, vi.fn());
+export async function launchClient(apiUrl: string, device = createTestDevice()) {
+  return createClient(
+    { apiUrl, device, monitoring: { captureError: console.error } },
+    await device.openDatabase(vi.fn()),
+  );
 }
 
 export async function signIn(client: Client, { token, userId, email, expiresAt }: TestSeeker) {

@@ -8,6 +8,7 @@ import {
   getRelatedElement,
   getYearSign,
   isHarmony,
+  type Aura,
   type Branch,
   type CalendarDay,
   type Element,
@@ -26,6 +27,13 @@ export function describeAllies(zodiac: Branch): string {
 export function describeUsualAura(yearElement: Element): string {
   const source = getRelatedElement(yearElement, 'generatedBy');
   return `Fed by ${ELEMENT_NAMES[source]}, so your aura is ${ELEMENT_COLORS[source]}`;
+}
+
+export function describeAuraCause({ reason }: Aura): string {
+  const ownElement = ELEMENT_NAMES[reason.yearElement];
+  return reason.rule === 'usual'
+    ? `${ELEMENT_NAMES[reason.usualElement]} feeds your ${ownElement}`
+    : `Your ${ownElement} controls today’s ${ELEMENT_NAMES[reason.dayElement]}`;
 }
 
 export function explainZodiac(birthDate: CalendarDay): Explanation {

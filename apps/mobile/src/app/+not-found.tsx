@@ -1,1 +1,3 @@
-export { NotFoundScreen as default } from '../features/shell/not-found-screen';
+import { createDeferredRoute } from '../startup/deferred-route';
+
+export default createDeferredRoute('NotFoundScreen');

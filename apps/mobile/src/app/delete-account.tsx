@@ -1,1 +1,3 @@
-export { AccountDeletionScreen as default } from '../features/legal/account-deletion-screen';
+import { createDeferredRoute } from '../startup/deferred-route';
+
+export default createDeferredRoute('AccountDeletionScreen');

@@ -1,1 +1,3 @@
-export { FirstSyncScreen as default } from '../features/sign-in/first-sync-screen';
+import { createDeferredRoute } from '../startup/deferred-route';
+
+export default createDeferredRoute('FirstSyncScreen');

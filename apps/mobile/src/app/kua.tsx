@@ -1,1 +1,3 @@
-export { KuaScreen as default } from '../features/kua/kua-screen';
+import { createDeferredRoute } from '../startup/deferred-route';
+
+export default createDeferredRoute('KuaScreen');

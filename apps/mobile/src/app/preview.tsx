@@ -1,1 +1,3 @@
-export { PreviewScreen as default } from '../features/welcome/preview-screen';
+import { createDeferredRoute } from '../startup/deferred-route';
+
+export default createDeferredRoute('PreviewScreen');

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '../features/legal/privacy-screen';
+import { createDeferredRoute } from '../startup/deferred-route';
+
+export default createDeferredRoute('PrivacyScreen');

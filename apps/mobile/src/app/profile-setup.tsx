@@ -1,1 +1,3 @@
-export { ProfileSetupScreen as default } from '../features/profile/profile-setup-screen';
+import { createDeferredRoute } from '../startup/deferred-route';
+
+export default createDeferredRoute('ProfileSetupScreen');

@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '../features/sign-in/sign-in-screen';
+import { createDeferredRoute } from '../startup/deferred-route';
+
+export default createDeferredRoute('SignInScreen');

@@ -1,1 +1,3 @@
-export { TermsScreen as default } from '../features/legal/terms-screen';
+import { createDeferredRoute } from '../startup/deferred-route';
+
+export default createDeferredRoute('TermsScreen');

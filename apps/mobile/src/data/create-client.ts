@@ -2,6 +2,7 @@ import { PROFILE_ID } from '@fsf/contract/records';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { proxy } from 'valtio';
 
+import type { SqlDatabase } from '../device/device';
 import type { Services } from '../services';
 import { endSession, restoreSession } from './account';
 import { createApi } from './api';
@@ -14,12 +15,12 @@ import { createRecordStore } from './record-store';
 import type { Session } from './session';
 import { createSync } from './sync';
 
-/** Opens the local data and resumes the stored session. It sends no request. */
+/** Loads the local data and resumes the stored session. It sends no request. */
 export async function createClient(
   { apiUrl, device, monitoring }: Pick<Services, 'apiUrl' | 'device' | 'monitoring'>,
-  onDatabaseBlocked: () => void,
+  connection: SqlDatabase,
 ): Promise<Client> {
-  const database = await createDatabase(await device.openDatabase(onDatabaseBlocked));
+  const database = await createDatabase(connection);
   const cache = await createCacheStore(database);
   const session = proxy<Session>({ account: null, profile: null, endReason: null });
 

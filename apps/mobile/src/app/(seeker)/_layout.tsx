@@ -1,1 +1,3 @@
-export { SeekerLayout as default } from '../../features/shell/seeker-layout';
+import { createDeferredRoute } from '../../startup/deferred-route';
+
+export default createDeferredRoute('SeekerLayout');

@@ -1,1 +1,3 @@
-export { DailyCardScreen as default } from '../../features/oracle/daily-card-screen';
+import { createDeferredRoute } from '../../startup/deferred-route';
+
+export default createDeferredRoute('DailyCardScreen');

@@ -1,1 +1,3 @@
-export { DeckScreen as default } from '../../features/oracle/deck-screen';
+import { createDeferredRoute } from '../../startup/deferred-route';
+
+export default createDeferredRoute('DeckScreen');

@@ -1,1 +1,3 @@
-export { FiveElementsScreen as default } from '../../features/five-elements/five-elements-screen';
+import { createDeferredRoute } from '../../startup/deferred-route';
+
+export default createDeferredRoute('FiveElementsScreen');

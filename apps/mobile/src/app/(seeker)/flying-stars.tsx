@@ -1,1 +1,3 @@
-export { FlyingStarsScreen as default } from '../../features/flying-stars/flying-stars-screen';
+import { createDeferredRoute } from '../../startup/deferred-route';
+
+export default createDeferredRoute('FlyingStarsScreen');

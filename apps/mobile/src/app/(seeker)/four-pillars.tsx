@@ -1,1 +1,3 @@
-export { FourPillarsScreen as default } from '../../features/four-pillars/four-pillars-screen';
+import { createDeferredRoute } from '../../startup/deferred-route';
+
+export default createDeferredRoute('FourPillarsScreen');

@@ -1,1 +1,3 @@
-export { GlossaryScreen as default } from '../../features/glossary/glossary-screen';
+import { createDeferredRoute } from '../../startup/deferred-route';
+
+export default createDeferredRoute('GlossaryScreen');

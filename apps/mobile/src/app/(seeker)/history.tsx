@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '../../features/history/history-screen';
+import { createDeferredRoute } from '../../startup/deferred-route';
+
+export default createDeferredRoute('HistoryScreen');

@@ -1,1 +1,3 @@
-export { LuckyScreen as default } from '../../features/lucky/lucky-screen';
+import { createDeferredRoute } from '../../startup/deferred-route';
+
+export default createDeferredRoute('LuckyScreen');

@@ -1,1 +1,3 @@
-export { PaywallScreen as default } from '../../features/paywall/paywall-screen';
+import { createDeferredRoute } from '../../startup/deferred-route';
+
+export default createDeferredRoute('PaywallScreen');

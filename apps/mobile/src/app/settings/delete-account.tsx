@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '../../features/settings/delete-account-screen';
+import { createDeferredRoute } from '../../startup/deferred-route';
+
+export default createDeferredRoute('DeleteAccountScreen');

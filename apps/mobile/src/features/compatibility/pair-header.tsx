@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { CharacterDisc } from '../../ui/character-disc';
+import { DAY_RATING_COLORS } from '../../ui/day-rating-colors';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -12,7 +13,6 @@ import { SPACING, useTheme } from '../../ui/theme';
 
 const RING_SIZE = 124;
 const RING_WIDTH = 6;
-const RING_COLORS = { good: 'wood', neutral: 'earth', caution: 'fire' } as const;
 
 function ScoreRing({ score, basePoints }: Compatibility) {
   const { colors } = useTheme();
@@ -27,7 +27,7 @@ function ScoreRing({ score, basePoints }: Compatibility) {
         <Circle {...ringProps} stroke={colors.hairline} />
         <Circle
           {...ringProps}
-          stroke={colors[RING_COLORS[ratePoints(score - basePoints)]]}
+          stroke={colors[DAY_RATING_COLORS[ratePoints(score - basePoints)]]}
           strokeLinecap="round"
           strokeDasharray={[(circumference * score) / 100, circumference]}
           transform={`rotate(-90 ${center} ${center})`}
@@ -80,6 +80,6 @@ export function PairHeader({ seekerSign, personSign, personName, compatibility }
 
 const styles = StyleSheet.create({
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
-  score: { marginTop: SPACING.sm, marginBottom: -SPACING.md },
+  score: { marginTop: SPACING.sm, marginBottom: -SPACING.sm },
   partner: { paddingTop: SPACING.md },
 });

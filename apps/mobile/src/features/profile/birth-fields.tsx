@@ -5,15 +5,11 @@ import { BirthplaceField } from '../../ui/birthplace-field';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { DateField } from '../../ui/date-field';
 import { FormField } from '../../ui/form-field';
+import { GENDER_OPTIONS } from '../../ui/gender-options';
 import { Section } from '../../ui/section';
 import { TimeField } from '../../ui/time-field';
 
 type BirthValues = Pick<Person, 'birthDate' | 'birthTime' | 'birthplace' | 'gender'>;
-
-const GENDER_OPTIONS = [
-  { value: 'female', label: 'Female' },
-  { value: 'male', label: 'Male' },
-] as const;
 
 /** A cleared field's controller reports its default value again, so the form's values are watched. */
 function useBirthForm() {

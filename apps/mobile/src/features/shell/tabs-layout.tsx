@@ -1,10 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
 
 import { Icon } from '../../ui/icon';
 import { LayoutGridIcon, MessageCircleIcon, SunriseIcon } from '../../ui/icons';
 import { OracleIcon } from '../../ui/oracle-icon';
 import { TabBar } from '../../ui/tab-bar';
+import { AdSlot } from './ad-slot';
 
 const TABS = [
   { name: 'index', title: 'Today', icon: SunriseIcon },
@@ -13,13 +13,13 @@ const TABS = [
   { name: 'master', title: 'Master', icon: MessageCircleIcon },
 ];
 
-export function TabsLayout({ adSlot }: { adSlot: ReactNode }) {
+export function TabsLayout() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (
         <>
-          {props.state.routes[props.state.index]?.name !== 'master' && adSlot}
+          {props.state.routes[props.state.index]?.name !== 'master' && <AdSlot />}
           <TabBar {...props} />
         </>
       )}

@@ -1,36 +1,29 @@
 import { TEXT_LIMITS } from '@fsf/contract/limits';
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 
-import { Field } from '../../ui/field';
 import { IconButton } from '../../ui/icon-button';
 import { EyeIcon, EyeOffIcon } from '../../ui/icons';
-import { Input, type InputProps } from '../../ui/input';
-import { Row } from '../../ui/row';
+import { TextField } from '../../ui/text-field';
 
-type Props = InputProps & { isNew: boolean; error: string | undefined };
+type Props = ComponentProps<typeof TextField> & { isNew: boolean };
 
-export function PasswordField({ isNew, error, ...inputProps }: Props) {
+export function PasswordField({ isNew, ...fieldProps }: Props) {
   const [isVisible, setIsVisible] = useState(false);
-  const hint = isNew ? `At least ${TEXT_LIMITS.minPassword} characters.` : undefined;
-
   return (
-    <Field label={inputProps.label} hint={hint} error={error}>
-      <Row gap="xs">
-        <Input
-          {...inputProps}
-          secureTextEntry={!isVisible}
-          autoComplete={isNew ? 'new-password' : 'current-password'}
-          autoCapitalize="none"
-          autoCorrect={false}
-          isInvalid={Boolean(error)}
-          style={{ flex: 1 }}
-        />
+    <TextField
+      {...fieldProps}
+      hint={isNew ? `At least ${TEXT_LIMITS.minPassword} characters.` : undefined}
+      secureTextEntry={!isVisible}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      autoCapitalize="none"
+      autoCorrect={false}
+      accessory={
         <IconButton
           icon={isVisible ? EyeOffIcon : EyeIcon}
-          label={isVisible ? 'Hide what I type' : 'Show what I type'}
+          label={isVisible ? 'Hide password' : 'Show password'}
           onPress={() => setIsVisible(!isVisible)}
         />
-      </Row>
-    </Field>
+      }
+    />
   );
 }

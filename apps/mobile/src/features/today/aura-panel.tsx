@@ -1,3 +1,4 @@
+import { describeAuraCause } from '@fsf/lore/chart-reasons';
 import { explainAura } from '@fsf/lore/day-reasons';
 import { ELEMENT_LORE } from '@fsf/lore/elements';
 import { LUCKY_ITEMS, pickLuckyItems } from '@fsf/lore/lucky-items';
@@ -32,7 +33,10 @@ export function AuraPanel({ day, chart }: { day: DayFacts; chart: DerivedChart }
             { backgroundColor: swatch.hex, borderColor: getTint(aura.element, 0.25) },
           ]}
         />
-        <Text variant="strong" style={styles.fill}>{`Your aura is ${aura.color}`}</Text>
+        <Stack flex>
+          <Text variant="strong">{`Your aura is ${aura.color}`}</Text>
+          <Text variant="note">{describeAuraCause(aura)}</Text>
+        </Stack>
         <WhyLink explanation={explainAura(aura)} />
       </Row>
       <Divider />

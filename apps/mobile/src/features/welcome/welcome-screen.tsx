@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useSession } from '../../data/client-context';
+import type { Session } from '../../data/session';
 import { Button } from '../../ui/button';
 import { CompassIcon } from '../../ui/icons';
 import { Notice } from '../../ui/notice';
@@ -9,30 +10,31 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { WelcomeArt } from './welcome-art';
 
-const ART_HEIGHT_RATIO = 0.56;
-const ART_OVERLAP_RATIO = 0.1;
+/** The title, tagline and buttons at the default text size. The art takes what is left. */
+const CONTENT_HEIGHT = 350;
+const MIN_ART_HEIGHT = 200;
 
 const END_REASON_MESSAGES = {
   expired: 'Please sign in again. Everything on this device is still here.',
   deleted: 'Your account and its data have been deleted.',
 };
 
-export function WelcomeScreen() {
-  const { endReason } = useSession();
+export function WelcomeScreen({ endReason }: { endReason?: Session['endReason'] }) {
   const router = useRouter();
-  const artHeight = useWindowDimensions().height * ART_HEIGHT_RATIO;
+  const { top, bottom } = useSafeAreaInsets();
+  const artHeight = Math.max(
+    MIN_ART_HEIGHT,
+    useWindowDimensions().height - top - bottom - CONTENT_HEIGHT,
+  );
 
   return (
     <Screen background={<WelcomeArt height={artHeight} />}>
-      <Stack
-        gap="xl"
-        justify="flex-end"
-        style={{ flexGrow: 1, marginTop: artHeight * (1 - ART_OVERLAP_RATIO) }}
-      >
+      <Stack gap="xl" justify="flex-end" style={{ flexGrow: 1, marginTop: artHeight - SPACING.lg }}>
         <Stack gap="sm">
-          <Text variant="title" size={38} align="center">
+          <Text variant="title" align="center">
             Feng Shui Fortune
           </Text>
           {endReason ? (

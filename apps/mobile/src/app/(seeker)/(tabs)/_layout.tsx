@@ -1,6 +1,3 @@
-import { AdSlot } from '../../../features/ads/ad-slot';
-import { TabsLayout } from '../../../features/shell/tabs-layout';
+import { createDeferredRoute } from '../../../startup/deferred-route';
 
-export default function TabsRoute() {
-  return <TabsLayout adSlot={<AdSlot />} />;
-}
+export default createDeferredRoute('TabsLayout');

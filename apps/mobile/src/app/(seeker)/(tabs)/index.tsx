@@ -1,1 +1,3 @@
-export { TodayScreen as default } from '../../../features/today/today-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('TodayScreen');

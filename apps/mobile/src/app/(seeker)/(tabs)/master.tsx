@@ -1,1 +1,3 @@
-export { MasterScreen as default } from '../../../features/master/master-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('MasterScreen');

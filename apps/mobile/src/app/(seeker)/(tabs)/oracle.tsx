@@ -1,1 +1,3 @@
-export { OracleScreen as default } from '../../../features/oracle/oracle-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('OracleScreen');

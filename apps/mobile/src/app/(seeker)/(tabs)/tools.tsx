@@ -1,1 +1,3 @@
-export { ToolsScreen as default } from '../../../features/tools/tools-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('ToolsScreen');

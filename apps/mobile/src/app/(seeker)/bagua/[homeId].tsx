@@ -1,1 +1,3 @@
-export { HomeScreen as default } from '../../../features/bagua/home-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('HomeScreen');

@@ -1,1 +1,3 @@
-export { BaguaScreen as default } from '../../../features/bagua/bagua-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('BaguaScreen');

@@ -1,1 +1,3 @@
-export { CardScreen as default } from '../../../features/oracle/card-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('CardScreen');

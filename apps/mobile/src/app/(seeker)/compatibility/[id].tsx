@@ -1,1 +1,3 @@
-export { CompatibilityScreen as default } from '../../../features/compatibility/compatibility-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('CompatibilityScreen');

@@ -1,1 +1,3 @@
-export { PeopleScreen as default } from '../../../features/compatibility/people-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('PeopleScreen');

@@ -1,1 +1,3 @@
-export { CrystalScreen as default } from '../../../features/crystals/crystal-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('CrystalScreen');

@@ -1,1 +1,3 @@
-export { CrystalsScreen as default } from '../../../features/crystals/crystals-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('CrystalsScreen');

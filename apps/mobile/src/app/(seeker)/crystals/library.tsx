@@ -1,1 +1,3 @@
-export { CrystalLibraryScreen as default } from '../../../features/crystals/crystal-library-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('CrystalLibraryScreen');

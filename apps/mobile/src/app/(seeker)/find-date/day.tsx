@@ -1,1 +1,3 @@
-export { DateVerdictScreen as default } from '../../../features/find-date/date-verdict-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('DateVerdictScreen');

@@ -1,1 +1,3 @@
-export { FindDateScreen as default } from '../../../features/find-date/find-date-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('FindDateScreen');

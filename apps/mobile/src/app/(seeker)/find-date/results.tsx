@@ -1,1 +1,3 @@
-export { ResultsScreen as default } from '../../../features/find-date/results-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('ResultsScreen');

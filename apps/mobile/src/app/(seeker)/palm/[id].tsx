@@ -1,1 +1,3 @@
-export { PalmReadingScreen as default } from '../../../features/photo-readings/palm/palm-reading-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('PalmReadingScreen');

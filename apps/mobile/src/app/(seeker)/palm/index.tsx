@@ -1,1 +1,3 @@
-export { PalmCaptureScreen as default } from '../../../features/photo-readings/palm/palm-capture-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('PalmCaptureScreen');

@@ -1,1 +1,3 @@
-export { EditPersonScreen as default } from '../../../features/profile/person-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('EditPersonScreen');

@@ -1,1 +1,3 @@
-export { HomesScreen as default } from '../../../features/planner/homes-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('HomesScreen');

@@ -1,1 +1,3 @@
-export { ReadingScreen as default } from '../../../features/history/reading-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('ReadingScreen');

@@ -1,1 +1,3 @@
-export { RoomReadingScreen as default } from '../../../features/photo-readings/room/room-reading-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('RoomReadingScreen');

@@ -1,1 +1,3 @@
-export { RoomCaptureScreen as default } from '../../../features/photo-readings/room/room-capture-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('RoomCaptureScreen');

@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '../../../features/settings/about-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('AboutScreen');

@@ -1,1 +1,3 @@
-export { ChartScreen as default } from '../../../features/profile/chart-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('ChartScreen');

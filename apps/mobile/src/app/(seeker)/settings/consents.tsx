@@ -1,1 +1,3 @@
-export { ConsentsScreen as default } from '../../../features/settings/consents-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('ConsentsScreen');

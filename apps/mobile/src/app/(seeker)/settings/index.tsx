@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '../../../features/settings/settings-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('SettingsScreen');

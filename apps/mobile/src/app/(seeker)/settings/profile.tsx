@@ -1,1 +1,3 @@
-export { EditProfileScreen as default } from '../../../features/profile/edit-profile-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('EditProfileScreen');

@@ -1,1 +1,3 @@
-export { SpreadScreen as default } from '../../../features/oracle/spread-screen';
+import { createDeferredRoute } from '../../../startup/deferred-route';
+
+export default createDeferredRoute('SpreadScreen');

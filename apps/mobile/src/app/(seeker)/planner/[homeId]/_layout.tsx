@@ -1,1 +1,3 @@
-export { HomeLayout as default } from '../../../../features/planner/home-layout';
+import { createDeferredRoute } from '../../../../startup/deferred-route';
+
+export default createDeferredRoute('HomeLayout');

@@ -1,1 +1,3 @@
-export { ChangeoverScreen as default } from '../../../../features/planner/changeover-screen';
+import { createDeferredRoute } from '../../../../startup/deferred-route';
+
+export default createDeferredRoute('ChangeoverScreen');

@@ -1,1 +1,3 @@
-export { DetailsScreen as default } from '../../../../features/planner/details-screen';
+import { createDeferredRoute } from '../../../../startup/deferred-route';
+
+export default createDeferredRoute('DetailsScreen');

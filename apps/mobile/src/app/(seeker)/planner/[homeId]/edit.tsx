@@ -1,1 +1,3 @@
-export { EditorScreen as default } from '../../../../features/planner/editor/editor-screen';
+import { createDeferredRoute } from '../../../../startup/deferred-route';
+
+export default createDeferredRoute('EditorScreen');

@@ -1,1 +1,3 @@
-export { FacingScreen as default } from '../../../../features/planner/setup/facing-screen';
+import { createDeferredRoute } from '../../../../startup/deferred-route';
+
+export default createDeferredRoute('FacingScreen');

@@ -1,1 +1,3 @@
-export { HouseholdScreen as default } from '../../../../features/planner/setup/household-screen';
+import { createDeferredRoute } from '../../../../startup/deferred-route';
+
+export default createDeferredRoute('HouseholdScreen');

@@ -1,1 +1,3 @@
-export { PlanScreen as default } from '../../../../features/planner/advice/plan-screen';
+import { createDeferredRoute } from '../../../../startup/deferred-route';
+
+export default createDeferredRoute('PlanScreen');

@@ -1,1 +1,3 @@
-export { NewPlanScreen as default } from '../../../../features/planner/setup/new-plan-screen';
+import { createDeferredRoute } from '../../../../startup/deferred-route';
+
+export default createDeferredRoute('NewPlanScreen');

@@ -1,1 +1,3 @@
-export { TemplateScreen as default } from '../../../../features/planner/setup/template-screen';
+import { createDeferredRoute } from '../../../../startup/deferred-route';
+
+export default createDeferredRoute('TemplateScreen');

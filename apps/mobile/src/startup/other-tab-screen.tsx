@@ -1,7 +1,7 @@
-import { Screen } from '../../ui/screen';
-import { Seal } from '../../ui/seal';
-import { Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
+import { Screen } from '../ui/screen';
+import { Seal } from '../ui/seal';
+import { Stack } from '../ui/stack';
+import { Text } from '../ui/text';
 
 export function OtherTabScreen() {
   return (

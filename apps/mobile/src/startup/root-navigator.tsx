@@ -1,21 +1,31 @@
 import { Stack } from 'expo-router';
+import { useCallback, useSyncExternalStore } from 'react';
+import { subscribe } from 'valtio';
 
-import { useSession, useSyncState } from '../../data/client-context';
-import { useSyncTriggers } from '../../data/sync-triggers';
+import type { Client } from '../data/client-context';
 
-function useSessionStage() {
-  const { account, profile } = useSession();
-  const syncState = useSyncState();
-  if (!account) return 'guest';
-  if (profile) return 'seeker';
+function getSessionStage(client: Client | undefined) {
+  if (!client?.session.account) return 'guest';
+  if (client.session.profile) return 'seeker';
   // Only a finished pull shows that the account has no profile.
-  return syncState.hasCompleted ? 'profileSetup' : 'firstSync';
+  return client.sync.state.hasCompleted ? 'profileSetup' : 'firstSync';
+}
+
+function useSessionStage(client: Client | undefined) {
+  const subscribeToStage = useCallback(
+    (onChange: () => void) => {
+      const states = client ? [client.session, client.sync.state] : [];
+      const unsubscribers = states.map((state) => subscribe(state, onChange));
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+    [client],
+  );
+  return useSyncExternalStore(subscribeToStage, () => getSessionStage(client));
 }
 
 /** When a guard closes the current screen, the router opens the first screen that is allowed. */
-export function RootNavigator() {
-  const stage = useSessionStage();
-  useSyncTriggers();
+export function RootNavigator({ client }: { client: Client | undefined }) {
+  const stage = useSessionStage(client);
 
   return (
     <Stack screenOptions={{ headerShown: false }}>
