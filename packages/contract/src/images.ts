@@ -3,8 +3,6 @@ import * as z from 'zod';
 /** The multipart field of `POST /images`. */
 export const IMAGE_FIELD_NAME = 'file';
 export const MAX_IMAGE_BYTES = 4 * 1024 * 1024;
-/** Limit on the long side of a photo, in pixels. */
-export const MAX_IMAGE_SIDE = 1600;
 /** Uploads of one account that no reading uses. Each is deleted after a day. */
 export const MAX_UNUSED_IMAGES = 250;
 /** Free corrections of one photo's reading. */

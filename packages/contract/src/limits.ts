@@ -26,6 +26,9 @@ export const SYNC_LIMITS = {
   recordsPerAccount: 200_000,
 } as const;
 
+/** Limit on the long side of a photo, in pixels. */
+export const MAX_IMAGE_SIDE = 1600;
+
 export const MINIMUM_AGE_YEARS = 18;
 
 /** The server's deadline for one generation, its retry included. Clients must wait longer. */

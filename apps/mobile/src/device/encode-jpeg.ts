@@ -1,4 +1,4 @@
-import { MAX_IMAGE_SIDE } from '@fsf/contract/images';
+import { MAX_IMAGE_SIDE } from '@fsf/contract/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import type { PickedPhoto } from './photos';

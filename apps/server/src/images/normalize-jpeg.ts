@@ -1,4 +1,4 @@
-import { MAX_IMAGE_SIDE } from '@fsf/contract/images';
+import { MAX_IMAGE_SIDE } from '@fsf/contract/limits';
 import sharp from 'sharp';
 import { ApiError } from '../http/api-error';
 

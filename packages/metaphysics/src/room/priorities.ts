@@ -56,7 +56,7 @@ function getStarPriority({ year, sectors, view }: Room): PriorityOfRule<'calm_st
 function getElementPriority(chart: DerivedChart, { contents, sectors }: Room): RoomPriority {
   const { missing } = getElementBalance(chart.elementScores);
   const element = getItemAt(
-    missing.toSorted((left, right) => contents.palette[left] - contents.palette[right]),
+    [...missing].sort((left, right) => contents.palette[left] - contents.palette[right]),
     0,
   );
   const suitableSectors = sectors.filter(

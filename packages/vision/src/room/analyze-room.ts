@@ -1,6 +1,6 @@
 import type { Models } from '../models';
 import { findQualityFault, type QualityFault } from '../photo-quality';
-import { getLuminance, stretchRaster, type Raster } from '../raster';
+import { stretchRaster, type Raster } from '../raster';
 import { measureClutter, type Clutter } from './clutter';
 import type { CocoClass } from './coco-classes';
 import {
@@ -12,8 +12,10 @@ import {
   type Detection,
 } from './detect-objects';
 import { measurePalette, type Palette } from './palette';
-import { hasPlainBackdrop, isFurnishedRoom, isPortrait } from './room-check';
+import { hasRoomFurniture, isPortrait } from './room-check';
+import { hasOpenSky, hasPlainBackdrop } from './surroundings';
 
+const THUMBNAIL_SIZE = 104;
 /** Stricter than the room check, because an item is marked on the photo and advised on. */
 const ITEM = { minScore: 0.4, minArea: 0.003 };
 
@@ -74,15 +76,16 @@ export function analyzeRoom(models: Models, photo: Raster): RoomAnalysis {
   if (isPortrait(detections)) return { status: 'no_subject' };
 
   const objects = mergeDetections(detections);
-  const luminance = getLuminance(square);
+  const thumbnail = stretchRaster(square, THUMBNAIL_SIZE);
   return {
     status: 'measured',
     contents: {
       aspectRatio: photo.width / photo.height,
-      isFurnishedRoom: isFurnishedRoom(objects) && !hasPlainBackdrop(luminance, DETECTOR_SIZE),
+      isFurnishedRoom:
+        hasRoomFurniture(objects) && !hasPlainBackdrop(thumbnail) && !hasOpenSky(thumbnail),
       items: selectItems(objects),
-      palette: measurePalette(square),
-      clutter: measureClutter(luminance, DETECTOR_SIZE),
+      palette: measurePalette(thumbnail),
+      clutter: measureClutter(square),
     },
   };
 }

@@ -1,10 +1,9 @@
 import { getMean, getQuantile, getSum } from '../geometry';
-import { getLuminance, getPixel, stretchRaster, type Raster, type Rgb } from '../raster';
+import { getLuminance, getPixel, type Raster, type Rgb } from '../raster';
 
-const SIZE = 64;
 const WHITE_LEVEL = 235;
 /** Limits white balance, so that a room with no white in it keeps its color. */
-const MAX_CHANNEL_GAIN = 1.3;
+const MAX_CHANNEL_GAIN = 1.2;
 
 type Element = 'wood' | 'fire' | 'earth' | 'metal' | 'water';
 /** Whole percentages that sum to 100. */
@@ -27,7 +26,7 @@ function classifyColor(color: Rgb): Element {
   const value = Math.max(...color);
   const isBlack = value < 45;
   if (isBlack) return 'water';
-  const isWhiteOrGray = (value - Math.min(...color)) / value < 0.2;
+  const isWhiteOrGray = (value - Math.min(...color)) / value < 0.16;
   if (isWhiteOrGray) return 'metal';
   const hue = getHue(color);
   return HUE_RANGES.find(({ maxHue }) => hue < maxHue)?.element ?? 'fire';
@@ -54,9 +53,10 @@ function balanceColors(thumbnail: Raster): Rgb[] {
 }
 
 /** The share of the photo that each element's colors cover. */
-export function measurePalette(photo: Raster): Palette {
+export function measurePalette(thumbnail: Raster): Palette {
+  const colors = balanceColors(thumbnail);
   const counts: Palette = { wood: 0, fire: 0, earth: 0, metal: 0, water: 0 };
-  for (const color of balanceColors(stretchRaster(photo, SIZE))) counts[classifyColor(color)]++;
+  for (const color of colors) counts[classifyColor(color)]++;
 
   // Rounding the running total, and not each share, keeps the sum at 100.
   const palette: Palette = { wood: 0, fire: 0, earth: 0, metal: 0, water: 0 };
@@ -64,7 +64,7 @@ export function measurePalette(photo: Raster): Palette {
   for (const element of Object.keys(counts) as Element[]) {
     runningCount += counts[element];
     palette[element] =
-      Math.round((100 * runningCount) / SIZE ** 2) - getSum(Object.values(palette));
+      Math.round((100 * runningCount) / colors.length) - getSum(Object.values(palette));
   }
   return palette;
 }

@@ -1,4 +1,4 @@
-import { getQuantile, getSum } from '../geometry';
+import { getSum } from '../geometry';
 import type { CocoClass } from './coco-classes';
 import { getArea, type Detection } from './detect-objects';
 
@@ -28,64 +28,54 @@ const HOUSEHOLD_CLASSES = new Set<CocoClass>([
   'mouse',
   'toaster',
 ]);
-const PORTRAIT_CLASSES = new Set<CocoClass>([
-  'person',
-  'cat',
-  'dog',
-  'bird',
-  'horse',
-  'pizza',
-  'sandwich',
-  'cake',
-  'bowl',
-  'cup',
+/** These can fill much of a photo of a whole room. */
+const LARGE_FURNITURE_CLASSES = new Set<CocoClass>([
+  'bed',
+  'couch',
+  'dining table',
+  'sink',
+  'toilet',
+  'oven',
+  'refrigerator',
 ]);
+const PORTRAIT_CLASSES = new Set<CocoClass>(['person', 'cat', 'dog', 'pizza', 'sandwich']);
 
-const PORTRAIT = { minScore: 0.35, minArea: 0.22 };
+const SUBJECT = { minScore: 0.35, minArea: 0.2 };
 const FURNITURE = { minScore: 0.25, minArea: 0.002 };
-/** An object that covers more of the photo is a close-up, and no evidence of a room around it. */
-const MAX_OBJECT_AREA = 0.66;
-/** One confident object, or two doubtful ones of different classes. */
+/** One confident piece of furniture, or two doubtful objects of different classes. */
 const MIN_INDOOR_EVIDENCE = 0.45;
-const BACKDROP = { tolerance: 6, minShare: 0.7 };
+/** An object that covers more of the photo is no evidence of a room around it. */
+const MAX_EVIDENCE_AREA = 0.75;
 
-/** Product shots, scans and screenshots have a single flat color all around their border. */
-export function hasPlainBackdrop(luminance: Float32Array, size: number): boolean {
-  const border = Array.from({ length: size }, (_, index) => [
-    index,
-    (size - 1) * size + index,
-    index * size,
-    index * size + size - 1,
-  ])
-    .flat()
-    .map((index) => luminance[index] ?? 0);
-  const median = getQuantile(border, 0.5);
-  const plainCount = border.filter(
-    (value) => Math.abs(value - median) <= BACKDROP.tolerance,
-  ).length;
-  return plainCount / border.length >= BACKDROP.minShare;
+function isProminent({ score, box }: Detection): boolean {
+  return score >= SUBJECT.minScore && getArea(box) >= SUBJECT.minArea;
 }
 
-/** Whether a person, an animal or a dish is the subject of the photo. */
+/** Whether a person, a hand, a pet or a dish is the subject of the photo. */
 export function isPortrait(detections: readonly Detection[]): boolean {
   return detections.some(
-    ({ label, score, box }) =>
-      PORTRAIT_CLASSES.has(label) && score >= PORTRAIT.minScore && getArea(box) >= PORTRAIT.minArea,
+    (detection) => PORTRAIT_CLASSES.has(detection.label) && isProminent(detection),
   );
 }
 
 /** `objects` must hold one label for each object, in order of descending score. */
-export function isFurnishedRoom(objects: readonly Detection[]): boolean {
+export function hasRoomFurniture(objects: readonly Detection[]): boolean {
+  const [subject] = objects;
+  const isCloseUp = subject && isProminent(subject) && !LARGE_FURNITURE_CLASSES.has(subject.label);
   const hasFurniture = objects.some(
     ({ label, score, box }) =>
       FURNITURE_CLASSES.has(label) &&
       score >= FURNITURE.minScore &&
       getArea(box) >= FURNITURE.minArea,
   );
-  const bestScores = [...FURNITURE_CLASSES, ...HOUSEHOLD_CLASSES].map(
+  if (isCloseUp || !hasFurniture) return false;
+
+  const evidence = [...FURNITURE_CLASSES, ...HOUSEHOLD_CLASSES].flatMap(
     (indoorClass) =>
-      objects.find(({ label, box }) => label === indoorClass && getArea(box) <= MAX_OBJECT_AREA)
-        ?.score ?? 0,
+      objects.find(
+        ({ label, box }) => label === indoorClass && getArea(box) <= MAX_EVIDENCE_AREA,
+      ) ?? [],
   );
-  return hasFurniture && getSum(bestScores) >= MIN_INDOOR_EVIDENCE;
+  const isLoneChair = evidence.every(({ label }) => label === 'chair');
+  return !isLoneChair && getSum(evidence.map(({ score }) => score)) >= MIN_INDOOR_EVIDENCE;
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import EasyCrop from 'react-easy-crop';
+import type EasyCrop from 'react-easy-crop';
 import { Modal, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/button';
@@ -13,6 +13,8 @@ import type { CropArea } from '../encode-jpeg';
 const ZOOM = { min: 1, max: 4, step: 0.05 };
 
 export interface CropperProps {
+  /** Handed in, because the library is loaded on demand. */
+  CropSurface: typeof EasyCrop;
   uri: string;
   aspectRatio: number;
   title: string;
@@ -20,7 +22,7 @@ export interface CropperProps {
   onFinish: (area?: CropArea) => void;
 }
 
-export function Cropper({ uri, aspectRatio, title, onFinish }: CropperProps) {
+export function Cropper({ CropSurface, uri, aspectRatio, title, onFinish }: CropperProps) {
   const { colors } = useTheme();
   const [offset, setOffset] = useState({ x: 0, y: 0 });
   const [zoom, setZoom] = useState(ZOOM.min);
@@ -35,7 +37,7 @@ export function Cropper({ uri, aspectRatio, title, onFinish }: CropperProps) {
         footer={<Button label="Use photo" isDisabled={!area} onPress={() => onFinish(area)} />}
       >
         <View style={styles.stage}>
-          <EasyCrop
+          <CropSurface
             image={uri}
             aspect={aspectRatio}
             crop={offset}

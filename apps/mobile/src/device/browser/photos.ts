@@ -1,6 +1,10 @@
-import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 
-import { encodeJpeg } from '../encode-jpeg';
+import { encodeJpeg, type CropArea } from '../encode-jpeg';
 import type { Photos, PhotoUpload } from '../photos';
 import { CropperHost, requestCrop } from './cropper-host';
 import { photoCache } from './photo-cache';
@@ -26,6 +30,16 @@ function sendForm(form: FormData, { url, headers, onProgress, signal }: PhotoUpl
   });
 }
 
+async function chooseCropArea(
+  { uri, width, height }: ImagePickerAsset,
+  title: string,
+): Promise<CropArea | undefined> {
+  const library = await import('react-easy-crop').catch(() => undefined);
+  // Offline, before the library has been cached, the photo is kept whole.
+  if (!library) return { x: 0, y: 0, width, height };
+  return requestCrop({ CropSurface: library.default, uri, aspectRatio: width / height, title });
+}
+
 export const browserPhotos: Photos = {
   async pickPhoto({ source, cropTitle }) {
     const { assets } = await (source === 'camera'
@@ -33,10 +47,10 @@ export const browserPhotos: Photos = {
       : launchImageLibraryAsync());
     if (!assets?.[0]) return { status: 'cancelled' };
     // The picker reports a size of 0 for a format that this browser cannot decode.
-    const { uri, width, height, type } = assets[0];
+    const { uri, width, type } = assets[0];
     if (type !== 'image' || width === 0) return { status: 'unreadable' };
 
-    const area = await requestCrop({ uri, aspectRatio: width / height, title: cropTitle });
+    const area = await chooseCropArea(assets[0], cropTitle);
     const photo = area && (await encodeJpeg(uri, area));
     URL.revokeObjectURL(uri);
     if (!photo) return { status: 'cancelled' };

@@ -1,4 +1,4 @@
-import { MAX_IMAGE_SIDE } from '@fsf/contract/images';
+import { MAX_IMAGE_SIDE } from '@fsf/contract/limits';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import ImagePicker from 'react-native-image-crop-picker';
 

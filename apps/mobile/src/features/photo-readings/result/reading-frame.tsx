@@ -7,9 +7,11 @@ import { getLocalDate } from '../../../data/local-date';
 import { usePhotoUri } from '../../../data/photo-cache';
 import type { PhotoKind } from '../../../data/photo-readings';
 import { useReport } from '../../../data/reports';
+import { Divider } from '../../../ui/divider';
 import { NavBar } from '../../../ui/nav-bar';
 import { Notice } from '../../../ui/notice';
 import { ReportButton } from '../../../ui/report-button';
+import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
@@ -55,12 +57,14 @@ export function ReadingFrame({ id, reading, title, caption, renderPhoto, dock, c
         />
       )}
       {children}
-      <Stack align="center">
-        <Text variant="note" align="center">
-          Saved to History · AI-written, for entertainment
-        </Text>
+      <Divider />
+      <Row>
+        <Stack flex>
+          <Text variant="note">Saved to History</Text>
+          <Text variant="note">AI-written, for entertainment</Text>
+        </Stack>
         <ReportButton {...report} />
-      </Stack>
+      </Row>
     </Screen>
   );
 }
