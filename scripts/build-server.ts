@@ -1,7 +1,7 @@
 import { cp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import { execa } from 'execa';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
@@ -24,20 +24,24 @@ const MODEL_NAMES = ['handdetect', 'handlandmark-full', 'nanodet'];
 const REQUIRE_BANNER =
   "const require = (await import('node:module')).createRequire(import.meta.url);";
 
+export const SERVER_BUNDLE_OPTIONS = {
+  absWorkingDir: ROOT_DIRECTORY,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: UNBUNDLED_PACKAGES,
+  banner: { js: REQUIRE_BANNER },
+} satisfies BuildOptions;
+
 async function bundleEntries(outputDirectory: string): Promise<void> {
   const { metafile } = await build({
-    absWorkingDir: ROOT_DIRECTORY,
+    ...SERVER_BUNDLE_OPTIONS,
     entryPoints: {
       server: 'production/server/main.ts',
       'vision-worker': 'packages/vision/src/worker.ts',
     },
     outdir: outputDirectory,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    external: UNBUNDLED_PACKAGES,
-    banner: { js: REQUIRE_BANNER },
     sourcemap: true,
     sourcesContent: false,
     metafile: true,
