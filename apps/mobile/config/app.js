@@ -62,7 +62,7 @@ function createAppConfig({ projectRoot, name, scheme, applicationId, plugins = [
     plugins: [
       // Mods run in reverse order, so this must precede expo-notifications.
       withoutPushEntitlement,
-      ['expo-router', { asyncRoutes: { web: true } }],
+      'expo-router',
       [
         'expo-splash-screen',
         {
