@@ -1,6 +1,6 @@
 import { onTestFinished, vi } from 'vitest';
 
-import type { TestSeeker } from '../../server/test/test-server';
+import type { TestSeeker, TestServer } from '../../server/test/test-server';
 import { startSession } from '../src/data/account';
 import type { Client } from '../src/data/client-context';
 import { createClient } from '../src/data/create-client';
@@ -17,6 +17,12 @@ export async function launchClient(apiUrl: string, device = createTestDevice()) 
 export async function signIn(client: Client, { token, userId, email, expiresAt }: TestSeeker) {
   await startSession(client, { token, userId, email, expiresAt });
   await client.sync.synchronize();
+}
+
+export async function launchSignedInClient(server: TestServer) {
+  const [client, seeker] = await Promise.all([launchClient(server.url), server.createSeeker()]);
+  await signIn(client, seeker);
+  return { client, seeker };
 }
 
 /** Fails every request until the returned function is called. */

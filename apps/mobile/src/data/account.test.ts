@@ -2,17 +2,17 @@ import { expect, test } from 'vitest';
 
 import { createHomeRow } from '../../../server/test/sample-data';
 import { startSuiteServer } from '../../../server/test/suite-server';
-import { disconnectNetwork, launchClient, listHomeNames, signIn } from '../../test/test-client';
+import {
+  disconnectNetwork,
+  launchClient,
+  launchSignedInClient,
+  listHomeNames,
+  signIn,
+} from '../../test/test-client';
 import { countOtherAccountEdits, deleteAccount, flushEdits, signOut } from './account';
 import type { Client } from './client-context';
 
 const server = await startSuiteServer();
-
-async function launchSignedInClient() {
-  const [client, seeker] = await Promise.all([launchClient(server.url), server.createSeeker()]);
-  await signIn(client, seeker);
-  return { client, seeker };
-}
 
 async function saveHomeOffline(client: Client, name: string) {
   const reconnectNetwork = disconnectNetwork();
@@ -33,7 +33,7 @@ async function listNonEmptyTables({ database }: Client) {
 }
 
 test('a restart resumes the session and profile offline', async () => {
-  const { client, seeker } = await launchSignedInClient();
+  const { client, seeker } = await launchSignedInClient(server);
   disconnectNetwork();
 
   const { session } = await launchClient(server.url, client.device);
@@ -45,7 +45,7 @@ test('a restart resumes the session and profile offline', async () => {
 });
 
 test('edits unsent when the token expires are sent after the next sign-in', async () => {
-  const { client, seeker } = await launchSignedInClient();
+  const { client, seeker } = await launchSignedInClient(server);
   await saveHomeOffline(client, 'Flat');
   await seeker.post('/auth/sign-out');
   await expect(client.sync.synchronize()).rejects.toMatchObject({ code: 'unauthenticated' });
@@ -57,7 +57,7 @@ test('edits unsent when the token expires are sent after the next sign-in', asyn
 });
 
 test('another account’s unsent edits are counted before a sign-in discards them', async () => {
-  const { client } = await launchSignedInClient();
+  const { client } = await launchSignedInClient(server);
   await saveHomeOffline(client, 'Flat');
 
   const otherSeeker = await server.createSeeker();
@@ -66,7 +66,7 @@ test('another account’s unsent edits are counted before a sign-in discards the
 });
 
 test('a second account on the device receives nothing of the first', async () => {
-  const { client } = await launchSignedInClient();
+  const { client } = await launchSignedInClient(server);
   await saveHomeOffline(client, 'Flat');
   const otherSeeker = await server.createSeeker();
 
@@ -77,7 +77,7 @@ test('a second account on the device receives nothing of the first', async () =>
 });
 
 test('a response that arrives after a change of account is rejected', async () => {
-  const { client } = await launchSignedInClient();
+  const { client } = await launchSignedInClient(server);
   const otherSeeker = await server.createSeeker();
 
   const request = client.api.request('/entitlements');
@@ -87,7 +87,7 @@ test('a response that arrives after a change of account is rejected', async () =
 });
 
 test('signing out offline empties every table', async () => {
-  const { client } = await launchSignedInClient();
+  const { client } = await launchSignedInClient(server);
   await client.cache.setValue('draft', 'A question');
   disconnectNetwork();
 
@@ -98,7 +98,7 @@ test('signing out offline empties every table', async () => {
 });
 
 test('a device wipes itself when it learns that the account was deleted', async () => {
-  const { client, seeker } = await launchSignedInClient();
+  const { client, seeker } = await launchSignedInClient(server);
   const otherClient = await launchClient(server.url);
   await signIn(otherClient, await server.createSeeker({ email: seeker.email }));
   await deleteAccount(client);

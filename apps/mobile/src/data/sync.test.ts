@@ -1,0 +1,68 @@
+import { SYNC_LIMITS } from '@fsf/contract/limits';
+import { PROFILE_ID } from '@fsf/contract/records';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { createApiClient } from '../../../server/test/api-client';
+import { dumpDatabase, restoreDatabase } from '../../../server/test/database-dump';
+import { createHomeRow, createProfileRow, SPREAD_REQUEST } from '../../../server/test/sample-data';
+import { startServerForTest, startSuiteServer } from '../../../server/test/suite-server';
+import {
+  disconnectNetwork,
+  launchClient,
+  launchSignedInClient,
+  listHomeNames,
+} from '../../test/test-client';
+import { flushEdits } from './account';
+
+const server = await startSuiteServer();
+
+test('an outbox larger than one request is sent whole', async () => {
+  const { client, seeker } = await launchSignedInClient(server);
+  const rows = Array.from({ length: SYNC_LIMITS.changesPerRequest + 1 }, () =>
+    createHomeRow('Flat'),
+  );
+  const reconnectNetwork = disconnectNetwork();
+  for (const { id, data } of rows) await client.records.saveRecord('home', id, data);
+  await flushEdits(client);
+  reconnectNetwork();
+
+  await client.sync.synchronize();
+
+  expect(await seeker.pullRecords('home')).toEqual(rows);
+});
+
+test('a rejected edit is reported and replaced by the server’s version', async () => {
+  const { client } = await launchSignedInClient(server);
+
+  await client.records.saveRecord(
+    'profile',
+    PROFILE_ID,
+    createProfileRow({ birthDate: '2099-01-01' }).data,
+  );
+  await client.sync.synchronize();
+
+  expect(client.sync.state.rejections).toMatchObject([{ kind: 'profile' }]);
+  expect(client.session.profile?.birthDate).toBe('1990-06-15');
+});
+
+test('a device that had synced past a restored backup keeps what it holds and syncs on', async () => {
+  const { client, seeker } = await launchSignedInClient(server);
+  const dump = await dumpDatabase(server.database.url);
+  const laterHome = createHomeRow('After the backup');
+  await seeker.pushRows([laterHome]);
+  await seeker.buyProduct('spread.career');
+  await seeker.requestReading(SPREAD_REQUEST);
+  await client.sync.synchronize();
+  const database = await restoreDatabase(dump);
+  onTestFinished(() => database.drop());
+  const restoredServer = await startServerForTest({ database });
+
+  const restartedClient = await launchClient(restoredServer.url, client.device);
+  await restartedClient.sync.synchronize();
+
+  expect(await listHomeNames(restartedClient)).toEqual(['After the backup']);
+  expect((await restartedClient.records.listRecords('reading')).records).toHaveLength(1);
+  expect(await createApiClient(restoredServer.url, seeker.token).pullRecords('home')).toEqual([
+    laterHome,
+  ]);
+});
