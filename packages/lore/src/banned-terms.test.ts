@@ -16,6 +16,8 @@ test.each([
 });
 
 test.each([
+  'Today’s lunar mansion is the Chariot.',
+  'Water is in the ascendant, so move the Venus flytrap.',
   'One crack mars the bowl.',
   'Cinnabar contains mercury, so wash your hands.',
   'Cancer is a matter for a doctor.',

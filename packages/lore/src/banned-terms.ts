@@ -2,8 +2,8 @@
 const UNAMBIGUOUS_TERMS = [
   'aries|taurus|gemini|virgo|libra|scorpio|sagittarius|capricorn|aquarius|pisces',
   'horoscopes?|(?:sun|moon|star|rising) signs?|natal charts?|midheaven|western astrology',
-  'retrograde|(?:your|the) ascendant|(?:saturn|solar) return',
-  'jupiter|saturn|venus|neptune|uranus|pluto',
+  'retrograde|your ascendant|(?:saturn|solar) return',
+  'jupiter|saturn|venus(?! fly)|neptune|uranus|pluto',
   'tarot|(?:major|minor) arcana|arcana|pentacles?|hierophant|high priestess|hanged man',
   'celtic cross|rider[- ]waite|reversed cards?',
   '(?:ace|page|knight|queen|king) of (?:wands|cups|swords)',
@@ -18,7 +18,7 @@ const CAPITALIZED_TERMS = [
   'Mars',
   'Mercury',
   'Wheel of Fortune',
-  '[Tt]he (?:Fool|Magician|Empress|Lovers|Chariot|Hermit|Tower)',
+  '[Tt]he (?:Fool|Magician|Empress|Lovers|Chariot card|Hermit|Tower)',
 ];
 
 function compileTerms(terms: string[], flags: string): RegExp {

@@ -1,4 +1,5 @@
 import type { SeekerFacts, YearFacts } from '@fsf/contract/seeker-facts';
+import { CRYSTALS } from '@fsf/lore/crystals';
 import { LUCKY_ITEMS, pickLuckyItems } from '@fsf/lore/lucky-items';
 import {
   analyzeDayMaster,
@@ -77,7 +78,7 @@ export function buildSeekerFacts(records: SeekerRecords, date: CalendarDay): See
     luckyItems: pickLuckyItems(chart, date).map((id) => LUCKY_ITEMS[id].name),
     luckyNumbers: getLuckyNumbers(profile.birthDate, date),
     cardNumber: records.cardNumber,
-    ownedCrystalIds: crystalIds,
+    ownedCrystalIds: CRYSTALS.map(({ id }) => id).filter((id) => crystalIds.includes(id)),
     keptDates: listKeptDates(records, date),
     doorDirection: (home ?? records.home)?.doorDirection,
     home,

@@ -30,17 +30,17 @@ export function mentionsSelfHarm(text: string): boolean {
 
 /** Keyed by ISO country code. */
 const CRISIS_LINES: Partial<Record<string, string>> = {
-  AU: 'You can call Lifeline on 13 11 14, at any hour.',
-  CA: 'You can call or text 988, the Suicide Crisis Helpline, at any hour.',
-  DE: 'You can call TelefonSeelsorge on 0800 111 0 111, at any hour.',
-  FR: 'You can call 3114, the national suicide prevention line, at any hour.',
-  GB: 'You can call Samaritans free on 116 123, at any hour.',
-  HK: 'You can call the Samaritans on 2896 0000, at any hour.',
-  IE: 'You can call Samaritans free on 116 123, at any hour.',
-  IN: 'You can call Tele-MANAS on 14416, at any hour.',
-  NZ: 'You can call or text 1737 to reach a trained counsellor, at any hour.',
-  SG: 'You can call Samaritans of Singapore on 1767, at any hour.',
-  US: 'You can call or text 988, the Suicide & Crisis Lifeline, at any hour.',
+  AU: 'Call 13 11 14 to reach Lifeline, at any hour.',
+  CA: 'Call or text 988, the Suicide Crisis Helpline, at any hour.',
+  DE: 'Call 0800 111 0 111 to reach TelefonSeelsorge, at any hour.',
+  FR: 'Call 3114, the national suicide prevention line, at any hour.',
+  GB: 'Call 116 123 to reach Samaritans, free and at any hour.',
+  HK: 'Call 2896 0000 to reach the Samaritans, at any hour.',
+  IE: 'Call 116 123 to reach Samaritans, free and at any hour.',
+  IN: 'Call 14416 to reach Tele-MANAS, at any hour.',
+  NZ: 'Call or text 1737 to reach a trained counsellor, at any hour.',
+  SG: 'Call 1767 to reach Samaritans of Singapore, at any hour.',
+  US: 'Call or text 988, the Suicide & Crisis Lifeline, at any hour.',
 };
 
 export const HELPLINE_DIRECTORY_URL = 'https://findahelpline.com';

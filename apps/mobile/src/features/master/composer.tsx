@@ -64,7 +64,7 @@ export function Composer({ isSending, onSend }: Props) {
           isInvalid={errorMessage !== undefined}
           onChange={setDraft}
           onKeyPress={handleKeyPress}
-          style={styles.input}
+          style={INPUT_STYLE}
         />
         <View style={styles.sendButton}>
           <IconButton
@@ -80,17 +80,19 @@ export function Composer({ isSending, onSend }: Props) {
   );
 }
 
+// A plain object, since on the web a compiled style would lose to Input's inline padding.
+const INPUT_STYLE = {
+  minHeight: CONTROL_HEIGHT,
+  maxHeight: 140,
+  paddingTop: 14,
+  paddingBottom: 14,
+  paddingLeft: SPACING.lg,
+  paddingRight: CONTROL_HEIGHT + SPACING.xs,
+  borderRadius: CONTROL_HEIGHT / 2,
+  // A native multiline input grows with its text. A textarea has to be told to.
+  ...Platform.select({ web: { fieldSizing: 'content', lineHeight: 22 } }),
+};
+
 const styles = StyleSheet.create({
-  input: {
-    minHeight: CONTROL_HEIGHT,
-    maxHeight: 140,
-    paddingTop: 14,
-    paddingBottom: 14,
-    paddingLeft: SPACING.lg,
-    paddingRight: CONTROL_HEIGHT + SPACING.xs,
-    borderRadius: CONTROL_HEIGHT / 2,
-    // A native multiline input grows with its text. A textarea has to be told to.
-    ...Platform.select({ web: { fieldSizing: 'content', lineHeight: 22 } }),
-  },
   sendButton: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
 });

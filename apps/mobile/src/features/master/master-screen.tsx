@@ -53,6 +53,13 @@ export function MasterScreen() {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
+  /** Brings the first line of a reply into view, in case the reply is taller than the list. */
+  function scrollToReplyStart() {
+    requestAnimationFrame(() =>
+      listRef.current?.scrollToIndex({ index: 0, viewPosition: 1, animated: false }),
+    );
+  }
+
   function handleSend(text: string) {
     askQuestion(text);
     scrollToLatest();
@@ -97,12 +104,20 @@ export function MasterScreen() {
         ref={listRef}
         inverted
         data={messages}
-        renderItem={({ item }) => <Stack style={styles.message}>{renderMessage(item)}</Stack>}
+        renderItem={({ item, index }) => (
+          <Stack
+            style={styles.message}
+            onLayout={index === 0 && item.data.role === 'master' ? scrollToReplyStart : undefined}
+          >
+            {renderMessage(item)}
+          </Stack>
+        )}
         ListHeaderComponent={renderThreadEnd()}
         ListFooterComponent={isLoading || hasNextPage ? null : <Greeting />}
         ListFooterComponentStyle={styles.message}
         ListHeaderComponentStyle={styles.message}
         onEndReached={loadNextPage}
+        onScrollToIndexFailed={scrollToLatest}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[CONTENT_COLUMN, styles.thread]}

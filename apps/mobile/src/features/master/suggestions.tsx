@@ -1,6 +1,7 @@
 import { FOLLOW_UP_QUESTION, SUGGESTED_QUESTIONS } from '@fsf/lore/master';
 
-import { getLocalDate, useToday } from '../../data/today';
+import { getLocalDate } from '../../data/local-date';
+import { useToday } from '../../data/today';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';

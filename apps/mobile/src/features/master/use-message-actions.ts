@@ -21,7 +21,6 @@ export function useMessageActions() {
     addUnsent(message);
     try {
       await mutateAsync(message);
-      removeUnsent(message.id);
       return 'sent';
     } catch (error) {
       if (hasErrorCode(error, 'purchase_required')) {

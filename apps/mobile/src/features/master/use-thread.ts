@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@fsf/contract/chat';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import { useUnsentMessages } from '../../data/chat-drafts';
+import { useChatDraftWriter, useUnsentMessages } from '../../data/chat-drafts';
 import { usePagedRecords } from '../../data/records';
 
 export type ThreadMessage = { id: string; data: ChatMessage };
@@ -10,6 +10,15 @@ export type ThreadMessage = { id: string; data: ChatMessage };
 export function useThread(sendingId: string | undefined) {
   const { records, ...paging } = usePagedRecords('chatMessage');
   const unsentMessages = useUnsentMessages();
+  const { removeUnsent } = useChatDraftWriter();
+
+  // A message is confirmed by its response or, if that was lost, by a later sync.
+  const confirmedId = unsentMessages?.find(({ id }) =>
+    records.some((record) => record.id === id && record.data.status === 'sent'),
+  )?.id;
+  useEffect(() => {
+    if (confirmedId) removeUnsent(confirmedId);
+  }, [confirmedId, removeUnsent]);
 
   const messages = useMemo(() => {
     const unsent = (unsentMessages ?? [])

@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getField, getVisibleText, openTab, pressButton } from './support/actions';
+import { expect, openApp, test, type Seeker } from './support/fixtures';
+import { attemptPurchase } from './support/oracle';
+
+const FIRE_TIGER = { birthDate: '1986-09-12', gender: 'female' } as const;
+const QUESTION = 'Where should my desk go?';
+
+async function openMaster(page: Page, seeker: Seeker) {
+  await openApp(page, seeker);
+  await openTab(page, 'Master');
+}
+
+async function sendMessage(page: Page, text: string) {
+  await getField(page, 'Message').fill(text);
+  await pressButton(page, 'Send');
+}
+
+function getReplies(page: Page) {
+  return page.getByRole('article', { name: 'The master’s reply' });
+}
+
+test('acceptance check 10: the sixth message opens the Paywall', async ({ page, createSeeker }) => {
+  const seeker = await createSeeker(FIRE_TIGER);
+  for (let count = 0; count < 5; count += 1) await seeker.post('/chat', { text: 'How is my day?' });
+  await openMaster(page, seeker);
+  await expect(getVisibleText(page, '0 of 5 free left')).toBeVisible();
+
+  await sendMessage(page, QUESTION);
+
+  await expect(page).toHaveURL(/\/paywall/);
+
+  await test.step('the draft is kept, and can be sent after subscribing', async () => {
+    await attemptPurchase(page);
+    await expect(getField(page, 'Message')).toHaveValue(QUESTION);
+    await pressButton(page, 'Send');
+    await expect(getVisibleText(page, /you face south-east/)).toBeVisible();
+  });
+});
+
+test('a suggested question gets a reply that can be explained, reported and summarised', async ({
+  page,
+  createSeeker,
+}) => {
+  await openMaster(page, await createSeeker(FIRE_TIGER));
+
+  await pressButton(page, QUESTION);
+  await expect(getReplies(page)).toContainText('you face south-east');
+  await expect(getReplies(page)).toContainText('The master is an AI, not a person.');
+  await expect(getVisibleText(page, '4 of 5 free left')).toBeVisible();
+
+  await pressButton(page, 'Why does the master say this?');
+  await expect(getVisibleText(page, 'For Kua 1, south-east is Sheng Qi')).toBeVisible();
+  await pressButton(page, 'Close');
+
+  await pressButton(getReplies(page), 'Report');
+  await page.getByRole('radio', { name: 'Inaccurate' }).click();
+  await pressButton(page, 'Send report');
+  await expect(getVisibleText(page, 'Your report was sent')).toBeVisible();
+
+  await pressButton(page, 'Save summary');
+  await pressButton(page, 'Open summary');
+  await expect(getVisibleText(page, 'You talked about your desk.')).toBeVisible();
+});
+
+test('a failed message survives a restart and is charged once when resent', async ({
+  page,
+  createSeeker,
+}) => {
+  await openMaster(page, await createSeeker(FIRE_TIGER));
+  await page.route('**/chat', (route) => route.abort());
+  await sendMessage(page, QUESTION);
+  await expect(getVisibleText(page, 'Not sent')).toBeVisible();
+  await page.unroute('**/chat');
+  await page.reload();
+
+  await pressButton(page, 'Resend');
+
+  await expect(getReplies(page)).toContainText('you face south-east');
+  await expect(page.getByRole('article', { name: 'Your message' })).toHaveText([QUESTION]);
+  await expect(getVisibleText(page, '4 of 5 free left')).toBeVisible();
+});
+
+test('offline, nothing is queued and the draft is kept', async ({
+  page,
+  context,
+  createSeeker,
+}) => {
+  await openMaster(page, await createSeeker(FIRE_TIGER));
+  await getField(page, 'Message').fill(QUESTION);
+
+  await context.setOffline(true);
+  await expect(getVisibleText(page, 'The master needs a connection')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await context.setOffline(false);
+
+  await expect(getButton(page, 'Send')).toBeEnabled();
+  await expect(getField(page, 'Message')).toHaveValue(QUESTION);
+  await expect(page.getByRole('article', { name: 'Your message' })).toHaveCount(0);
+});
