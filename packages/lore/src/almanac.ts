@@ -1,6 +1,6 @@
-import type { AlmanacActivity, AlmanacDay, LunarMansion, Officer } from '@fsf/metaphysics';
+import type { AlmanacActivity, AlmanacDay, Officer } from '@fsf/metaphysics';
 import { formatLunarDate } from './dates';
-import { formatPillar } from './names';
+import { capitalize, formatPillar } from './names';
 
 interface OfficerLore {
   name: string;
@@ -95,7 +95,7 @@ export const ALMANAC_ACTIVITY_NAMES: Record<AlmanacActivity, string> = {
   wedding: 'weddings',
   betrothal: 'engagements',
   moving: 'moving in',
-  relocating: 'moving house',
+  relocating: 'moving out',
   opening: 'opening a business',
   signing: 'signing',
   trading: 'trading',
@@ -126,19 +126,8 @@ export const ALMANAC_ACTIVITY_NAMES: Record<AlmanacActivity, string> = {
   consecration: 'dedicating a shrine',
 };
 
-// prettier-ignore
-export const LUNAR_MANSION_NAMES: Record<LunarMansion, string> = {
-  horn: 'Horn', neck: 'Neck', root: 'Root', room: 'Room', heart: 'Heart', tail: 'Tail',
-  basket: 'Winnowing Basket', dipper: 'Dipper', ox: 'Ox', girl: 'Girl', emptiness: 'Emptiness',
-  rooftop: 'Rooftop', encampment: 'Encampment', wall: 'Wall', legs: 'Legs', bond: 'Bond',
-  stomach: 'Stomach', mane: 'Mane', net: 'Net', beak: 'Turtle Beak', triad: 'Three Stars',
-  well: 'Well', ghost: 'Ghost', willow: 'Willow', star: 'Star', bow: 'Drawn Bow', wings: 'Wings',
-  chariot: 'Chariot',
-};
-
 function formatEntries(names: string[]): string {
-  const text = names.join(', ') || 'nothing in particular';
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalize(names.join(', ') || 'nothing in particular');
 }
 
 export function formatSuits({ suits }: AlmanacDay): string {

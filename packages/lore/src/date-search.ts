@@ -29,7 +29,7 @@ export const DATE_RATING_NAMES: Record<Rating, string> = {
 };
 
 const RATING_SUMMARIES: Record<Rating, string> = {
-  good: 'No traditional rule excludes this day, and these speak for it.',
+  good: 'No traditional rule excludes this day, and it has good reasons on its side.',
   neutral: 'No traditional rule excludes this day, though little recommends it over another.',
   caution:
     'Tradition would choose another day. If this one is fixed, use its good hours and enjoy it.',
@@ -53,8 +53,8 @@ export function explainDateVerdict(
 }
 
 export function formatDateCount(dateCount: number): string {
-  if (dateCount === 0) return 'No day passes';
-  return dateCount === 1 ? '1 day passes' : `${dateCount} days pass`;
+  if (dateCount === 0) return 'No suitable day';
+  return dateCount === 1 ? '1 suitable day' : `${dateCount} suitable days`;
 }
 
 export function formatParticipants(people: readonly NamedPerson[]): string {

@@ -1,6 +1,6 @@
-import { getAura, getDayFacts } from '@fsf/metaphysics';
+import { getAura, getDayFacts, getGoodHours } from '@fsf/metaphysics';
 import { expect, test } from 'vitest';
-import { explainAura, summarizeDay } from './day-reasons';
+import { explainAura, formatGoodHours, summarizeDay } from './day-reasons';
 
 test('a day’s summary names both animals and the officer', () => {
   const facts = getDayFacts({ zodiac: 'tiger', yearElement: 'fire' }, '2027-01-07');
@@ -18,4 +18,8 @@ test('a shifted aura is explained with the usual color and the day that changed 
       { text: expect.stringContaining('Metal controls Wood') },
     ],
   });
+});
+
+test('adjacent good hours are written as one span', () => {
+  expect(formatGoodHours(getGoodHours('tiger', []))).toBe('07:00–11:00, 13:00–15:00');
 });

@@ -4,6 +4,7 @@ import {
   type Aura,
   type DayFacts,
   type DayRating,
+  type DoubleHour,
   type GoodHour,
   type Rating,
 } from '@fsf/metaphysics';
@@ -120,8 +121,15 @@ export function explainAura(aura: Aura): Explanation {
   };
 }
 
+/** Joins adjacent double-hours: "07:00–11:00, 17:00–19:00". */
 export function formatGoodHours(hours: readonly GoodHour[]): string {
-  return hours.map(formatDoubleHour).join(', ') || 'No daytime hour stands out';
+  const spans: DoubleHour[] = [];
+  for (const hour of hours) {
+    const previous = spans.at(-1);
+    if (previous?.endHour === hour.startHour) previous.endHour = hour.endHour;
+    else spans.push({ ...hour });
+  }
+  return spans.map(formatDoubleHour).join(', ') || 'No daytime hour stands out';
 }
 
 function describeGoodHour(hour: GoodHour): ExplanationPoint {

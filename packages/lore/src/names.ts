@@ -135,3 +135,7 @@ export function formatList(items: readonly string[], conjunction: 'and' | 'or' =
 export function addArticle(name: string): string {
   return `${/^[aeiou]/i.test(name) ? 'an' : 'a'} ${name}`;
 }
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

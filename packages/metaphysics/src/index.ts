@@ -1,4 +1,4 @@
-export { getAfflictions, type Afflictions } from './afflictions';
+export { getAfflictions, getThreeKillings, type Afflictions } from './afflictions';
 export { ALMANAC_ACTIVITIES, type AlmanacActivity, type Restriction } from './almanac/activities';
 export * from './almanac/almanac-day';
 export { ALMANAC_RANGE, isAlmanacDate } from './almanac/calendar-table';

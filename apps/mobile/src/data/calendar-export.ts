@@ -1,19 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '../services';
-import type { CalendarEvent } from './calendar-file';
+import { createCalendarFile, type CalendarEvent } from './calendar-file';
 
 /** Opens the share sheet with an `.ics` file on a phone, and downloads it in a browser. */
 export function useCalendarExport() {
   const { sharing } = useServices().device;
   return useMutation({
     mutationFn: async (event: CalendarEvent) => {
-      // The dynamic import keeps ical.js out of the first-load bundle.
-      const { createCalendarFile } = await import('./calendar-file');
       await sharing.shareTextFile({
         fileName: `${event.date}.ics`,
         mimeType: 'text/calendar',
-        text: createCalendarFile(event, new Date()),
+        text: await createCalendarFile(event, new Date()),
       });
     },
   });

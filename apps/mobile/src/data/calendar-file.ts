@@ -1,5 +1,4 @@
 import { addDays, type CalendarDay } from '@fsf/metaphysics';
-import ICAL from 'ical.js';
 
 export interface CalendarEvent {
   /** Stable, so that importing the file twice updates one event. */
@@ -15,7 +14,12 @@ function replaceControlCharacters(text: string): string {
 }
 
 /** An iCalendar (RFC 5545) file with one all-day event. */
-export function createCalendarFile({ id, date, title, notes }: CalendarEvent, now: Date): string {
+export async function createCalendarFile(
+  { id, date, title, notes }: CalendarEvent,
+  now: Date,
+): Promise<string> {
+  // The dynamic import keeps the library out of the first-load bundle.
+  const { default: ICAL } = await import('ical.js');
   const event = new ICAL.Component('vevent');
   event.addPropertyWithValue('uid', `${id}@feng-shui-fortune`);
   event.addPropertyWithValue('dtstamp', ICAL.Time.fromJSDate(now, true));
@@ -30,5 +34,5 @@ export function createCalendarFile({ id, date, title, notes }: CalendarEvent, no
   calendar.addSubcomponent(event);
   // The limit of 75 octets includes a folded line's leading space, which ical.js does not count.
   ICAL.foldLength = 74;
-  return ICAL.stringify(calendar.toJSON());
+  return `${calendar.toString()}\r\n`;
 }

@@ -2,7 +2,7 @@ import type { Birthplace } from '@fsf/contract/profile';
 import { getItemAt } from '@fsf/metaphysics';
 import { useState } from 'react';
 
-import type { City } from './cities/city-search';
+import { loadCitySearch, type CitySearch } from './cities/city-search';
 import { Field, type FieldProps } from './field';
 import { IconButton } from './icon-button';
 import { XIcon } from './icons';
@@ -10,14 +10,11 @@ import { PickerButton } from './picker-button';
 import { Row } from './row';
 import { SearchSheet } from './search-sheet';
 
-type CityList =
-  { status: 'loading' | 'failed' } | { status: 'ready'; searchCities: (query: string) => City[] };
+type CityList = { status: 'loading' | 'failed' } | { status: 'ready'; searchCities: CitySearch };
 
 async function loadCityList(): Promise<CityList> {
   try {
-    // The dynamic import keeps the list out of the first-load bundle.
-    const { searchCities } = await import('./cities/city-search');
-    return { status: 'ready', searchCities };
+    return { status: 'ready', searchCities: await loadCitySearch() };
   } catch {
     return { status: 'failed' };
   }

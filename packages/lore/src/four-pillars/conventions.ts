@@ -23,7 +23,7 @@ export const CONVENTION_LORE: Record<Convention, { title: string; text: string }
   },
   chinaTime: {
     title: 'If the time is read as China time',
-    text: 'Many calculators assume that every birth was in China. This one finds the true instant from the time zone of the birthplace.',
+    text: 'Many calculators assume that every birth was in China. This one uses the time zone of the birthplace, when it is known.',
   },
   solarTime: {
     title: 'If true solar time is used',
@@ -40,7 +40,7 @@ export const CONVENTION_LORE: Record<Convention, { title: string; text: string }
 };
 
 export function describeChangedPositions(positions: readonly PillarPosition[]): string {
-  return `It changes the ${formatList(positions)}.`;
+  return `The difference is in the ${formatList(positions)}.`;
 }
 
 function formatBirthYear({ pillar, kua }: BirthYear): string {

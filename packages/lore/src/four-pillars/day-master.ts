@@ -75,7 +75,7 @@ export const STRENGTH_LORE: Record<Strength, { headline: string; reading: string
   balanced: {
     headline: 'A balanced day master',
     reading:
-      'The chart gives the day master about as much as it asks. It adapts easily, and gains most from what is scarce.',
+      'The chart gives the day master about as much as it asks. It adapts easily, and needs only a light touch.',
   },
   strong: {
     headline: 'A strong day master',
@@ -95,7 +95,8 @@ const ELEMENT_ROLES: Record<ElementRelation, string> = {
 
 const HELPFUL_RULES: Record<Strength, string> = {
   weak: 'A weak day master is helped by what feeds it, and by more of its own kind',
-  balanced: 'A balanced day master is helped by the chart’s two scarcest elements',
+  balanced:
+    'A balanced day master needs one element: the one that feeds it if its support is under half, or else the one that it feeds',
   strong: 'A strong day master is helped by the three elements that draw on it',
 };
 
@@ -132,7 +133,7 @@ export function explainStrength(dayMaster: DayMaster, monthBranch: Branch): Expl
         term: 'generatingCycle',
       },
       {
-        title: `${formatElements(helpfulElements)} help`,
+        title: `Helped by ${formatElements(helpfulElements)}`,
         text: `${HELPFUL_RULES[strength]}.`,
         term: 'helpfulElements',
       },

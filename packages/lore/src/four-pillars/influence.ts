@@ -6,15 +6,19 @@ import { TEN_GOD_LORE } from './ten-gods';
 
 export const INFLUENCE_RATING_NAMES: Record<Rating, string> = {
   good: 'Supportive',
-  neutral: 'Mixed',
+  neutral: 'Even',
   caution: 'Changeable',
 };
 
-export function summarizeInfluence({ tenGod, helpfulElements }: PillarInfluence): string {
-  const theme = `Its theme is ${TEN_GOD_LORE[tenGod].theme}.`;
-  return helpfulElements.length > 0
-    ? `${theme} It brings ${formatElements(helpfulElements)}, which this chart welcomes.`
-    : `${theme} It brings none of the helpful elements, so keep those close at home.`;
+export function summarizeInfluence({ tenGod, helpfulElements, hasClash }: PillarInfluence): string {
+  const sentences = [
+    `Its theme is ${TEN_GOD_LORE[tenGod].theme}.`,
+    helpfulElements.length > 0
+      ? `It brings ${formatElements(helpfulElements)}, which this chart welcomes.`
+      : 'It brings no helpful element, so make room for one yourself.',
+  ];
+  if (hasClash) sentences.push('A clash with the chart suggests change, so leave some slack.');
+  return sentences.join(' ');
 }
 
 function describeContact(

@@ -79,7 +79,7 @@ export function checkDate(date: CalendarDay, conditions: DateConditions): DateVe
 /** Up to three good days that improve on `date`, nearest first and not before `earliest`. */
 export function findBetterDates(
   date: CalendarDay,
-  conditions: DateConditions,
+  conditions: Omit<DateQuery, 'from' | 'to'>,
   earliest: CalendarDay,
 ): DateVerdict[] {
   const current = checkDate(date, conditions);

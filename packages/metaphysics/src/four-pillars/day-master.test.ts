@@ -30,10 +30,10 @@ test('Wood born in autumn is weak, and is helped by Water and Wood', () => {
   ).toMatchObject({ supportPercent: 32, strength: 'weak', helpfulElements: ['water', 'wood'] });
 });
 
-test('a balanced day master is helped by the two scarcest elements', () => {
+test('a balanced day master with under half support is helped only by what feeds it', () => {
   expect(
     analyzeDayMaster({ ...SPRING_WOOD, month: { stem: 'yi', branch: 'rooster' } }),
-  ).toMatchObject({ supportPercent: 44, strength: 'balanced', helpfulElements: ['earth', 'fire'] });
+  ).toMatchObject({ supportPercent: 44, strength: 'balanced', helpfulElements: ['water'] });
 });
 
 test('the percentages total 100 without an hour pillar', () => {
@@ -51,8 +51,8 @@ test.each([
 });
 
 test('a strength that every hour gives is reported once', () => {
-  // 癸酉 乙卯 甲午: Wood and Water hold 60 points before the hour adds any.
-  expect(compareBirthHours({ birthDate: '1993-03-14' })).toEqual({
+  // 癸酉 乙卯 甲寅: Wood and Water hold 67 points before the hour adds any.
+  expect(compareBirthHours({ birthDate: '1993-04-03' })).toEqual({
     strengths: [{ strength: 'strong', hours: BRANCHES }],
     alwaysHelpful: ['fire', 'earth', 'metal'],
     sometimesHelpful: [],

@@ -25,7 +25,7 @@ export interface DayMaster {
 }
 
 /** The inclusive range of `supportPercent` that counts as balanced. */
-export const BALANCED_SUPPORT_PERCENT = { min: 40, max: 55 };
+export const BALANCED_SUPPORT_PERCENT = { min: 40, max: 60 };
 
 /** The month branch is the season, which every school weighs most. */
 const WEIGHTS: Record<PillarPosition, { stem: number; branch: number }> = {
@@ -38,10 +38,9 @@ const WEIGHTS: Record<PillarPosition, { stem: number; branch: number }> = {
 /** How a branch's weight divides among one, two or three hidden stems. */
 const HIDDEN_STEM_FRACTIONS = [[1], [0.7, 0.3], [0.6, 0.3, 0.1]];
 
-const HELPFUL_RELATIONS: Record<'weak' | 'strong', readonly ElementRelation[]> = {
-  weak: ['generatedBy', 'same'],
-  strong: ['generates', 'controls', 'controlledBy'],
-};
+/** What feeds a day master and what draws on it, each with the gentlest first. */
+const SUPPORTING_RELATIONS: readonly ElementRelation[] = ['generatedBy', 'same'];
+const DRAINING_RELATIONS: readonly ElementRelation[] = ['generates', 'controls', 'controlledBy'];
 
 function weighHiddenStems(branch: Branch, branchWeight: number) {
   const stems = HIDDEN_STEMS[branch];
@@ -79,8 +78,9 @@ function getStrength(supportPercent: number): Strength {
   return supportPercent > BALANCED_SUPPORT_PERCENT.max ? 'strong' : 'balanced';
 }
 
-function getTwoScarcestElements(percents: Record<Element, number>): Element[] {
-  return [...ELEMENTS].sort((first, second) => percents[first] - percents[second]).slice(0, 2);
+function getHelpfulRelations(supportPercent: number): readonly ElementRelation[] {
+  const relations = supportPercent < 50 ? SUPPORTING_RELATIONS : DRAINING_RELATIONS;
+  return getStrength(supportPercent) === 'balanced' ? relations.slice(0, 1) : relations;
 }
 
 /** The support-and-restrain method (扶抑): feed a weak day master, and draw on a strong one. */
@@ -91,9 +91,8 @@ export function analyzeDayMaster(pillars: Pillars): DayMaster {
   const supportPercent =
     elementPercents[element] + elementPercents[getRelatedElement(element, 'generatedBy')];
   const strength = getStrength(supportPercent);
-  const helpfulElements =
-    strength === 'balanced'
-      ? getTwoScarcestElements(elementPercents)
-      : HELPFUL_RELATIONS[strength].map((relation) => getRelatedElement(element, relation));
+  const helpfulElements = getHelpfulRelations(supportPercent).map((relation) =>
+    getRelatedElement(element, relation),
+  );
   return { stem, element, elementPercents, supportPercent, strength, helpfulElements };
 }

@@ -4,6 +4,7 @@ import type { Rating } from '../rating';
 import {
   getBranchElement,
   getBranchRelation,
+  getClashingBranch,
   getStemElement,
   type Branch,
   type BranchRelation,
@@ -27,14 +28,12 @@ export interface PillarInfluence {
   /** Those of `elements` that help the day master. */
   helpfulElements: Element[];
   contacts: BranchContact[];
+  /** Whether it clashes with the year or day branch, the two that stand for the person. */
+  hasClash: boolean;
   rating: Rating;
 }
 
-/** A helpful element counts for the pillar, and a clash with the year or day branch against it. */
-function rateInfluence(isHelpful: boolean, contacts: BranchContact[]): Rating {
-  const hasClash = contacts.some(
-    ({ position, relation }) => relation === 'clash' && (position === 'year' || position === 'day'),
-  );
+function rateInfluence(isHelpful: boolean, hasClash: boolean): Rating {
   if (isHelpful === hasClash) return 'neutral';
   return isHelpful ? 'good' : 'caution';
 }
@@ -47,12 +46,14 @@ export function getPillarInfluence(birth: Pillars, pillar: Pillar): PillarInflue
     const relation = getBranchRelation(pillar.branch, branch);
     return relation === 'neutral' ? [] : [{ position, branch, relation }];
   });
+  const hasClash = [birth.year.branch, birth.day.branch].includes(getClashingBranch(pillar.branch));
   return {
     pillar,
     tenGod: getTenGod(dayMaster.stem, pillar.stem),
     elements,
     helpfulElements,
     contacts,
-    rating: rateInfluence(helpfulElements.length > 0, contacts),
+    hasClash,
+    rating: rateInfluence(helpfulElements.length > 0, hasClash),
   };
 }

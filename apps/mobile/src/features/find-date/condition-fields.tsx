@@ -12,6 +12,7 @@ import { Stack } from '../../ui/stack';
 import { SwitchRow } from '../../ui/switch-row';
 import type { SearchConditions } from './search-params';
 import { useMeasuredHomes } from './use-date-conditions';
+import { WeekdayField } from './weekday-field';
 
 const ACTIVITY_OPTIONS = DATE_ACTIVITIES.map((value) => ({
   value,
@@ -54,6 +55,10 @@ export function ConditionFields({ conditions, onChange, children }: Props) {
         />
       </Stack>
       {children}
+      <WeekdayField
+        value={conditions.weekdays}
+        onChange={(weekdays) => onChange({ ...conditions, weekdays })}
+      />
       {ACTIVITY_RULES[conditions.activity].affectsHome && homes.length > 0 && (
         <ChoiceChips
           label="Which home?"

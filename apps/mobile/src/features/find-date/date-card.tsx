@@ -1,9 +1,9 @@
 import { OFFICER_LORE } from '@fsf/lore/almanac';
 import { DATE_RATING_NAMES, explainDateVerdict } from '@fsf/lore/date-search';
-import { formatFullDay } from '@fsf/lore/dates';
+import { formatWeekdayAndDay } from '@fsf/lore/dates';
 import { formatGoodHours } from '@fsf/lore/day-reasons';
 import { formatPillar } from '@fsf/lore/names';
-import type { DateVerdict } from '@fsf/metaphysics';
+import { parseDay, type DateVerdict } from '@fsf/metaphysics';
 import { router } from 'expo-router';
 
 import type { BirthPerson } from '../../data/birth-people';
@@ -31,8 +31,8 @@ export function DateCard({ verdict, search, people }: Props) {
   return (
     <Panel isFlush>
       <ListRow
-        title={formatFullDay(date)}
-        subtitle={`${formatPillar(almanac.pillar)} day · ${officer.name}`}
+        title={formatWeekdayAndDay(date)}
+        subtitle={`${parseDay(date).year} · ${formatPillar(almanac.pillar)} day · ${officer.name}`}
         leading={
           <CharacterDisc
             character={officer.character}

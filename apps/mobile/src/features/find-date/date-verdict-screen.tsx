@@ -86,7 +86,9 @@ function Verdict({ search, date }: { search: SearchConditions; date: CalendarDay
           <DateCard key={better.date} verdict={better} search={search} people={conditions.people} />
         ))}
         {betterDates.length === 0 && (
-          <Text color="secondary">No coming day within three months of this one ranks higher.</Text>
+          <Text color="secondary">
+            With your choices, no coming day within three months of this one ranks higher.
+          </Text>
         )}
       </Section>
     </Screen>

@@ -38,12 +38,13 @@ export function FindDateScreen() {
   const [conditions, setConditions] = useState<SearchConditions>({
     activity: 'wedding',
     personIds: [PROFILE_ID],
+    weekdays: [],
     avoidGhostMonth: false,
     homeId: '',
   });
   const rangeForm = useForm({
     resolver: zodResolver(createRangeFormSchema(today)),
-    defaultValues: { from: today, to: addMonths(today, 6), weekdays: [] },
+    defaultValues: { from: today, to: addMonths(today, 6) },
   });
   const dateForm = useForm({
     resolver: zodResolver(dateSchema),

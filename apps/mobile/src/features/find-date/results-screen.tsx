@@ -1,6 +1,6 @@
 import { DATE_ACTIVITY_NAMES, formatDateCount, formatParticipants } from '@fsf/lore/date-search';
 import { formatDayRange } from '@fsf/lore/dates';
-import { countDaysBetween, findDates, WEEKDAYS } from '@fsf/metaphysics';
+import { countDaysBetween, findDates } from '@fsf/metaphysics';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
@@ -14,7 +14,7 @@ import { DateCard } from './date-card';
 import { Relaxations } from './relaxations';
 import {
   conditionParamsSchema,
-  rangeParamsSchema,
+  rangeSchema,
   type SearchConditions,
   type SearchRange,
 } from './search-params';
@@ -28,7 +28,7 @@ const ORDERS = [
 export function ResultsScreen() {
   const params = useLocalSearchParams();
   const search = conditionParamsSchema.safeParse(params).data;
-  const range = rangeParamsSchema.safeParse(params).data;
+  const range = rangeSchema.safeParse(params).data;
   return search && range ? (
     <Results search={search} range={range} />
   ) : (
@@ -39,11 +39,7 @@ export function ResultsScreen() {
 function Results({ search, range }: { search: SearchConditions; range: SearchRange }) {
   const conditions = useDateConditions(search);
   const [order, setOrder] = useState<(typeof ORDERS)[number]['value']>('best');
-  const query = {
-    ...conditions,
-    ...range,
-    weekdays: range.weekdays.length > 0 ? range.weekdays : WEEKDAYS,
-  };
+  const query = { ...conditions, ...range };
   const verdicts = findDates(query);
   if (order === 'soonest')
     verdicts.sort((first, second) => countDaysBetween(second.date, first.date));

@@ -8,10 +8,11 @@ import { useCalendarExport } from '../../data/calendar-export';
 import { useRecordWriter } from '../../data/records';
 import { useSavedDates, type SavedDate } from '../../data/saved-dates';
 import { Button } from '../../ui/button';
+import { CalendarExportButton } from '../../ui/calendar-export-button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
-import { BookmarkIcon, CalendarPlusIcon, PencilIcon, TrashIcon } from '../../ui/icons';
+import { BookmarkIcon, PencilIcon, TrashIcon } from '../../ui/icons';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
@@ -51,13 +52,8 @@ export function SavedDateActions({
             />
             <RemoveButton savedDate={savedDate} />
           </Row>
-          {calendarExport.isError && (
-            <Notice kind="failed" text="The calendar file couldn’t be made. Try again." />
-          )}
-          <Button
-            label="Add to my calendar"
-            icon={CalendarPlusIcon}
-            isBusy={calendarExport.isPending}
+          <CalendarExportButton
+            status={calendarExport.status}
             onPress={() => calendarExport.mutate({ ...savedDate, notes })}
           />
         </>

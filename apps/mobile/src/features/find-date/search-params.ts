@@ -14,13 +14,8 @@ const almanacDateSchema = z
   .refine(isValidDay, { error: 'Enter a real date.', abort: true })
   .refine(isAlmanacDate, 'The almanac covers the years 1900 to 2100.');
 
-const rangeSchema = z
-  .object({
-    from: almanacDateSchema,
-    to: almanacDateSchema,
-    /** Empty allows every weekday. */
-    weekdays: z.array(z.enum(WEEKDAYS)),
-  })
+export const rangeSchema = z
+  .object({ from: almanacDateSchema, to: almanacDateSchema })
   .refine(({ from, to }) => to >= from, {
     path: ['to'],
     error: 'The last day can’t be before the first.',
@@ -50,18 +45,12 @@ const listParamSchema = z
 export const conditionParamsSchema = z.object({
   activity: z.enum(DATE_ACTIVITIES),
   personIds: listParamSchema,
+  /** Empty allows every weekday. */
+  weekdays: listParamSchema.pipe(z.array(z.enum(WEEKDAYS))),
   avoidGhostMonth: z.stringbool().default(false),
   homeId: z.string().default(''),
 });
 export type SearchConditions = z.infer<typeof conditionParamsSchema>;
-
-export const rangeParamsSchema = z
-  .object({
-    from: z.string(),
-    to: z.string(),
-    weekdays: listParamSchema.pipe(rangeSchema.shape.weekdays),
-  })
-  .pipe(rangeSchema);
 
 export function toRouteParams(
   values: Partial<SearchConditions & SearchRange & { date: CalendarDay }>,

@@ -1,10 +1,10 @@
-import type { DateConditions } from '@fsf/metaphysics';
+import { WEEKDAYS, type DateQuery } from '@fsf/metaphysics';
 
 import { useBirthPeople, type BirthPerson } from '../../data/birth-people';
 import { useRecords } from '../../data/records';
 import type { SearchConditions } from './search-params';
 
-export interface NamedConditions extends DateConditions {
+export interface NamedConditions extends Omit<DateQuery, 'from' | 'to'> {
   people: BirthPerson[];
 }
 
@@ -18,13 +18,14 @@ export function useMeasuredHomes() {
 }
 
 /** Resolves record ids, ignoring those of people and homes that have since been deleted. */
-export function useDateConditions({
-  activity,
-  personIds,
-  avoidGhostMonth,
-  homeId,
-}: SearchConditions): NamedConditions {
-  const people = useBirthPeople().filter(({ id }) => personIds.includes(id));
-  const home = useMeasuredHomes().find(({ id }) => id === homeId);
-  return { activity, people, avoidGhostMonth, homeFacing: home?.facing };
+export function useDateConditions(search: SearchConditions): NamedConditions {
+  const people = useBirthPeople();
+  const homes = useMeasuredHomes();
+  return {
+    activity: search.activity,
+    people: people.filter(({ id }) => search.personIds.includes(id)),
+    weekdays: search.weekdays.length > 0 ? search.weekdays : WEEKDAYS,
+    avoidGhostMonth: search.avoidGhostMonth,
+    homeFacing: homes.find(({ id }) => id === search.homeId)?.facing,
+  };
 }

@@ -1,9 +1,10 @@
 import { DAY_MASTER_LORE } from '@fsf/lore/four-pillars/day-master';
-import { formatStem } from '@fsf/lore/names';
+import { formatStem, STEM_CHARACTERS } from '@fsf/lore/names';
 import {
   getBirthPillars,
   getChineseYear,
   getChineseYearRange,
+  getStemElement,
   getYearPillar,
   type TimeBasis,
 } from '@fsf/metaphysics';
@@ -11,12 +12,14 @@ import { useState } from 'react';
 
 import type { BirthPerson } from '../../data/birth-people';
 import { useToday } from '../../data/today';
+import { CharacterDisc } from '../../ui/character-disc';
 import { Reading } from '../../ui/reading';
 import { Section } from '../../ui/section';
 import { Segmented } from '../../ui/segmented';
 import { Stack } from '../../ui/stack';
 import { Term } from '../../ui/term';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { BirthNotices } from './birth-notices';
 import { CalculationSection } from './calculation-section';
 import { ElementSection } from './element-section';
@@ -36,16 +39,22 @@ export function BirthChart({ person }: { person: BirthPerson }) {
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('plain');
   const [timeBasis, setTimeBasis] = useState<TimeBasis>('solar');
   const pillars = getBirthPillars(person, timeBasis);
-  const { image, portrait } = DAY_MASTER_LORE[pillars.day.stem];
+  const dayMaster = pillars.day.stem;
+  const { image, portrait } = DAY_MASTER_LORE[dayMaster];
   const chineseYear = getChineseYear(today);
 
   return (
     <>
       <Stack align="center">
-        <Text variant="title" align="center">
+        <CharacterDisc
+          character={STEM_CHARACTERS[dayMaster]}
+          color={getStemElement(dayMaster)}
+          size={72}
+        />
+        <Text variant="title" align="center" style={{ marginTop: SPACING.lg }}>
           {image}
         </Text>
-        <Term term="dayMaster">{`${formatStem(pillars.day.stem)} day master`}</Term>
+        <Term term="dayMaster">{`${formatStem(dayMaster)} day master`}</Term>
       </Stack>
       <Reading align="center">{portrait}</Reading>
       <Segmented label="View" options={VIEWS} value={view} onChange={setView} />

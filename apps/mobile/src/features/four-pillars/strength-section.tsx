@@ -50,6 +50,11 @@ export function StrengthSection({
             />
           ))}
         </Panel>
+        {!pillars.hour && (
+          <Text variant="note">
+            This is judged from three pillars. The hour may change it, as below.
+          </Text>
+        )}
       </Section>
       {!pillars.hour && (
         <Section title="Without the hour" right={<Term term="doubleHour" />}>

@@ -21,13 +21,13 @@ export function AlmanacEntries({ facts: { almanac, goodHours } }: { facts: DayFa
 
   return (
     <>
-      <ListEntry label="Good for" text={formatSuits(almanac)} link={<Term term="almanac" />} />
-      <ListEntry label="Avoid" text={formatAvoids(almanac)} />
       <ListEntry
         label="Good hours"
         text={formatGoodHours(goodHours)}
         link={<WhyLink explanation={explainGoodHours(goodHours)} />}
       />
+      <ListEntry label="Good for" text={formatSuits(almanac)} link={<Term term="almanac" />} />
+      <ListEntry label="Avoid" text={formatAvoids(almanac)} />
       <Divider />
       <TermEntry
         term="pillar"

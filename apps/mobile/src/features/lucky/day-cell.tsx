@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { DAY_RATING_COLORS } from '../../ui/day-rating-colors';
 import { Icon } from '../../ui/icon';
 import { BookmarkIcon, FlagIcon } from '../../ui/icons';
+import { mixColors } from '../../ui/mix-colors';
 import { RatingMark } from '../../ui/rating-mark';
 import { Text } from '../../ui/text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
@@ -14,6 +15,8 @@ import { useLargeText } from '../../ui/use-large-text';
 import type { DayEvents } from './day-events';
 
 const TINT_STRENGTH = 0.18;
+/** The light palette's earth is dark enough for text, so its own tint would be beige. */
+const NEUTRAL_YELLOW = '#D9A514';
 
 type Props = DayEvents & {
   date: CalendarDay;
@@ -32,10 +35,12 @@ export function DayCell({
   isSelected,
   onPress,
 }: Props) {
-  const { colors, getTint } = useTheme();
+  const { colors } = useTheme();
   const isListRow = useLargeText();
   const { rating } = rateDay(zodiac, date);
   const ratingColor = DAY_RATING_COLORS[rating];
+  const tintColor = rating === 'neutral' ? NEUTRAL_YELLOW : colors[ratingColor];
+  const tint = mixColors(colors.card, tintColor, TINT_STRENGTH);
   const label = [
     formatWeekdayAndDay(date),
     ...(isToday ? ['today'] : []),
@@ -56,7 +61,7 @@ export function DayCell({
         style={[
           styles.cell,
           {
-            backgroundColor: isSelected ? colors[ratingColor] : getTint(ratingColor, TINT_STRENGTH),
+            backgroundColor: isSelected ? colors[ratingColor] : tint,
           },
           isToday && { borderColor: colors.ink },
         ]}

@@ -13,9 +13,10 @@ import { useCalendarExport } from '../../data/calendar-export';
 import type { CalendarEvent } from '../../data/calendar-file';
 import { getSavedDateHref } from '../../data/saved-dates';
 import { Button } from '../../ui/button';
+import { CalendarExportButton } from '../../ui/calendar-export-button';
 import { DAY_RATING_COLORS } from '../../ui/day-rating-colors';
 import { Icon } from '../../ui/icon';
-import { BookmarkIcon, CalendarPlusIcon, FlagIcon } from '../../ui/icons';
+import { BookmarkIcon, FlagIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Panel } from '../../ui/panel';
@@ -87,13 +88,8 @@ export function DayDetails({ facts, holidays, savedDates }: DayEvents & { facts:
         ))}
         <AlmanacEntries facts={facts} />
       </Stack>
-      {calendarExport.isError && (
-        <Notice kind="failed" text="The calendar file couldn’t be made. Try again." />
-      )}
-      <Button
-        label="Add to my calendar"
-        icon={CalendarPlusIcon}
-        isBusy={calendarExport.isPending}
+      <CalendarExportButton
+        status={calendarExport.status}
         onPress={() => calendarExport.mutate(createDayEvent(facts))}
       />
       <Button

@@ -6,6 +6,8 @@ import {
   parseDay,
   type CalendarDay,
 } from '@fsf/metaphysics';
+import type { RefObject } from 'react';
+import { View, type ScrollView } from 'react-native';
 
 import { useHolidays } from '../../data/holidays';
 import { useSavedDates } from '../../data/saved-dates';
@@ -17,14 +19,17 @@ import { CalendarLegend } from './calendar-legend';
 import { DayCell } from './day-cell';
 import { DayDetails } from './day-details';
 import { MonthGrid } from './month-grid';
+import { useDetailsScroll } from './use-details-scroll';
 
 type Props = {
   today: CalendarDay;
   selectedDate: CalendarDay;
   onSelect: (date: CalendarDay) => void;
+  scrollRef: RefObject<ScrollView | null>;
 };
 
-export function LuckyCalendar({ today, selectedDate, onSelect }: Props) {
+export function LuckyCalendar({ today, selectedDate, onSelect, scrollRef }: Props) {
+  const { measureDetails, scrollToDetails } = useDetailsScroll(scrollRef);
   const { profile, chart } = useSeeker();
   const holidays = useHolidays(profile.country, parseDay(selectedDate).year);
   const savedDates = useSavedDates();
@@ -35,6 +40,11 @@ export function LuckyCalendar({ today, selectedDate, onSelect }: Props) {
       holidays: holidays.filter((holiday) => holiday.date === date),
       savedDates: savedDates.filter((savedDate) => savedDate.date === date),
     };
+  }
+
+  function openDay(date: CalendarDay) {
+    onSelect(date);
+    scrollToDetails();
   }
 
   function createMonthHandler(monthCount: number) {
@@ -60,7 +70,7 @@ export function LuckyCalendar({ today, selectedDate, onSelect }: Props) {
               zodiac={chart.zodiac}
               isToday={date === today}
               isSelected={date === selectedDate}
-              onPress={() => onSelect(date)}
+              onPress={() => openDay(date)}
               {...getDayEvents(date)}
             />
           )}
@@ -70,7 +80,9 @@ export function LuckyCalendar({ today, selectedDate, onSelect }: Props) {
           <Button label="Back to today" variant="text" onPress={() => onSelect(today)} />
         )}
       </Stack>
-      <DayDetails facts={getDayFacts(chart, selectedDate)} {...getDayEvents(selectedDate)} />
+      <View onLayout={measureDetails}>
+        <DayDetails facts={getDayFacts(chart, selectedDate)} {...getDayEvents(selectedDate)} />
+      </View>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { DEFAULT_LUCKY_SETTINGS, LUCKY_SETTINGS_ID } from '@fsf/contract/records';
 import { isAlmanacDate } from '@fsf/metaphysics';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { useRecord } from '../../data/records';
 import { useToday } from '../../data/today';
@@ -21,6 +22,7 @@ const TABS = [
 
 export function LuckyScreen() {
   const today = useToday();
+  const scrollRef = useRef<ScrollView>(null);
   const { date } = useLocalSearchParams<{ date?: string }>();
   const settings = useRecord('luckySettings', LUCKY_SETTINGS_ID);
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('calendar');
@@ -29,6 +31,7 @@ export function LuckyScreen() {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <NavBar
           title="Lucky days"
@@ -44,7 +47,12 @@ export function LuckyScreen() {
     >
       <Segmented label="View" options={TABS} value={tab} onChange={setTab} />
       {tab === 'calendar' ? (
-        <LuckyCalendar today={today} selectedDate={chosenDate ?? today} onSelect={setChosenDate} />
+        <LuckyCalendar
+          today={today}
+          selectedDate={chosenDate ?? today}
+          onSelect={setChosenDate}
+          scrollRef={scrollRef}
+        />
       ) : (
         <>
           <LuckyNumbers today={today} />

@@ -9,11 +9,11 @@ import {
   type CalendarDay,
 } from '@fsf/metaphysics';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Grid } from '../../ui/grid';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { useLargeText } from '../../ui/use-large-text';
 
 type Props = { dateInMonth: CalendarDay; renderDay: (date: CalendarDay) => ReactNode };
@@ -25,22 +25,11 @@ export function MonthGrid({ dateInMonth, renderDay }: Props) {
   const blankCount = WEEKDAYS.indexOf(getWeekday(createDay({ year, month, day: 1 })));
 
   return (
-    // Cells pad themselves, so that the gaps between them are touchable.
-    <View
-      role="radiogroup"
-      aria-label="Days of the month"
-      style={{ marginHorizontal: -SPACING.xs / 2 }}
-    >
+    <View role="radiogroup" aria-label="Days of the month" style={styles.grid}>
       <Grid columnCount={7} gap="none">
         {!isList &&
           WEEKDAYS.map((weekday) => (
-            <Text
-              key={weekday}
-              variant="label"
-              align="center"
-              aria-hidden
-              style={{ marginBottom: SPACING.xs }}
-            >
+            <Text key={weekday} variant="label" align="center" aria-hidden style={styles.weekday}>
               {WEEKDAY_NAMES[weekday].charAt(0)}
             </Text>
           ))}
@@ -52,3 +41,9 @@ export function MonthGrid({ dateInMonth, renderDay }: Props) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // On the narrowest phones the grid extends into the gutter to keep its touch targets.
+  grid: { width: '100%', minWidth: 7 * MIN_TARGET_SIZE, alignSelf: 'center' },
+  weekday: { marginBottom: SPACING.xs },
+});

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { zones } from './cities.generated.json';
-import { searchCities } from './city-search';
+import { loadCitySearch } from './city-search';
+
+const searchCities = await loadCitySearch();
 
 test('a city has its region, time zone and longitude', () => {
   expect(searchCities('Los Angeles')[0]).toEqual({
