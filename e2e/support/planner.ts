@@ -33,6 +33,8 @@ export async function swipe(page: Page, strokes: [from: Point, to: Point][], ste
       touchPoints: getTouchPoints(step / stepCount),
     });
   }
+  // A finger that lifts while moving starts a fling, and Chromium swallows the tap that stops one.
+  await page.waitForTimeout(100);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

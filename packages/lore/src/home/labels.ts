@@ -11,9 +11,9 @@ export type NamedResident = Resident & NamedPerson;
 
 const CENTIMETERS_PER_INCH = 2.54;
 
-/** "3.6 m" or "11′ 10″". */
+/** "80 cm", "3.6 m" or "11′ 10″". */
 export function formatLength(centimeters: number, unit: LengthUnit): string {
-  if (unit === 'meters') return `${Number((centimeters / 100).toFixed(2))} m`;
+  if (unit === 'meters') return centimeters < 100 ? `${centimeters} cm` : `${centimeters / 100} m`;
   const inches = Math.round(centimeters / CENTIMETERS_PER_INCH);
   return inches < 12 ? `${inches}″` : `${Math.floor(inches / 12)}′ ${inches % 12}″`;
 }

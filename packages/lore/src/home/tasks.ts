@@ -1,4 +1,4 @@
-import { getItemAt, rateStar, type Sector } from '@fsf/metaphysics';
+import { rateStar, type Sector } from '@fsf/metaphysics';
 import type { Layout } from '@fsf/metaphysics/home';
 import type {
   CureMove,
@@ -10,10 +10,11 @@ import type {
 } from '@fsf/metaphysics/home/advice';
 
 import type { Explanation } from '../explanation';
-import { SECTOR_NAMES, formatSector } from '../names';
+import { SECTOR_NAMES, formatList, formatSector } from '../names';
 import { FURNITURE_NAMES } from '../plan-names';
-import { describeAfflictions, explainAnnualCenter } from '../star-reasons';
+import { explainAnnualCenter } from '../star-reasons';
 import { STAR_LORE } from '../stars';
+import { describeSectorAfflictions } from './afflictions';
 import { formatRoom, formatRoomName, type NamedResident } from './labels';
 import { LAYOUT_CHECK_LORE } from './layout-checks';
 import { explainNatalStar, explainUserRating } from './placement-reasons';
@@ -30,32 +31,32 @@ export const NO_CHANGEOVER_DAY_TEXT =
 /** The object that follows each annual star round the home, and the task of placing it. */
 const STAR_CURES: Record<CuredStar, { name: string; action: string; reason: string }> = {
   5: {
-    name: 'The solid metal object',
+    name: 'Solid metal',
     action: 'Stand a solid metal object here, such as a heavy pan, and keep the area quiet.',
     reason: 'Metal draws the strength out of this Earth star.',
   },
   2: {
-    name: 'The brass object',
+    name: 'Something brass',
     action: 'Set something brass here, such as old keys, and take candles away.',
     reason: 'Metal drains this Earth star, and Fire would feed it.',
   },
   3: {
-    name: 'The red cushion or cloth',
+    name: 'A red cushion',
     action: 'Move a red cushion or cloth here.',
     reason: 'Red is Fire, which gently uses up this Wood star.',
   },
   7: {
-    name: 'The glass of still water',
+    name: 'Still water',
     action: 'Keep a glass of still water here.',
     reason: 'Water takes the edge off this Metal star.',
   },
   9: {
-    name: 'The bright lamp',
+    name: 'A bright lamp',
     action: 'Move a bright lamp here, and use it in the evenings.',
     reason: 'Light and company bring out this Fire star.',
   },
   8: {
-    name: 'The smooth stone',
+    name: 'A smooth stone',
     action: 'Put a smooth stone here, in good light.',
     reason: 'Stone and light both strengthen this Earth star.',
   },
@@ -129,15 +130,8 @@ export function describeTask(
         explanation: explainStarCure(reason.star, reason.sector, chineseYear),
       };
     case 'affliction': {
-      const matches = describeAfflictions(chineseYear).filter(
-        ({ term }) => term === reason.affliction,
-      );
-      const { name, explanation } = getItemAt(matches, 0);
-      return {
-        action: `Put off drilling and building work in the ${formatSector(reason.sector)}.`,
-        observation: `${name} is here until 3 February`,
-        explanation,
-      };
+      const { names, advice, explanation } = describeSectorAfflictions(reason.sector, chineseYear);
+      return { action: advice, observation: `${formatList(names)}, until 3 February`, explanation };
     }
   }
 }
@@ -150,21 +144,20 @@ export function formatTaskLocation({ reason, roomId }: HomeTask, layout: Layout)
   return sector ? `${roomName}, ${formatSector(sector)}` : roomName;
 }
 
-export function describeCureMove(
-  { star, from, to }: CureMove,
-  layout: Layout,
-): { title: string; text: string } {
+function formatCureRoute({ star, from, to }: CureMove, layout: Layout): string {
   const formatLocation = ({ roomId, sector }: SectorLocation) =>
-    roomId === undefined ? undefined : `${formatRoom(layout, roomId)} (${formatSector(sector)})`;
-  const [origin, destination] = [from, to].map(formatLocation);
-  const title = STAR_CURES[star].name;
-  if (!destination)
-    return {
-      title,
-      text: `Take it from ${origin} and put it away: star ${star} falls outside your walls.`,
-    };
+    roomId && `${formatRoom(layout, roomId)} in the ${formatSector(sector)}`;
+
+  if (to.roomId === undefined)
+    return `Take it from ${formatLocation(from)}, and put it away: star ${star} moves outside your walls.`;
+  if (from.roomId === undefined) return `Bring it out for ${formatLocation(to)}.`;
+  if (from.roomId !== to.roomId) return `From ${formatLocation(from)} to ${formatLocation(to)}.`;
+  return `Within ${formatRoom(layout, to.roomId)}, from the ${formatSector(from.sector)} to the ${formatSector(to.sector)} of the home.`;
+}
+
+export function describeCureMove(move: CureMove, layout: Layout): { title: string; text: string } {
   return {
-    title,
-    text: origin ? `From ${origin} to ${destination}.` : `Bring it out for ${destination}.`,
+    title: `${STAR_CURES[move.star].name}, for star ${move.star}`,
+    text: formatCureRoute(move, layout),
   };
 }

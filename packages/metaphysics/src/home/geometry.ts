@@ -88,6 +88,16 @@ export function getOverlapArea(first: Rect, second: Rect): number {
   return Math.max(0, getOverlap(first, second, 'x')) * Math.max(0, getOverlap(first, second, 'y'));
 }
 
+/** The area that two intersecting rectangles share. */
+export function getIntersection(first: Rect, second: Rect): Rect {
+  return {
+    x: Math.max(first.x, second.x),
+    y: Math.max(first.y, second.y),
+    width: getOverlap(first, second, 'x'),
+    height: getOverlap(first, second, 'y'),
+  };
+}
+
 /** Touching does not count. Either rectangle may be a segment. */
 export function isIntersecting(first: Rect, second: Rect): boolean {
   return (

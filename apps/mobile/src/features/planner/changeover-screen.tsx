@@ -1,6 +1,6 @@
 import { explainDateVerdict } from '@fsf/lore/date-search';
 import { formatDay, formatFullDay } from '@fsf/lore/dates';
-import { createYearLayer } from '@fsf/lore/home/layers';
+import { createYearLayer } from '@fsf/lore/home/star-layers';
 import { NO_CHANGEOVER_DAY_TEXT, describeCureMove, explainStarCure } from '@fsf/lore/home/tasks';
 import { isIndoorRoom } from '@fsf/metaphysics/home';
 import { planChangeover } from '@fsf/metaphysics/home/advice';
@@ -56,15 +56,15 @@ export function ChangeoverScreen() {
           <Text>{NO_CHANGEOVER_DAY_TEXT}</Text>
         )}
       </Panel>
-      <Stack style={{ aspectRatio: 0.88 }}>
-        <PlanMap
-          scene={{
-            plan,
-            grid: analysis.orientation.grid,
-            layer: createYearLayer(chart.kua, chineseYear),
-          }}
-        />
-      </Stack>
+
+      <PlanMap
+        scene={{
+          plan,
+          grid: analysis.orientation.grid,
+          layer: createYearLayer(chart.kua, chineseYear),
+        }}
+      />
+
       <Section title="What to move">
         <Panel isFlush>
           {moves.map((move, index) => {

@@ -1,5 +1,7 @@
 import { formatRoomName } from '@fsf/lore/home/labels';
 import {
+  containsRect,
+  getArea,
   getCenter,
   getDeskChair,
   getDistance,
@@ -19,8 +21,9 @@ import { drawText, estimateTextWidth, type DrawingStyle, type Figure } from './f
 
 /** Candidate positions of a label, as fractions of the free space along each axis. */
 const POSITION_SHARES = [0, 0.125, 0.25, 0.375, 0.5, 0.625, 0.75, 0.875, 1];
-const ROOM_FONT_SIZE = 14;
-const MIN_ROOM_FONT_SIZE = 9;
+export const MIN_FONT_SIZE = 9;
+const ROOM_FONT_SIZES = [13, 11, MIN_FONT_SIZE];
+const MAX_COVERED_SHARE = 0.05;
 
 /** The parts of the drawing that a label should not cover. */
 export function listLabelObstacles(layout: Layout): Rect[] {
@@ -33,6 +36,10 @@ export function listLabelObstacles(layout: Layout): Rect[] {
   ];
 }
 
+function getCoveredArea(rect: Rect, obstacles: readonly Rect[]): number {
+  return obstacles.reduce((sum, obstacle) => sum + getOverlapArea(rect, obstacle), 0);
+}
+
 /** The position in `area` that covers the least of `obstacles`, and then is nearest to `anchor`. */
 export function placeLabel(
   size: Pick<Rect, 'width' | 'height'>,
@@ -40,6 +47,9 @@ export function placeLabel(
   anchor: Point,
   obstacles: readonly Rect[],
 ): Rect {
+  const atAnchor = { x: anchor.x - size.width / 2, y: anchor.y - size.height / 2, ...size };
+  if (containsRect(area, atAnchor) && getCoveredArea(atAnchor, obstacles) === 0) return atAnchor;
+
   const nearbyObstacles = obstacles.filter((obstacle) => isIntersecting(obstacle, area));
   return POSITION_SHARES.flatMap((shareX) =>
     POSITION_SHARES.map((shareY) => {
@@ -48,16 +58,15 @@ export function placeLabel(
         y: area.y + (area.height - size.height) * shareY,
         ...size,
       };
-      const coveredArea = nearbyObstacles.reduce(
-        (sum, obstacle) => sum + getOverlapArea(rect, obstacle),
-        0,
-      );
-      return { rect, cost: coveredArea + getDistance(getCenter(rect), anchor) };
+      return {
+        rect,
+        cost: getCoveredArea(rect, nearbyObstacles) + getDistance(getCenter(rect), anchor),
+      };
     }),
   ).reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best)).rect;
 }
 
-/** A name shrinks to fit a narrow room, and is left out once it would be illegible. */
+/** A name shrinks until it finds clear floor. In a room with none, it is left out. */
 export function drawRoomNames(
   layout: Layout,
   obstacles: readonly Rect[],
@@ -65,11 +74,23 @@ export function drawRoomNames(
 ): Figure[] {
   return layout.rooms.flatMap((room) => {
     const name = formatRoomName(layout, room.id);
-    const area = inflateRect(room, -3 * pointSize);
-    const fontSize = Math.min(ROOM_FONT_SIZE * pointSize, area.width / estimateTextWidth(name, 1));
-    if (fontSize < MIN_ROOM_FONT_SIZE * pointSize) return [];
-    const size = { width: estimateTextWidth(name, fontSize), height: fontSize * 1.3 };
-    const center = getCenter(placeLabel(size, area, getCenter(room), obstacles));
-    return [drawText(name, center, { font: 'serifItalic', fontSize, fill: colors.secondary })];
+    const area = inflateRect(room, -4 * pointSize);
+    for (const fontSize of ROOM_FONT_SIZES.map((size) => size * pointSize)) {
+      const size = { width: estimateTextWidth(name, fontSize), height: fontSize * 1.3 };
+      const rect = placeLabel(size, area, getCenter(room), obstacles);
+      if (
+        containsRect(room, rect) &&
+        getCoveredArea(rect, obstacles) < getArea(rect) * MAX_COVERED_SHARE
+      ) {
+        return [
+          drawText(name, getCenter(rect), {
+            font: 'serifItalic',
+            fontSize,
+            fill: colors.secondary,
+          }),
+        ];
+      }
+    }
+    return [];
   });
 }

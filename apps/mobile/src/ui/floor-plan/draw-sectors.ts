@@ -1,13 +1,14 @@
-import type { SectorNote } from '@fsf/lore/home/layers';
+import type { SectorNote } from '@fsf/lore/home/layer';
 import type { Sector } from '@fsf/metaphysics';
 import {
   SIDES,
+  clamp,
   getCenter,
   getEdge,
+  getIntersection,
   inflateRect,
   isIndoorRoom,
   isIntersecting,
-  getOverlap,
   type Rect,
   type Room,
   type SectorGrid,
@@ -17,7 +18,7 @@ import { mixColors } from '../mix-colors';
 import { TINT_STRENGTH } from '../palette';
 import { RATING_PATHS } from '../rating-mark';
 import { RATING_COLORS } from '../theme';
-import { placeLabel } from './draw-labels';
+import { MIN_FONT_SIZE, placeLabel } from './draw-labels';
 import {
   drawText,
   estimateTextWidth,
@@ -36,15 +37,6 @@ function getColorName({ rating, element }: SectorMarks[Sector]) {
   return element ?? RATING_COLORS[rating ?? 'neutral'];
 }
 
-function intersectRects(first: Rect, second: Rect): Rect {
-  return {
-    x: Math.max(first.x, second.x),
-    y: Math.max(first.y, second.y),
-    width: getOverlap(first, second, 'x'),
-    height: getOverlap(first, second, 'y'),
-  };
-}
-
 /** Tints only the floor inside each cell, so that a missing corner stays blank within the dashed grid. */
 export function drawSectors(
   rooms: readonly Room[],
@@ -58,7 +50,7 @@ export function drawSectors(
       type: 'path',
       d: rooms
         .filter((room) => isIndoorRoom(room) && isIntersecting(room, cell))
-        .map((room) => formatRectPath(intersectRects(room, cell)))
+        .map((room) => formatRectPath(getIntersection(room, cell)))
         .join(''),
       fill:
         colorName === 'secondary'
@@ -103,7 +95,8 @@ export function drawSectorLabels(
     const fill = colors[getColorName(marks[cell.sector])];
     const bounds = inflateRect(cell, -6 * pointSize);
     const markWidth = rating ? RATING_MARK_WIDTH * pointSize : 0;
-    const fontSize = LABEL_FONT_SIZE * pointSize;
+    const fittingSize = (bounds.width - markWidth) / estimateTextWidth(label, 1);
+    const fontSize = clamp(fittingSize, MIN_FONT_SIZE * pointSize, LABEL_FONT_SIZE * pointSize);
     const lines = cell.isMissing ? [label, 'missing'] : [label];
     const lineHeight = fontSize * 1.25;
     const textWidth =

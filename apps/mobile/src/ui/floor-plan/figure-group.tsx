@@ -8,7 +8,7 @@ import type { Figure } from './figure';
 const FigureElement = memo(function FigureElement(figure: Figure) {
   if (figure.type === 'path') {
     const { type, fill = 'none', ...pathProps } = figure;
-    return <Path fill={fill} {...pathProps} />;
+    return pathProps.d === '' ? null : <Path fill={fill} {...pathProps} />;
   }
   const { type, text, font, ...textProps } = figure;
   return (

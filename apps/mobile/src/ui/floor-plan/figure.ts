@@ -82,7 +82,7 @@ export function drawHighlight(area: Rect, color: string, { pointSize }: DrawingS
     type: 'path',
     d,
     fill: color,
-    fillOpacity: 0.1,
+    fillOpacity: 0.04,
     stroke: color,
     strokeWidth: 2 * pointSize,
   };

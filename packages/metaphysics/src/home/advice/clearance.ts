@@ -95,7 +95,9 @@ export function findClearanceProblem(
   context: RoomContext,
 ): FitProblem | undefined {
   const footprint = getFootprint(piece);
-  const isInOverlappingRoom = context.neighbors.some(({ room }) => isIntersecting(room, footprint));
+  const isInOverlappingRoom = context.overlappingRooms.some((room) =>
+    isIntersecting(room, footprint),
+  );
   if (!containsRect(context.room, footprint) || isInOverlappingRoom) return 'crosses_wall';
 
   const others = context.furniture.filter(({ id }) => id !== piece.id);

@@ -34,13 +34,14 @@ function getRearGaps(piece: Furniture, slack: number): number[] {
   ].filter((gap) => gap >= 0);
 }
 
-/**
- * The positions of `piece` within the walls of `room`. They are listed clockwise from `firstSide`,
- * so that ties break the same way however the plan is turned on the page.
- */
+/** Clockwise from `firstSide`, so that ties break the same way however the plan is turned on the page. */
+export function listSidesFrom(firstSide: Side): Side[] {
+  return SIDES.map((_side, index) => getCyclicItem(SIDES, SIDES.indexOf(firstSide) + index));
+}
+
+/** The positions of `piece` within the walls of `room`. */
 export function listPositions(piece: Furniture, room: Room, firstSide: Side): Furniture[] {
-  return SIDES.flatMap((_side, index) => {
-    const backSide = getCyclicItem(SIDES, SIDES.indexOf(firstSide) + index);
+  return listSidesFrom(firstSide).flatMap((backSide) => {
     const flank = CLOCKWISE_SIDE[backSide];
     const lateralSlack = getLength(room, EDGE_AXIS[backSide]) - piece.width;
     const rearSlack = getLength(room, EDGE_AXIS[flank]) - piece.depth;

@@ -1,4 +1,4 @@
-import { isIntersecting, type Rect } from '../geometry';
+import { getIntersection, isIntersecting, type Rect } from '../geometry';
 import type { FurnitureKind } from '../plan';
 import { getFootprint } from '../shapes';
 import type { HomeAnalysis } from './analysis';
@@ -27,7 +27,7 @@ export function findPlanProblems({ plan, contexts }: HomeAnalysis): PlanProblem[
         rule: 'rooms_overlap',
         roomId: room.id,
         otherRoomId: other.id,
-        areas: [room, other],
+        areas: [getIntersection(room, other)],
       })),
   );
   const sealedRooms = [...contexts.values()]

@@ -1,20 +1,47 @@
+import { getItemAt } from '../../cycle';
 import { getAnnualStars, rateStar } from '../../flying-stars';
 import { MANSIONS } from '../../kua';
 import { RATINGS } from '../../rating';
-import { getCenter } from '../geometry';
+import { containsRect, getCenter, inflateRect, type Point, type Side } from '../geometry';
 import type { Furniture, Room } from '../plan';
 import { getSectorAt, getSideDirection } from '../sector-grid';
 import { getFootprint } from '../shapes';
 import type { HomeAnalysis, Orientation } from './analysis';
-import { LAYOUT_CHECKS, SEVERITIES } from './checks/catalog';
+import { LAYOUT_CHECKS, type Severity } from './checks/catalog';
 import type { Finding } from './checks/finding';
 import { getNatalStar } from './natal-stars';
 import { rateUsers, type UserRating } from './verdict';
 
+/** A position that fits, with the costs that do not depend on the compass. */
 export interface Candidate {
   piece: Furniture;
+  center: Point;
+  faultCounts: Record<Severity, number>;
+  /** A desk that touches no wall strands the floor around it. */
+  isFreestanding: boolean;
+}
+
+/** The candidates that share a room and a heading, and therefore their natal star and Kua ratings. */
+export interface CandidateGroup {
   room: Room;
-  findings: Finding[];
+  backSide: Side;
+  candidates: Candidate[];
+}
+
+export function createCandidate(
+  piece: Furniture,
+  room: Room,
+  findings: readonly Finding[],
+): Candidate {
+  const footprint = getFootprint(piece);
+  const faultCounts = { high: 0, medium: 0, low: 0 };
+  for (const { check } of findings) faultCounts[LAYOUT_CHECKS[check].severity] += 1;
+  return {
+    piece,
+    center: getCenter(footprint),
+    faultCounts,
+    isFreestanding: containsRect(inflateRect(room, -1), footprint),
+  };
 }
 
 export function isSamePosition(first: Furniture, second: Furniture): boolean {
@@ -66,17 +93,29 @@ function getHeadingCosts(
   ];
 }
 
+export function getNatalCost(
+  piece: Furniture,
+  room: Room,
+  orientation: Orientation,
+  chineseYear: number,
+): number {
+  return RATINGS.indexOf(getNatalStar(piece, room, orientation, chineseYear)?.rating ?? 'neutral');
+}
+
 function compareCosts(first: readonly number[], second: readonly number[]): number {
-  const index = first.findIndex((cost, costIndex) => cost !== second[costIndex]);
-  return (first[index] ?? 0) - (second[index] ?? 0);
+  for (let index = 0; index < first.length; index += 1) {
+    const difference = getItemAt(first, index) - getItemAt(second, index);
+    if (difference !== 0) return difference;
+  }
+  return 0;
 }
 
 /**
  * Sorts the candidates for `current`, best first. Costs compare in order and are never summed, so
- * no star or direction can outweigh a fault of form: form, natal stars, Kua, annual stars, effort.
+ * no star or direction can outweigh a fault of form: form, natal stars, Kua, effort, annual stars.
  */
 export function rankCandidates(
-  candidates: readonly Candidate[],
+  groups: readonly CandidateGroup[],
   current: Furniture,
   analysis: HomeAnalysis,
   orientation: Orientation,
@@ -85,25 +124,29 @@ export function rankCandidates(
   const annualStars = getAnnualStars(chineseYear);
   const priorityIds = getPriorityIds(current, analysis, orientation);
 
-  function getCosts({ piece, room, findings }: Candidate): number[] {
-    const heading = getSideDirection(orientation.facing, piece.backSide);
-    const sector = getSectorAt(orientation.grid, getCenter(getFootprint(piece)));
-    return [
-      ...SEVERITIES.map(
-        (severity) =>
-          findings.filter(({ check }) => LAYOUT_CHECKS[check].severity === severity).length,
-      ),
-      RATINGS.indexOf(getNatalStar(piece, room, orientation, chineseYear)?.rating ?? 'neutral'),
-      ...getHeadingCosts(rateUsers(piece, residents, heading), priorityIds),
-      // An annual star lasts one year, which justifies a move within a room but not to another.
-      Number(room.id !== current.roomId),
-      RATINGS.indexOf(rateStar(annualStars[sector])),
-      Number(!isSamePosition(piece, current)),
-    ];
-  }
-
-  return candidates
-    .map((candidate) => ({ candidate, costs: getCosts(candidate) }))
+  return groups
+    .flatMap(({ room, backSide, candidates }) => {
+      const userRatings = rateUsers(
+        current,
+        residents,
+        getSideDirection(orientation.facing, backSide),
+      );
+      const groupCosts = [
+        getNatalCost(current, room, orientation, chineseYear),
+        ...getHeadingCosts(userRatings, priorityIds),
+      ];
+      return candidates.map((candidate) => {
+        const { piece, center, faultCounts, isFreestanding } = candidate;
+        const costs = [faultCounts.high, faultCounts.medium, faultCounts.low].concat(groupCosts, [
+          Number(isFreestanding),
+          // An annual star lasts one year, which justifies a move within a room but not to another.
+          Number(room.id !== current.roomId),
+          RATINGS.indexOf(rateStar(annualStars[getSectorAt(orientation.grid, center)])),
+          Number(!isSamePosition(piece, current)),
+        ]);
+        return { candidate, costs };
+      });
+    })
     .sort((first, second) => compareCosts(first.costs, second.costs))
     .map(({ candidate }) => candidate);
 }

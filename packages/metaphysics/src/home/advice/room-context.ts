@@ -16,7 +16,8 @@ import {
 } from '../geometry';
 import type { Furniture, FurnitureKind, Layout, Opening, Room } from '../plan';
 import { getFootprint, getOpeningSegment } from '../shapes';
-import type { Face } from './lines';
+import { isHitByStrip, type Face } from './lines';
+import { listProjectingCorners, type ProjectingCorner } from './projecting-corners';
 
 /** An opening as seen from one room: `toward` points into that room. */
 export interface Portal extends Face {
@@ -37,11 +38,16 @@ export interface RoomContext {
   entrance?: Portal;
   /** This room's walls, cut only by doorways. */
   walls: Rect[];
-  /** The walls and tall furniture of this room and its neighbours. */
+  /** This room's walls and tall furniture. */
   blockers: Rect[];
+  /** The doorways, here or next door, that look into this room, each with what can block it. */
+  incomingViews: { doorway: Portal; blockers: Rect[] }[];
+  projectingCorners: ProjectingCorner[];
+  overlappingRooms: Room[];
 }
 
 const TALL_FURNITURE: FurnitureKind[] = ['wardrobe', 'bookcase'];
+/** Just over the 30 cm that the checks look through a wall. */
 const NEIGHBOR_DISTANCE = 31;
 
 function cutWall(room: Room, side: Side, portals: readonly Portal[]): Rect[] {
@@ -59,7 +65,7 @@ export function getSolidWalls({ room, doorways, windows }: RoomContext, side: Si
   return cutWall(room, side, [...doorways, ...windows]);
 }
 
-export function getOwnBlockers({ walls, furniture }: RoomContext): Rect[] {
+function listBlockers({ walls, furniture }: RoomContext): Rect[] {
   const tallPieces = furniture.filter(({ kind }) => TALL_FURNITURE.includes(kind));
   return [...walls, ...tallPieces.map(getFootprint)];
 }
@@ -75,6 +81,26 @@ function addPortals(context: RoomContext, opening: Opening): void {
   const list = opening.kind === 'window' ? 'windows' : 'doorways';
   context[list].push({ opening, segment, toward: inward, adjacentRoom: adjacent?.room });
   adjacent?.[list].push({ opening, segment, toward: opening.side, adjacentRoom: context.room });
+}
+
+/** Reduces the neighbours to the few features that can affect a piece in this room. */
+function addSurroundings(context: RoomContext): void {
+  const interior = inflateRect(context.room, -1);
+  const nearbyContexts = [context, ...context.neighbors];
+  const neighborRooms = context.neighbors.map(({ room }) => room);
+  context.incomingViews = nearbyContexts.flatMap((source) => {
+    const blockers =
+      source === context ? context.blockers : [...source.blockers, ...context.blockers];
+    return source.doorways
+      .filter((doorway) => isHitByStrip(interior, doorway, Infinity, blockers))
+      .map((doorway) => ({ doorway, blockers }));
+  });
+  context.projectingCorners = listProjectingCorners(
+    context.room,
+    neighborRooms,
+    nearbyContexts.flatMap(({ walls }) => walls),
+  );
+  context.overlappingRooms = neighborRooms.filter((room) => isIntersecting(room, context.room));
 }
 
 /** Breadth-first search from the front door. An unreachable room keeps `entrance` undefined. */
@@ -102,6 +128,9 @@ export function createRoomContexts(layout: Layout): Map<string, RoomContext> {
     windows: [],
     walls: [],
     blockers: [],
+    incomingViews: [],
+    projectingCorners: [],
+    overlappingRooms: [],
   }));
   const contextsById = new Map(contexts.map((context) => [context.room.id, context]));
 
@@ -117,10 +146,9 @@ export function createRoomContexts(layout: Layout): Map<string, RoomContext> {
     addPortals(getRoomContext(contextsById, opening.roomId), opening);
   for (const context of contexts) {
     context.walls = SIDES.flatMap((side) => cutWall(context.room, side, context.doorways));
+    context.blockers = listBlockers(context);
   }
-  for (const context of contexts) {
-    context.blockers = [context, ...context.neighbors].flatMap(getOwnBlockers);
-  }
+  contexts.forEach(addSurroundings);
   assignEntrances(contexts);
   return contextsById;
 }

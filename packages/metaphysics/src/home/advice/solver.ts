@@ -1,12 +1,19 @@
-import { RATINGS } from '../../rating';
 import { getArea, getDistance } from '../geometry';
 import type { Furniture, PlanRoomType } from '../plan';
 import type { HomeAnalysis, Orientation } from './analysis';
 import { checkPiece } from './checks/check-layout';
 import { findClearanceProblem } from './clearance';
 import { getNatalStar } from './natal-stars';
-import { listPositions } from './positions';
-import { isSamePosition, listConcedingIds, rankCandidates, type Candidate } from './ranking';
+import { listPositions, listSidesFrom } from './positions';
+import {
+  createCandidate,
+  getNatalCost,
+  isSamePosition,
+  listConcedingIds,
+  rankCandidates,
+  type Candidate,
+  type CandidateGroup,
+} from './ranking';
 import { getRoomContext, type RoomContext } from './room-context';
 import { judgePiece, type Verdict } from './verdict';
 import { isBlockingWalkway } from './walkways';
@@ -39,57 +46,65 @@ function canReceivePiece({ room, furniture, doorways }: RoomContext, piece: Furn
 /** The piece's own room, and the free room that the natal stars favour most (the largest on a tie). */
 function chooseRooms(
   piece: Furniture,
-  analysis: HomeAnalysis,
-  orientation: Orientation,
+  { contexts, orientation, chineseYear }: HomeAnalysis,
 ): RoomContext[] {
-  const alternatives = [...analysis.contexts.values()]
+  const [alternative] = [...contexts.values()]
     .filter((context) => canReceivePiece(context, piece))
     .map((context) => ({
       context,
-      cost: RATINGS.indexOf(
-        getNatalStar(piece, context.room, orientation, analysis.chineseYear)?.rating ?? 'neutral',
-      ),
+      cost: getNatalCost(piece, context.room, orientation, chineseYear),
     }))
     .sort(
       (first, second) =>
         first.cost - second.cost || getArea(second.context.room) - getArea(first.context.room),
     );
-  return [
-    getRoomContext(analysis.contexts, piece.roomId),
-    ...alternatives.slice(0, 1).map(({ context }) => context),
-  ];
+  return [getRoomContext(contexts, piece.roomId), ...(alternative ? [alternative.context] : [])];
+}
+
+function listCandidateGroups(
+  current: Furniture,
+  context: RoomContext,
+  { facing, grid }: Orientation,
+): CandidateGroup[] {
+  const { room } = context;
+  const candidates = [current, ...listPositions(current, room, facing.side)]
+    .filter((piece) => piece.roomId === room.id && !findClearanceProblem(piece, context))
+    .map((piece) => createCandidate(piece, room, checkPiece(piece, context, grid)));
+  return listSidesFrom(facing.side).map((backSide) => ({
+    room,
+    backSide,
+    candidates: candidates.filter(({ piece }) => piece.backSide === backSide),
+  }));
 }
 
 function isSameWall(first: Furniture, second: Furniture): boolean {
   return first.roomId === second.roomId && first.backSide === second.backSide;
 }
 
-/** Takes the best of each wall first, so that the options are real alternatives. */
+/** Prefers one option per wall, so that they are real alternatives, but never at a serious fault. */
 function pickOptions(
   ranked: readonly Candidate[],
   isWalkable: (candidate: Candidate) => boolean,
 ): Candidate[] {
   const options: Candidate[] = [];
-  for (const minDistance of [Infinity, MIN_OPTION_DISTANCE]) {
-    for (const candidate of ranked) {
-      if (options.length === SUGGESTION_COUNT) break;
+
+  function addOptions(candidates: readonly Candidate[], minDistanceOnWall: number) {
+    for (const candidate of candidates) {
+      if (options.length === SUGGESTION_COUNT) return;
       const isDuplicate = options.some(
         ({ piece }) =>
-          isSameWall(piece, candidate.piece) && getDistance(piece, candidate.piece) < minDistance,
+          isSameWall(piece, candidate.piece) &&
+          getDistance(piece, candidate.piece) < minDistanceOnWall,
       );
       if (!isDuplicate && isWalkable(candidate)) options.push(candidate);
     }
   }
-  return options.sort((first, second) => ranked.indexOf(first) - ranked.indexOf(second));
-}
 
-function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return (key) => {
-    const value = cache.get(key) ?? compute(key);
-    cache.set(key, value);
-    return value;
-  };
+  for (const candidates of [ranked.filter(({ faultCounts }) => faultCounts.high === 0), ranked]) {
+    addOptions(candidates, Infinity);
+    addOptions(candidates, MIN_OPTION_DISTANCE);
+  }
+  return options.sort((first, second) => ranked.indexOf(first) - ranked.indexOf(second));
 }
 
 /** Finds the best three positions of a bed or desk, leaving all other furniture where it is. */
@@ -97,22 +112,21 @@ export function solvePiece(analysis: HomeAnalysis, current: Furniture): Solution
   const { contexts, orientation, skewedOrientations, plan } = analysis;
 
   // Fit and form do not depend on the compass, so the three orientations share these results.
-  const listCandidates = memoize((context: RoomContext): Candidate[] =>
-    [current, ...listPositions(current, context.room, plan.facing.side)]
-      .filter((piece) => piece.roomId === context.room.id && !findClearanceProblem(piece, context))
-      .map((piece) => ({
-        piece,
-        room: context.room,
-        findings: checkPiece(piece, context, orientation.grid),
-      })),
+  const groups = chooseRooms(current, analysis).flatMap((context) =>
+    listCandidateGroups(current, context, orientation),
   );
-  const isWalkable = memoize(
-    ({ piece }: Candidate) => !isBlockingWalkway(piece, getRoomContext(contexts, piece.roomId)),
-  );
+  const walkabilityCache = new Map<Furniture, boolean>();
+
+  function isWalkable({ piece }: Candidate): boolean {
+    const result =
+      walkabilityCache.get(piece) ??
+      !isBlockingWalkway(piece, getRoomContext(contexts, piece.roomId));
+    walkabilityCache.set(piece, result);
+    return result;
+  }
 
   function findOptions(target: Orientation): Furniture[] {
-    const candidates = chooseRooms(current, analysis, target).flatMap(listCandidates);
-    return pickOptions(rankCandidates(candidates, current, analysis, target), isWalkable).map(
+    return pickOptions(rankCandidates(groups, current, analysis, target), isWalkable).map(
       ({ piece }) => piece,
     );
   }

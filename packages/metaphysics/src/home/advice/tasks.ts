@@ -11,16 +11,15 @@ import { LAYOUT_CHECKS, SEVERITIES, type LayoutCheck, type Severity } from './ch
 import { checkLayout } from './checks/check-layout';
 import { getNatalStar, type NatalStar } from './natal-stars';
 import { locateSector } from './sector-location';
+import { solvePiece } from './solver';
 import { isHeadingUnsuitable, rateUsers, type UserRating } from './verdict';
-
-type Affliction = 'taiSui' | 'suiPo' | 'threeKillings';
 
 export type TaskReason =
   | { rule: 'layout'; check: LayoutCheck; sector?: Sector }
-  | { rule: 'heading'; kind: FurnitureKind; userRatings: UserRating[] }
+  | { rule: 'heading'; pieceId: string; kind: FurnitureKind; userRatings: UserRating[] }
   | { rule: 'natal_star'; natalStar: NatalStar }
   | { rule: 'annual_star'; star: CuredStar; sector: Sector }
-  | { rule: 'affliction'; affliction: Affliction; sector: Sector };
+  | { rule: 'affliction'; sector: Sector };
 
 interface TaskDraft {
   /** Stable across edits of the plan, so that a ticked item stays ticked. */
@@ -60,7 +59,7 @@ function listPieceTasks(
     const heading = getSideDirection(orientation.facing, piece.backSide);
     const userRatings = rateUsers(piece, residents, heading);
     if (isHeadingUnsuitable(userRatings)) {
-      const reason = { rule: 'heading', kind: piece.kind, userRatings } as const;
+      const reason = { rule: 'heading', pieceId: piece.id, kind: piece.kind, userRatings } as const;
       tasks.push({ key: `heading.${piece.id}`, reason, severity: 'low', ...common });
     }
     const natalStar = getNatalStar(piece, getRoom(plan, piece.roomId), orientation, chineseYear);
@@ -74,11 +73,9 @@ function listPieceTasks(
 
 function listAnnualTasks({ plan, chineseYear }: HomeAnalysis, { grid }: Orientation): TaskDraft[] {
   const { taiSui, suiPo, threeKillings } = getAfflictions(chineseYear);
-  const afflictions: { affliction: Affliction; sector: Sector }[] = [
-    { affliction: 'taiSui', sector: taiSui.direction },
-    { affliction: 'suiPo', sector: suiPo.direction },
-    { affliction: 'threeKillings', sector: threeKillings.direction },
-  ];
+  const afflictedSectors = new Set(
+    [taiSui, suiPo, threeKillings].map(({ direction }) => direction),
+  );
 
   function createTask(
     name: string,
@@ -97,8 +94,8 @@ function listAnnualTasks({ plan, chineseYear }: HomeAnalysis, { grid }: Orientat
         sector: getAnnualStarSector(chineseYear, star),
       }),
     ),
-    ...afflictions.map((details) =>
-      createTask(details.affliction, 'low', { rule: 'affliction', ...details }),
+    ...[...afflictedSectors].map((sector) =>
+      createTask(`affliction_${sector}`, 'low', { rule: 'affliction', sector }),
     ),
   ].filter(({ roomId }) => roomId !== undefined);
 }
@@ -110,12 +107,23 @@ function listDrafts(analysis: HomeAnalysis, orientation: Orientation): Map<strin
   return new Map(drafts.map((draft) => [draft.key, draft]));
 }
 
+/** False if even the best position has an unsuitable heading: that compromise is settled. */
+function canImproveHeading(analysis: HomeAnalysis, pieceId: string): boolean {
+  const piece = analysis.plan.furniture.find(({ id }) => id === pieceId);
+  const solution = piece && solvePiece(analysis, piece);
+  const best = solution?.status === 'solved' ? solution.suggestions[0] : undefined;
+  return best !== undefined && !isHeadingUnsuitable(best.userRatings);
+}
+
 /** The to-do list: most serious first, and within one severity, free remedies before purchases. */
 export function listTasks(analysis: HomeAnalysis): HomeTask[] {
   const skewedDrafts = analysis.skewedOrientations.map((orientation) =>
     listDrafts(analysis, orientation),
   );
   return [...listDrafts(analysis, analysis.orientation).values()]
+    .filter(
+      ({ reason }) => reason.rule !== 'heading' || canImproveHeading(analysis, reason.pieceId),
+    )
     .map((task) => ({
       ...task,
       isCompassSensitive: skewedDrafts.some(

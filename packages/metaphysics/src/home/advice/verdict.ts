@@ -54,11 +54,15 @@ export function isHeadingUnsuitable(userRatings: readonly UserRating[]): boolean
   return userRatings.length > 0 && userRatings.every(({ rating }) => rating === 'caution');
 }
 
+function hasSeriousFault(findings: readonly Finding[]): boolean {
+  return findings.some(({ check }) => LAYOUT_CHECKS[check].severity === 'high');
+}
+
 function getOverallRating(
   findings: readonly Finding[],
   userRatings: readonly UserRating[],
 ): Rating {
-  if (findings.some(({ check }) => LAYOUT_CHECKS[check].severity === 'high')) return 'caution';
+  if (hasSeriousFault(findings)) return 'caution';
   const hasDrawback = findings.length > 0 || userRatings.some(({ rating }) => rating === 'caution');
   return hasDrawback ? 'neutral' : 'good';
 }

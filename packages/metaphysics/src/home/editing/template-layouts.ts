@@ -59,7 +59,7 @@ export const TEMPLATE_ROOMS: Record<PlanTemplate, RoomSpec[]> = {
       openings: [['door', 'left', 340, 80], ['window', 'top', 130, 120]],
       furniture: [['bed', 120, 0, 'top'], ['wardrobe', 250, 380, 'bottom']] },
     { type: 'bedroom', rect: [0, 440, 340, 400],
-      openings: [['door', 'right', 20, 80], ['window', 'left', 40, 120]],
+      openings: [['door', 'right', 20, 80], ['window', 'bottom', 170, 120]],
       furniture: [['bed', 0, 200, 'bottom', 100], ['desk', 200, 340, 'bottom']] },
     { type: 'hall', rect: [340, 440, 160, 400],
       openings: [['front_door', 'bottom', 30, 90], ['archway', 'top', 20, 120]] },

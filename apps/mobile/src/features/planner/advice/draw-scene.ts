@@ -1,4 +1,4 @@
-import type { Layer } from '@fsf/lore/home/layers';
+import type { Layer } from '@fsf/lore/home/layer';
 import { createRange, mapSectors, normalizeBearing } from '@fsf/metaphysics';
 import {
   CLOCKWISE_SIDE,
@@ -60,9 +60,7 @@ function drawWedges({ grid, layer }: Scene, { colors, pointSize }: DrawingStyle)
       type: 'path',
       d: formatPolygonPath([grid.centroid, ...rim]),
       fill: colors.earth,
-      fillOpacity: 0.12,
-      stroke: colors.earth,
-      strokeWidth: 0.5 * pointSize,
+      fillOpacity: 0.16,
     };
   });
 }

@@ -2,7 +2,7 @@ import { RATING_NAMES, SECTOR_NAMES, formatSector } from '@fsf/lore/names';
 import { RATINGS, getDirectionAtBearing } from '@fsf/metaphysics';
 import { getBounds, getCenter, type Rect } from '@fsf/metaphysics/home';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { FigureGroup } from '../../../ui/floor-plan/figure-group';
@@ -19,7 +19,14 @@ import { RatingMark } from '../../../ui/rating-mark';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { MIN_TARGET_SIZE, RADII, SPACING, useTheme } from '../../../ui/theme';
+import {
+  GUTTER,
+  MAX_CONTENT_WIDTH,
+  MIN_TARGET_SIZE,
+  RADII,
+  SPACING,
+  useTheme,
+} from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { drawScene, type Scene } from './draw-scene';
 
@@ -39,18 +46,22 @@ type Props = {
 };
 
 const PADDING = 12;
+const MAX_ASPECT_RATIO = 1.4;
 
-/** Fills its parent with the plan, between the direction of its top edge and a legend. */
+/** The plan at full width, between the direction of its top edge and a legend. It shrinks to fit. */
 export function PlanMap({ scene, targets = [], control }: Props) {
   const [size, setSize] = useState<Size>();
   const { plan, grid, layer } = scene;
+  const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
+  const bounds = getBounds(plan.rooms);
+  const aspectRatio = Math.min(bounds.height / bounds.width, MAX_ASPECT_RATIO);
   const topDirection = getDirectionAtBearing(grid.topBearing);
   const ratings = RATINGS.filter((rating) =>
     grid.cells.some(({ sector }) => layer.describeSector(sector).rating === rating),
   );
 
   return (
-    <Stack flex>
+    <Stack justify="center" style={styles.map}>
       <Row justify={control ? 'space-between' : 'center'} style={styles.header}>
         <Row gap="xs">
           <Icon icon={ArrowUpIcon} color="fire" size={13} strokeWidth={2.4} />
@@ -59,7 +70,7 @@ export function PlanMap({ scene, targets = [], control }: Props) {
         {control}
       </Row>
       <View
-        style={styles.canvas}
+        style={[styles.canvas, { height: contentWidth * aspectRatio + 2 * PADDING }]}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
       >
         {size && (
@@ -76,7 +87,7 @@ export function PlanMap({ scene, targets = [], control }: Props) {
         {ratings.map((rating) => (
           <Row key={rating} gap="xs">
             <RatingMark rating={rating} size={9} />
-            <Text variant="note">{RATING_NAMES[rating]}</Text>
+            <Text variant="note">{(layer.ratingNames ?? RATING_NAMES)[rating]}</Text>
           </Row>
         ))}
       </Row>
@@ -145,8 +156,9 @@ function TargetButton({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 20, zIndex: 1 },
-  canvas: { flex: 1, marginHorizontal: -PADDING },
+  map: { flexGrow: 1, flexShrink: 1 },
+  header: { minHeight: 22, zIndex: 1 },
+  canvas: { flexShrink: 1, marginHorizontal: -PADDING },
   legend: { rowGap: 0, paddingBottom: SPACING.sm },
   target: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   badge: {

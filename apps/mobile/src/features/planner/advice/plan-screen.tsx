@@ -1,11 +1,16 @@
-import { createYearLayer } from '@fsf/lore/home/layers';
+import { createYearLayer } from '@fsf/lore/home/star-layers';
 import { isIndoorRoom } from '@fsf/metaphysics/home';
 import { useIsFocused } from 'expo-router';
 import { memo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useSeeker } from '../../../data/seeker';
+import { Panel } from '../../../ui/panel';
 import { Screen } from '../../../ui/screen';
 import { Segmented } from '../../../ui/segmented';
+import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
+import { useLargeText } from '../../../ui/use-large-text';
 import { HomePlanContext, useHomePlan } from '../home-plan';
 import { SaveFailureNotice } from '../save-failure-notice';
 import { EmptyPlanScreen } from './empty-plan-screen';
@@ -23,6 +28,9 @@ const TABS = [
   { value: 'tasks', label: 'To do' },
 ] as const;
 type Tab = (typeof TABS)[number]['value'];
+
+/** Below this window height a dock would leave too little of the plan, so the screen scrolls. */
+const MIN_DOCKED_HEIGHT = 700;
 
 /** Holds the plan still while another screen covers this one, so that edits there solve nothing here. */
 export function PlanScreen() {
@@ -42,26 +50,39 @@ const PlanAdvice = memo(function PlanAdvice() {
   const { plan, analysis } = useHomePlan();
   const [tab, setTab] = useState<Tab>('bed');
   const hasDesk = plan.furniture.some(({ kind }) => kind === 'desk');
-  const { scene, targets, control, dock, dockFooter } = {
+  const { scene, targets, control, details, headline, footer } = {
     bed: usePlacementTab('bed', tab === 'bed', () => setTab(hasDesk ? 'desk' : 'tasks')),
     desk: usePlacementTab('desk', tab === 'desk', () => setTab('tasks')),
     layers: useLayersTab(),
     tasks: useTasksTab(),
   }[tab];
-  const layer = { ...createYearLayer(chart.kua, analysis.chineseYear), wedges: [] };
+  const layer = createYearLayer(chart.kua, analysis.chineseYear);
+  const isShortScreen = useWindowDimensions().height < MIN_DOCKED_HEIGHT;
+  // The to-do list keeps its dock on a short screen, because its rows point at the plan.
+  const isDocked = !useLargeText() && (!isShortScreen || tab === 'tasks');
+  const captionedFooter = footer && (
+    <>
+      {headline ? (
+        <Text variant="strong" align="center">
+          {headline}
+        </Text>
+      ) : null}
+      {footer}
+    </>
+  );
+  const content = (
+    <>
+      <SaveFailureNotice />
+      <ProblemNotice />
+      {details}
+    </>
+  );
 
   return (
     <Screen
-      isScrollable={false}
       header={<PlanNavBar />}
-      dockFooter={dockFooter}
-      dock={
-        <>
-          <SaveFailureNotice />
-          <ProblemNotice />
-          {dock}
-        </>
-      }
+      isScrollable={!isDocked}
+      {...(isDocked ? { dock: content, dockFooter: footer } : { footer: captionedFooter })}
     >
       <Segmented label="Advice" options={TABS} value={tab} onChange={setTab} />
       <PlanMap
@@ -69,6 +90,7 @@ const PlanAdvice = memo(function PlanAdvice() {
         targets={targets}
         control={control}
       />
+      {!isDocked && <Panel style={{ gap: SPACING.sm }}>{content}</Panel>}
     </Screen>
   );
 });

@@ -18,6 +18,7 @@ import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { WhyLink } from '../../../ui/why-link';
 import { useHomePlan } from '../home-plan';
+import { AskMasterButton } from './ask-master-button';
 import { CompassNote } from './compass-note';
 
 type Props = { suggestion: Suggestion; suggestions: Suggestion[] };
@@ -41,7 +42,18 @@ export function SuggestionCard({ suggestion, suggestions }: Props) {
         <Text variant="label">{caption}</Text>
         <WhyLink
           explanation={explainPlacement(suggestion, compensations, residents, analysis.chineseYear)}
-          footer={<CompassNote isSensitive={isCompassSensitive} />}
+          footer={
+            <>
+              <CompassNote isSensitive={isCompassSensitive} />
+              <AskMasterButton
+                question={
+                  piece.kind === 'bed'
+                    ? 'Which way should my bed point?'
+                    : 'Where should my desk go?'
+                }
+              />
+            </>
+          }
         />
       </Row>
       <Stack aria-live="polite">
@@ -71,6 +83,9 @@ export function SuggestionCard({ suggestion, suggestions }: Props) {
         </Text>
       ))}
       {isCompassSensitive && <CompassNote isSensitive />}
+      {plan.facing.isEstimate && (
+        <Text variant="note">Based on a rough facing. Measure it to be sure.</Text>
+      )}
     </>
   );
 }

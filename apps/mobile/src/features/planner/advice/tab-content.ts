@@ -9,6 +9,8 @@ export interface TabContent {
   scene: Partial<Scene>;
   targets?: MapTarget[];
   control?: ReactNode;
-  dock: ReactNode;
-  dockFooter?: ReactNode;
+  details: ReactNode;
+  /** The gist of `details`, repeated above the footer when `details` may be scrolled out of view. */
+  headline?: string;
+  footer?: ReactNode;
 }

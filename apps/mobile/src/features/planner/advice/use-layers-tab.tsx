@@ -43,7 +43,7 @@ export function useLayersTab(): TabContent {
       area: cell,
       onPress: () => setSector(cell.sector),
     })),
-    dock: (
+    details: (
       <Stack gap="xs" aria-live="polite" style={styles.note}>
         <Row justify="space-between" style={styles.header}>
           <Text variant="label">
@@ -55,7 +55,7 @@ export function useLayersTab(): TabContent {
         <Text color="secondary">{text}</Text>
       </Stack>
     ),
-    dockFooter: (
+    footer: (
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -86,7 +86,7 @@ export function useLayersTab(): TabContent {
 
 const styles = StyleSheet.create({
   // A constant height keeps the plan from resizing under the finger as sectors are tapped.
-  note: { minHeight: 146 },
+  note: { minHeight: 124 },
   header: { minHeight: 22, zIndex: 1 },
   chips: { marginHorizontal: -GUTTER },
   chipsContent: { gap: SPACING.sm, paddingHorizontal: GUTTER },

@@ -36,13 +36,13 @@ export function usePlacementTab(
 
   function createMessage({ title, text }: ProblemLore) {
     return {
-      dock: (
+      details: (
         <>
           <Text variant="heading">{title}</Text>
           <Text color="secondary">{text}</Text>
         </>
       ),
-      dockFooter: (
+      footer: (
         <Button label="Open the editor" onPress={() => router.push(`/planner/${homeId}/edit`)} />
       ),
     };
@@ -103,8 +103,9 @@ export function usePlacementTab(
         onPress: () => selectOption(index),
       };
     }),
-    dock: <SuggestionCard suggestion={suggestion} suggestions={suggestions} />,
-    dockFooter: (
+    headline: formatPlacement(suggestion),
+    details: <SuggestionCard suggestion={suggestion} suggestions={suggestions} />,
+    footer: (
       <Row align="stretch">
         {alternatives.length > 0 && (
           <Button

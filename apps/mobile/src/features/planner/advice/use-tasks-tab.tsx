@@ -32,7 +32,7 @@ export function useTasksTab(): TabContent {
 
   return {
     scene: { highlights: selectedTask?.areas },
-    dock: (
+    details: (
       <>
         {groups.map(({ title, items }, index) => (
           <View key={title}>

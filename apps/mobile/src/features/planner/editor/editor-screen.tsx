@@ -27,6 +27,7 @@ import { Inspector } from './inspector';
 import { SelectPanel } from './select-panel';
 import { Toolbar, type Tool } from './toolbar';
 import { useHistory } from './use-history';
+import { useSwipeBackLock } from './use-swipe-back-lock';
 import { ViewPanel } from './view-panel';
 
 /** The dock is as high without a selection as with one, so selecting never resizes the canvas. */
@@ -41,6 +42,7 @@ export function EditorScreen() {
   const [selectedId, setSelectedId] = useState<string>();
   const [tool, setTool] = useState<Tool>();
   const item = findItem(plan, selectedId);
+  useSwipeBackLock();
 
   function selectFromSheet(itemId: string) {
     setSelectedId(itemId);

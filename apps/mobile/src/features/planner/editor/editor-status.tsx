@@ -64,12 +64,7 @@ function StatusContent({ item, problems: [problem], onSelect }: Props) {
     const size = [item.room.width, item.room.height]
       .map((length) => formatLength(length, plan.unit))
       .join(' × ');
-    return (
-      <StatusText
-        title={size}
-        text="Drag the room to move it, or a round handle to move one wall."
-      />
-    );
+    return <StatusText title={size} text="Drag it to move it, or a round handle to resize it." />;
   }
   if (item)
     return (

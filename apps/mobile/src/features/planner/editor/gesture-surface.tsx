@@ -67,7 +67,7 @@ export const GestureSurface = memo(function GestureSurface({
 }: Props) {
   const { haptics } = useServices().device;
   const dragRef = useRef<Drag>(undefined);
-  const pinchRef = useRef<GestureStart>(undefined);
+  const pinchRef = useRef<GestureStart & { scale: number }>(undefined);
 
   function findHitAt(touch: Point) {
     return findHit(plan, selectedId, convertToPlanPoint(viewport, touch), viewport.pointSize);
@@ -107,19 +107,26 @@ export const GestureSurface = memo(function GestureSurface({
   function endDrag(isCompleted: boolean) {
     const drag = dragRef.current;
     dragRef.current = undefined;
-    if (isCompleted && drag?.hit && hasItemChanged(plan, drag.draft, drag.hit)) onEdit(drag.draft);
+    if (isCompleted && drag?.hit) onEdit(drag.draft);
     onPreview(undefined);
   }
 
-  // The first finger of a pinch may already have picked something up, so that drag is cancelled.
-  function startPinch(focalPoint: Point) {
-    endDrag(false);
-    pinchRef.current = { viewport, point: convertToPlanPoint(viewport, focalPoint) };
+  /** Serves the pinch and the two-finger pan, either of which may activate first. */
+  function updatePinch(focalPoint: Point, pointerCount: number, scale?: number) {
+    // When one finger lifts, the focal point jumps to the other.
+    if (pointerCount < 2) return;
+    if (!pinchRef.current) {
+      // The first finger may already have picked something up.
+      endDrag(false);
+      pinchRef.current = { viewport, point: convertToPlanPoint(viewport, focalPoint), scale: 1 };
+    }
+    const pinch = pinchRef.current;
+    pinch.scale = scale ?? pinch.scale;
+    onViewportChange(zoomViewport(pinch.viewport, pinch.scale, pinch.point, focalPoint));
   }
 
-  function updatePinch(focalPoint: Point, scale: number) {
-    const pinch = pinchRef.current;
-    if (pinch) onViewportChange(zoomViewport(pinch.viewport, scale, pinch.point, focalPoint));
+  function endPinch() {
+    pinchRef.current = undefined;
   }
 
   const tap = Gesture.Tap()
@@ -139,14 +146,19 @@ export const GestureSurface = memo(function GestureSurface({
   const pinch = Gesture.Pinch()
     .withTestId('plan-pinch')
     .runOnJS(true)
-    .onStart(({ focalX, focalY }) => startPinch({ x: focalX, y: focalY }))
-    .onUpdate(({ focalX, focalY, scale, numberOfPointers }) => {
-      // When one finger lifts, iOS moves the focal point to the other.
-      if (numberOfPointers === 2) updatePinch({ x: focalX, y: focalY }, scale);
-    });
+    .onUpdate(({ focalX, focalY, numberOfPointers, scale }) =>
+      updatePinch({ x: focalX, y: focalY }, numberOfPointers, scale),
+    )
+    .onEnd(endPinch);
+  const twoFingerPan = Gesture.Pan()
+    .runOnJS(true)
+    .minPointers(2)
+    .averageTouches(true)
+    .onUpdate((touch) => updatePinch(touch, touch.numberOfPointers))
+    .onEnd(endPinch);
 
   return (
-    <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
+    <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch, twoFingerPan), tap)}>
       <View
         accessible
         collapsable={false}

@@ -20,8 +20,14 @@ export function useHistory() {
     savePlan(target);
   }
 
+  function applyEdit(editedPlan: FloorPlan) {
+    // A move that a wall stops changes nothing, and must not cost an undo step.
+    if (JSON.stringify(editedPlan) !== JSON.stringify(plan))
+      showPlan(editedPlan, [plan, ...past], []);
+  }
+
   return {
-    applyEdit: (editedPlan: FloorPlan) => showPlan(editedPlan, [plan, ...past], []),
+    applyEdit,
     undo: previousPlan && (() => showPlan(previousPlan, earlierPlans, [plan, ...future])),
     redo: nextPlan && (() => showPlan(nextPlan, [plan, ...past], laterPlans)),
   };

@@ -5,7 +5,7 @@ import {
   formatRoomName,
   listUserNames,
 } from '@fsf/lore/home/labels';
-import { createYearLayer, listLayers } from '@fsf/lore/home/layers';
+import { listLayers } from '@fsf/lore/home/layers';
 import {
   COMPASS_SENSITIVE_TEXT,
   VERDICT_NAMES,
@@ -14,6 +14,7 @@ import {
   formatPlacement,
 } from '@fsf/lore/home/placement';
 import { explainUserRating } from '@fsf/lore/home/placement-reasons';
+import { createYearLayer } from '@fsf/lore/home/star-layers';
 import {
   NO_CHANGEOVER_DAY_TEXT,
   describeCureMove,
@@ -119,7 +120,10 @@ export function formatReport(report: Report): string {
   const featuredPieces = pieces
     .filter(({ userIds }) => userIds.length > 0)
     .map((piece) => ({ piece, userNames: listUserNames(piece, residents) }));
-  const yearLayer = { ...createYearLayer(seekerChart.kua, chineseYear), wedges: [] };
+  const yearLayer = createYearLayer(seekerChart.kua, chineseYear);
+  const otherLayers = listLayers({ seekerChart, residents, houseChart, today }).filter(
+    ({ id }) => id !== yearLayer.id,
+  );
 
   const body = [
     `<div class="brand">Feng Shui Fortune · ${formatDay(today)}</div>`,
@@ -135,7 +139,7 @@ export function formatReport(report: Report): string {
     formatPlanFigure(
       { plan, grid, layer: yearLayer, featuredPieces },
       { width: 640, height: 440 },
-      `${SECTOR_NAMES[getSideDirection(plan.facing, 'top')]} is at the top. ${yearLayer.caption}: ● good, – neutral, ▲ caution.`,
+      `${SECTOR_NAMES[getSideDirection(plan.facing, 'top')]} is at the top. ${yearLayer.caption}: ● lucky, – neutral, ▲ caution.`,
     ),
     pieces.length > 0 ? formatElement('h2', 'Beds and desks') : '',
     ...pieces.map((piece) => formatPieceItem(piece, report)),
@@ -144,13 +148,13 @@ export function formatReport(report: Report): string {
       .filter(({ status }) => status !== 'dismissed')
       .map((task) => formatTaskItem(task, report)),
     ...formatChangeover(report),
-    formatElement('h2', 'The nine sectors'),
     '<div class="layers">',
-    ...listLayers({ seekerChart, residents, houseChart, today }).map((layer) =>
+    formatElement('h2', 'The nine sectors'),
+    ...otherLayers.map((layer) =>
       formatPlanFigure(
         { plan, grid, layer },
         { width: 400, height: 330 },
-        `${layer.name} · ${layer.caption}`,
+        `${layer.name} (${layer.caption})`,
       ),
     ),
     '</div>',

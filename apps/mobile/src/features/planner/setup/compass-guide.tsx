@@ -2,6 +2,7 @@ import { normalizeBearing } from '@fsf/metaphysics';
 import type { FacingBasis } from '@fsf/metaphysics/home';
 import { averageBearings } from '@fsf/metaphysics/home/advice';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useCompassHeading } from '../../../data/compass';
 import { useServices } from '../../../services';
@@ -25,6 +26,7 @@ const READING_INSTRUCTIONS = [
   'Take one step to the left, still looking the same way.',
   'Take two steps to the right, still looking the same way.',
 ];
+const LUOPAN_SIZE = 248;
 const READING_COUNT = READING_INSTRUCTIONS.length;
 
 type Props = {
@@ -38,6 +40,8 @@ export function CompassGuide({ basis, degrees, onMeasure }: Props) {
   const { haptics } = useServices().device;
   const [readings, setReadings] = useState<number[]>();
   const isMeasuring = readings !== undefined && readings.length < READING_COUNT;
+  // At rest the dial is smaller, which keeps the fields below it in view.
+  const { height: windowHeight } = useWindowDimensions();
   const compass = useCompassHeading(isMeasuring);
 
   function takeReading(heading: number) {
@@ -51,6 +55,7 @@ export function CompassGuide({ basis, degrees, onMeasure }: Props) {
     <Stack gap="md">
       <Text color="secondary">{STANDING_INSTRUCTIONS[basis]}</Text>
       <Luopan
+        size={isMeasuring ? LUOPAN_SIZE : Math.min(LUOPAN_SIZE, windowHeight * 0.23)}
         degrees={
           compass.status === 'active' ? normalizeBearing(Math.round(compass.degrees)) : degrees
         }

@@ -14,7 +14,6 @@ import { Button } from '../../../ui/button';
 import { ChoiceChips } from '../../../ui/choice-chips';
 import { DirectionPicker } from '../../../ui/direction-picker';
 import { DiscardGuard } from '../../../ui/discard-guard';
-import { PlanThumbnail } from '../../../ui/floor-plan/plan-thumbnail';
 import { FormField } from '../../../ui/form-field';
 import { NavBar } from '../../../ui/nav-bar';
 import { Row } from '../../../ui/row';
@@ -30,18 +29,12 @@ import {
   type FacingFormInput,
   type FacingFormOutput,
 } from './facing-form-schema';
+import { FacingSideField } from './facing-side-field';
 
 const BASIS_OPTIONS = [
   { value: 'building', label: 'Street side' },
   { value: 'door', label: 'Front door' },
   { value: 'window', label: 'Main window' },
-] as const;
-
-const SIDE_OPTIONS = [
-  { value: 'top', label: 'Top' },
-  { value: 'bottom', label: 'Bottom' },
-  { value: 'left', label: 'Left' },
-  { value: 'right', label: 'Right' },
 ] as const;
 
 const PERIOD_OPTIONS = [
@@ -140,16 +133,11 @@ export function FacingForm({
       </Row>
       <Button label="I only know it roughly" variant="text" onPress={() => setIsEstimating(true)} />
       {facing.basis !== 'door' && (
-        <Row gap="lg">
-          {layout.rooms.length > 0 && <PlanThumbnail plan={layout} size={112} />}
-          <Stack flex>
-            <FormField control={control} name="facing.side">
-              {(field) => (
-                <ChoiceChips label="That side on the plan" options={SIDE_OPTIONS} {...field} />
-              )}
-            </FormField>
-          </Stack>
-        </Row>
+        <FormField control={control} name="facing.side">
+          {({ value, onChange }) => (
+            <FacingSideField layout={layout} value={value} onChange={onChange} />
+          )}
+        </FormField>
       )}
       <FormField control={control} name="periodBasis">
         {(field) => (

@@ -1,5 +1,5 @@
 import { formatBearing } from '@fsf/lore/home/labels';
-import { MOUNTAIN_CHARACTERS, SECTOR_NAMES } from '@fsf/lore/names';
+import { MOUNTAIN_CHARACTERS } from '@fsf/lore/names';
 import {
   DIRECTIONS,
   MOUNTAINS,
@@ -18,7 +18,6 @@ import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { SEAL_COLORS, useTheme } from '../../../ui/theme';
 
-const SIZE = 248;
 const VIEW_BOX = '-124 -124 248 248';
 const RADII = { rim: 114, mountains: 106, directions: 78, center: 54 };
 
@@ -57,7 +56,7 @@ const Dial = memo(function Dial({ facingMountain }: { facingMountain: Mountain |
   ].join('');
 
   return (
-    <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
+    <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
       {Object.values(RADII).map((radius) => (
         <Circle
           key={radius}
@@ -100,27 +99,32 @@ const Dial = memo(function Dial({ facingMountain }: { facingMountain: Mountain |
 });
 
 /** A compass dial with the 24 mountains, turned so that `degrees` is under the pointer at the top. */
-export function Luopan({ degrees }: { degrees: number | undefined }) {
+export function Luopan({ degrees, size }: { degrees: number | undefined; size: number }) {
   const { colors } = useTheme();
   const mountain = degrees === undefined ? undefined : getMountainAtBearing(degrees);
   const label =
     degrees === undefined ? 'Compass, no reading yet' : `Compass: ${formatBearing(degrees)}`;
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.luopan}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.luopan, { width: size, height: size }]}
+    >
       <View style={{ transform: [{ rotate: `${-(degrees ?? 0)}deg` }] }}>
         <Dial facingMountain={mountain} />
       </View>
-      <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
         <Path d="M-7-124h14L0-110z" fill={colors.fire} />
       </Svg>
       <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
-        <Text variant="row" size={30} allowFontScaling={false}>
+        <Text variant="row" size={size / 8} allowFontScaling={false}>
           {degrees === undefined ? '–' : `${degrees}°`}
         </Text>
         {mountain && (
           <Text variant="note" size={12} allowFontScaling={false}>
-            {SECTOR_NAMES[mountain.direction]} · {mountain.code}
+            {mountain.code}
           </Text>
         )}
       </Stack>
@@ -129,5 +133,5 @@ export function Luopan({ degrees }: { degrees: number | undefined }) {
 }
 
 const styles = StyleSheet.create({
-  luopan: { width: SIZE, height: SIZE, alignSelf: 'center', overflow: 'hidden' },
+  luopan: { alignSelf: 'center', overflow: 'hidden' },
 });

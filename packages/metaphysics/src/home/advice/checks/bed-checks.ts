@@ -107,10 +107,14 @@ function findMirrorOnBed(bed: Furniture, { furniture, blockers }: RoomContext): 
 function findStoveBehindHead(bed: Furniture, { room, neighbors }: RoomContext): Rect | undefined {
   const wallDistance = getDistanceToWall(getFootprint(bed), room, bed.backSide);
   if (wallDistance > 30) return undefined;
-  return neighbors
-    .flatMap(({ furniture }) => furniture.filter(({ kind }) => kind === 'stove'))
-    .map(getFootprint)
-    .find((stove) => isBehindHead(bed, stove, wallDistance + 30, 20));
+  for (const { furniture } of neighbors) {
+    const stove = furniture.find(
+      (piece) =>
+        piece.kind === 'stove' && isBehindHead(bed, getFootprint(piece), wallDistance + 30, 20),
+    );
+    if (stove) return getFootprint(stove);
+  }
+  return undefined;
 }
 
 function findBathroomBehindHead(bed: Furniture, { neighbors }: RoomContext): Rect | undefined {

@@ -2,7 +2,7 @@ import { OPPOSITE_SIDE, getCenter, getDistance, type Rect } from '../../geometry
 import type { FurnitureKind, PlanRoomType } from '../../plan';
 import { getFootprint, isIndoorRoom } from '../../shapes';
 import { getStrip, isAligned, isHitByStrip, isLineClear, type Face } from '../lines';
-import { getOwnBlockers, type Portal, type RoomContext } from '../room-context';
+import type { Portal, RoomContext } from '../room-context';
 import type { LayoutCheck } from './catalog';
 import type { Finding } from './finding';
 import { getFrontFace } from './piece-check';
@@ -97,7 +97,7 @@ function findCrampedEntrance(frontDoor: Portal, contexts: readonly RoomContext[]
 
 /** The checks that follow a line from the front door or a bathroom door, through any rooms. */
 export function checkDoors(contexts: readonly RoomContext[]): Finding[] {
-  const blockers = contexts.flatMap(getOwnBlockers);
+  const blockers = contexts.flatMap((context) => context.blockers);
   const frontDoors = contexts.flatMap(({ room, doorways }) =>
     doorways.filter(({ opening }) => opening.kind === 'front_door' && opening.roomId === room.id),
   );

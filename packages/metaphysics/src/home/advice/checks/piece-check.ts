@@ -58,11 +58,7 @@ export function findDoorwayOnto(
   context: RoomContext,
   filter: (doorway: Portal) => boolean,
 ): Rect | undefined {
-  for (const { doorways } of [context, ...context.neighbors]) {
-    const match = doorways.find(
-      (doorway) => filter(doorway) && isHitByStrip(target, doorway, length, context.blockers),
-    );
-    if (match) return match.segment;
-  }
-  return undefined;
+  return context.incomingViews.find(
+    ({ doorway, blockers }) => filter(doorway) && isHitByStrip(target, doorway, length, blockers),
+  )?.doorway.segment;
 }
