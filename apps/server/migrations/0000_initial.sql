@@ -137,5 +137,6 @@ CREATE INDEX "identities_by_user" ON "identities" USING btree ("user_id");--> st
 CREATE INDEX "images_by_user" ON "images" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "images_by_expiry" ON "images" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "records_by_seq" ON "records" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "chat_messages_by_seq" ON "records" USING btree ("user_id","seq") WHERE "records"."kind" = 'chatMessage';--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_expiry" ON "sessions" USING btree ("expires_at");

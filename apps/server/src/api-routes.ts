@@ -45,6 +45,11 @@ function registerStatusRoutes(app: App, { db, engine, identityProviders }: Depen
 }
 
 export async function registerApiRoutes(app: App, dependencies: Dependencies): Promise<void> {
+  // Browsers cache a 410 by default, which would wipe the next account to sign in there.
+  app.addHook('onRequest', (_request, reply, done) => {
+    void reply.header('cache-control', 'no-store');
+    done();
+  });
   await registerRequestRateLimit(app, dependencies.settings);
   registerStatusRoutes(app, dependencies);
   registerStoreWebhookRoute(app, dependencies);

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import * as z from 'zod';
 import type { App, Dependencies } from '../dependencies';
 import { createAttemptLimiter } from './attempt-limiter';
@@ -8,7 +9,9 @@ import { endSession } from './sessions';
 export async function registerSignInRoutes(app: App, dependencies: Dependencies): Promise<void> {
   const addressLimiter = createAttemptLimiter(dependencies, 'authRequestsPerHour');
   await app.register((scope: App, _options, done) => {
-    scope.addHook('onRequest', async (request) => addressLimiter.countAttempt(request.ip));
+    scope.addHook('onRequest', async (request) =>
+      addressLimiter.countAttempt(normalizeIP(request.ip)),
+    );
     registerPasswordRoutes(scope, dependencies);
     registerIdTokenRoutes(scope, dependencies);
     done();

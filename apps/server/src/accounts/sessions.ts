@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { SessionResponse } from '@fsf/contract/auth';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { createBatchLoader } from '../db/batch-loader';
 import type { Database, Queryable } from '../db/database';
 import { sessions } from '../db/schema';
 import { ApiError } from '../http/api-error';
@@ -46,15 +47,26 @@ export async function endSession(
   await db.delete(sessions).where(eq(sessions.tokenHash, getTokenHash(request)));
 }
 
-/** Makes every route of the scope `app` require a Bearer token, and sets `request.userId`. */
-export function requireSession(app: FastifyInstance, db: Database): void {
-  const sessionQuery = db
-    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
+function createSessionLoader(db: Database) {
+  const sessionsQuery = db
+    .select()
     .from(sessions)
     .where(
-      and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)),
+      and(
+        eq(sessions.tokenHash, sql`any(${sql.placeholder('tokenHashes')})`),
+        gt(sessions.expiresAt, sql`now()`),
+      ),
     )
-    .prepare('find_session');
+    .prepare('find_sessions');
+  return createBatchLoader(
+    (tokenHashes: readonly string[]) => sessionsQuery.execute({ tokenHashes }),
+    (session, tokenHash) => session.tokenHash === tokenHash,
+  );
+}
+
+/** Makes every route of the scope `app` require a Bearer token, and sets `request.userId`. */
+export function requireSession(app: FastifyInstance, db: Database): void {
+  const sessionLoader = createSessionLoader(db);
 
   app.decorateRequest('userId', '');
   app.addHook('onRoute', (route) => {
@@ -62,7 +74,7 @@ export function requireSession(app: FastifyInstance, db: Database): void {
   });
   app.addHook('onRequest', async (request) => {
     const tokenHash = getTokenHash(request);
-    const [session] = await sessionQuery.execute({ tokenHash });
+    const session = await sessionLoader.load(tokenHash);
     if (!session) throw new ApiError('unauthenticated');
     if (session.userId === null) throw new ApiError('account_deleted');
     request.userId = session.userId;

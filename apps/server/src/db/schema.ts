@@ -4,6 +4,7 @@ import type { RetakeReason } from '@fsf/contract/images';
 import type { HandTraits } from '@fsf/metaphysics';
 import type { RecordKind } from '@fsf/contract/records';
 import type { ReportReason } from '@fsf/contract/reports';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -103,6 +104,10 @@ export const records = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.kind, table.id] }),
     index('records_by_seq').on(table.userId, table.seq),
+    // Each chat message reads the latest few of a thread that can hold tens of thousands.
+    index('chat_messages_by_seq')
+      .on(table.userId, table.seq)
+      .where(sql`${table.kind} = 'chatMessage'`),
   ],
 );
 

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { ServerSettings } from '../services';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -10,7 +10,8 @@ export async function registerSecurityHeaders(
   settings: ServerSettings,
 ): Promise<void> {
   const origins = ["'self'", ...(settings.web?.extraOrigins ?? [])];
-  await app.register(helmet, {
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         // SQLite is WebAssembly in a worker.
@@ -30,6 +31,10 @@ export async function registerSecurityHeaders(
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
   });
+  app.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
+
   if (settings.corsOrigins) {
     await app.register(cors, {
       origin: settings.corsOrigins,

@@ -95,7 +95,8 @@ describe('deletion', () => {
 
     await phone.request('DELETE', '/account', undefined, { 'content-type': 'application/json' });
 
-    expect((await tablet.get('/entitlements')).status).toBe(410);
+    const { status, headers } = await tablet.get('/entitlements');
+    expect([status, headers.get('cache-control')]).toEqual([410, 'no-store']);
     expect((await stranger.get(`/images/${image.id}`)).status).toBe(200);
   });
 

@@ -1,7 +1,7 @@
-import type { ReadingResponse } from '@fsf/contract/readings';
+import type { Reading, ReadingResponse } from '@fsf/contract/readings';
 import type { ReadingBase, Section } from '@fsf/contract/sections';
 import { runLeasedJob } from '../allowances/leased-job';
-import type { Transaction } from '../db/database';
+import type { Queryable, Transaction } from '../db/database';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { assertAiConsent } from '../privacy/consents';
@@ -16,6 +16,16 @@ export function createDoneResponse(
 ): DoneResponse {
   const resultText = sections.map((section) => section.text).join('\n\n');
   return { status: 'done', resultText, sections, record };
+}
+
+async function getStoredReading(
+  db: Queryable,
+  userId: string,
+  readingId: string,
+): Promise<Reading> {
+  const reading = await findRecord(db, userId, 'reading', readingId);
+  if (!reading) throw new ApiError('not_found', 'This reading has been deleted.');
+  return reading;
 }
 
 /** Checks consent and allowance, generates the reading of `plan`, and keeps its record current. */
@@ -56,8 +66,11 @@ export async function runReadingPlan(
     async onReserve(tx, leaseExpiresAt) {
       await assertAiConsent(tx, userId, engine.providerName);
       await plan.onReserve?.(tx);
+      if (!draft) return;
       const pendingUntil = leaseExpiresAt.toISOString();
-      if (draft) await writeReading(tx, draft, { status: 'pending', sections: [], pendingUntil });
+      await writeReading(tx, draft, { status: 'pending', sections: [], pendingUntil });
+      // The retry of a deleted reading could be charged but not stored, so it is refused here.
+      await getStoredReading(tx, userId, readingId);
     },
     async generate() {
       const result = await plan.generate();
@@ -69,7 +82,6 @@ export async function runReadingPlan(
   });
   if (outcome.status !== 'done') return outcome;
 
-  const data = await findRecord(db, userId, 'reading', readingId);
-  if (!data) throw new ApiError('not_found', 'This reading has been deleted.');
+  const data = await getStoredReading(db, userId, readingId);
   return createDoneResponse(data.sections, { ...recordKey, data });
 }

@@ -17,6 +17,19 @@ test('a daily reading is generated once and then served from storage', async () 
   expect(generate).toHaveBeenCalledOnce();
 });
 
+test('concurrent seekers each get their own reading', async () => {
+  const birthDates = ['1975-06-15', '1984-06-15', '1990-06-15'];
+  const seekers = await Promise.all(birthDates.map((birthDate) => createSeeker({ birthDate })));
+
+  const responses = await Promise.all(
+    seekers.map((seeker) => seeker.requestReading(DAILY_REQUEST)),
+  );
+
+  expect(responses).toMatchObject(
+    birthDates.map((birthDate) => ({ body: { record: { data: { birthDate } } } })),
+  );
+});
+
 test('devices that ask at the same moment share one generation', async () => {
   const generate = vi.spyOn(services.engine, 'generate');
   const seeker = await createSeeker();

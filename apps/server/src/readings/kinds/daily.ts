@@ -3,14 +3,11 @@ import type { DailyReading, ReadingResponse } from '@fsf/contract/readings';
 import { getDailyReadingId, PROFILE_ID } from '@fsf/contract/records';
 import { pickLuckyItems } from '@fsf/lore/lucky-items';
 import { getItemAt } from '@fsf/metaphysics';
-import { and, eq, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
 import { runLeasedJob } from '../../allowances/leased-job';
-import type { Database } from '../../db/database';
-import { records } from '../../db/schema';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import { assertAiConsent } from '../../privacy/consents';
+import { prepareLoadRecord } from '../../records/record-loader';
 import { findRecord, writeRecords } from '../../records/record-store';
 import { createDoneResponse } from '../reading-pipeline';
 import { loadSeekerFacts } from '../seeker-facts';
@@ -63,43 +60,20 @@ async function generateDailyReading(
   };
 }
 
-function prepareStoredReadingQuery(db: Database) {
-  const daily = alias(records, 'daily');
-  return db
-    .select({
-      profile: sql<Profile>`${records.data}`,
-      reading: sql<DailyReading | null>`${daily.data}`,
-      readingSeq: daily.seq,
-    })
-    .from(records)
-    .leftJoin(
-      daily,
-      and(
-        eq(daily.userId, records.userId),
-        eq(daily.kind, 'dailyReading'),
-        eq(daily.id, sql.placeholder('id')),
-      ),
-    )
-    .where(
-      and(
-        eq(records.userId, sql.placeholder('userId')),
-        eq(records.kind, 'profile'),
-        eq(records.id, PROFILE_ID),
-      ),
-    )
-    .prepare('find_daily_reading');
-}
-
 /** A daily reading is generated once per seeker, date and chart, and then served from storage. */
 export function prepareDailyReading(dependencies: DailyDependencies) {
   const { db, engine } = dependencies;
-  const storedReadingQuery = prepareStoredReadingQuery(db);
+  const loadRecord = prepareLoadRecord(db);
 
   return async function getDailyReading(userId: string, date: string): Promise<ReadingResponse> {
     const id = getDailyReadingId(date);
-    const [stored] = await storedReadingQuery.execute({ userId, id });
-    if (!stored) throw new ApiError('profile_required');
-    const { profile, reading, readingSeq } = stored;
+    const [storedProfile, storedReading] = await Promise.all([
+      loadRecord(userId, 'profile', PROFILE_ID),
+      loadRecord(userId, 'dailyReading', id),
+    ]);
+    const profile = storedProfile?.data;
+    if (!profile) throw new ApiError('profile_required');
+    const reading = storedReading?.data;
     if (reading?.birthDate === profile.birthDate && reading.gender === profile.gender) {
       return createDailyResponse(reading);
     }
@@ -109,7 +83,7 @@ export function prepareDailyReading(dependencies: DailyDependencies) {
       date,
       claim: { kind: 'daily' },
       // Requests that would replace the same stored version share one generation.
-      key: `${id}:${readingSeq ?? 0}`,
+      key: `${id}:${storedReading?.seq ?? 0}`,
       request: null,
       onReserve: (tx) => assertAiConsent(tx, userId, engine.providerName),
       async generate() {

@@ -109,6 +109,20 @@ test('a reading deleted while pending does not come back', async () => {
   expect(await seeker.pullRecords('reading')).toEqual([]);
 });
 
+test('a failed reading that was deleted is not generated again', async () => {
+  const generate = vi.spyOn(services.engine, 'generate').mockRejectedValue(new Error('HTTP 529'));
+  const seeker = await createBuyer();
+  const id = randomUUID();
+  await seeker.requestReading(SPREAD_REQUEST, createKeyHeader(id));
+  await seeker.pushRows([{ kind: 'reading', id, data: null }]);
+  generate.mockClear();
+
+  const { status } = await seeker.requestReading(SPREAD_REQUEST, createKeyHeader(id));
+
+  expect(status).toBe(404);
+  expect(generate).not.toHaveBeenCalled();
+});
+
 test.each([
   ['an unknown spread', { spreadId: 'unknown' }],
   ['too few cards', { cardNumbers: [1] }],
