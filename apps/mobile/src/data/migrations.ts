@@ -13,6 +13,8 @@ export const MIGRATIONS = [
   CREATE INDEX records_by_time ON records (kind, created_at, id) WHERE data IS NOT NULL;
   CREATE INDEX records_by_subkind ON records (kind, subkind, created_at, id) WHERE data IS NOT NULL;
   CREATE INDEX records_outbox ON records (edit) WHERE edit IS NOT NULL;
+  CREATE INDEX records_by_cards ON records (kind, data ->> 'cardNumbers')
+    WHERE data ->> 'cardNumbers' IS NOT NULL;
 
   -- One row, for the account that owns this database.
   CREATE TABLE sync_state (

@@ -4,6 +4,8 @@ import { useRouter } from 'expo-router';
 import { useExportAccount } from '../../data/account-actions';
 import { getErrorMessage } from '../../data/api-error';
 import { useServices, type Ads } from '../../services';
+import { Icon } from '../../ui/icon';
+import { DownloadIcon, EyeOffIcon, ShieldIcon, TrashIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Panel } from '../../ui/panel';
 import { Section } from '../../ui/section';
@@ -20,6 +22,7 @@ export function PrivacySettings() {
     <Section title="Your data">
       <Panel isFlush>
         <ListRow
+          leading={<Icon icon={ShieldIcon} color="secondary" />}
           title="Consents"
           subtitle="AI writing and palm measurements"
           onPress={() => router.push('/settings/consents')}
@@ -27,6 +30,7 @@ export function PrivacySettings() {
         {ads && <AdPrivacyRow ads={ads} />}
         <ListRow
           hasDivider
+          leading={<Icon icon={DownloadIcon} color="secondary" />}
           title="Export my data"
           subtitle={
             exportAccount.isPending ? 'Preparing your file…' : 'Everything we hold, as one file'
@@ -35,6 +39,7 @@ export function PrivacySettings() {
         />
         <ListRow
           hasDivider
+          leading={<Icon icon={TrashIcon} color="fire" />}
           title="Delete my data"
           onPress={() => router.push('/settings/delete-account')}
         />
@@ -52,6 +57,7 @@ function AdPrivacyRow({ ads }: { ads: Ads }) {
   return (
     <ListRow
       hasDivider
+      leading={<Icon icon={EyeOffIcon} color="secondary" />}
       title="Ad privacy choices"
       onPress={() => void ads.showPrivacyOptions().catch(showError)}
     />

@@ -1,30 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
 import { useRouter } from 'expo-router';
 
-import { useEntitlements } from '../../data/entitlements';
-import { useSeeker } from '../../data/seeker';
-import { useServices } from '../../services';
+import { useManagementUrl } from '../../data/purchases';
+import { Icon } from '../../ui/icon';
+import { ExternalLinkIcon, LayersIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Panel } from '../../ui/panel';
 import { Section } from '../../ui/section';
 
 export function PurchaseSettings() {
-  const { billing } = useServices();
-  const { account } = useSeeker();
-  const { isSubscribed } = useEntitlements();
+  const managementUrl = useManagementUrl();
   const router = useRouter();
-  const { data: managementUrl } = useQuery({
-    queryKey: ['managementUrl'],
-    queryFn: () => billing.getManagementUrl(account),
-    // In the browser, this call downloads the store's SDK.
-    enabled: isSubscribed,
-  });
 
   return (
     <Section title="Purchases">
       <Panel isFlush>
         <ListRow
+          leading={<Icon icon={LayersIcon} color="secondary" />}
           title="Spreads and subscription"
           subtitle="Buy or restore"
           onPress={() => router.push('/paywall')}
@@ -32,6 +24,7 @@ export function PurchaseSettings() {
         {managementUrl && (
           <ListRow
             hasDivider
+            leading={<Icon icon={ExternalLinkIcon} color="secondary" />}
             title="Manage subscription"
             onPress={() => void openURL(managementUrl)}
           />

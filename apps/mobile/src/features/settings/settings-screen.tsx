@@ -4,6 +4,15 @@ import { useRouter } from 'expo-router';
 
 import { useSeeker } from '../../data/seeker';
 import { CharacterDisc } from '../../ui/character-disc';
+import { Icon } from '../../ui/icon';
+import {
+  BookOpenIcon,
+  CompassIcon,
+  FileTextIcon,
+  HistoryIcon,
+  LockIcon,
+  PencilIcon,
+} from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { NavBar } from '../../ui/nav-bar';
 import { Panel } from '../../ui/panel';
@@ -32,25 +41,46 @@ export function SettingsScreen() {
         />
         <ListRow
           hasDivider
+          leading={<Icon icon={PencilIcon} color="secondary" />}
           title="Edit profile"
           subtitle={`Born ${formatDay(profile.birthDate)}`}
           onPress={() => router.push('/settings/profile')}
         />
-        <ListRow hasDivider title="History" onPress={() => router.push('/history')} />
+        <ListRow
+          hasDivider
+          leading={<Icon icon={HistoryIcon} color="secondary" />}
+          title="History"
+          onPress={() => router.push('/history')}
+        />
       </Panel>
       <ReminderSettings />
       <PurchaseSettings />
       <PrivacySettings />
       <Section title="About">
         <Panel isFlush>
-          <ListRow title="Glossary" onPress={() => router.push('/glossary')} />
+          <ListRow
+            leading={<Icon icon={BookOpenIcon} color="secondary" />}
+            title="Glossary"
+            onPress={() => router.push('/glossary')}
+          />
           <ListRow
             hasDivider
+            leading={<Icon icon={CompassIcon} color="secondary" />}
             title="How we calculate"
             onPress={() => router.push('/settings/about')}
           />
-          <ListRow hasDivider title="Privacy policy" onPress={() => router.push('/privacy')} />
-          <ListRow hasDivider title="Terms" onPress={() => router.push('/terms')} />
+          <ListRow
+            hasDivider
+            leading={<Icon icon={LockIcon} color="secondary" />}
+            title="Privacy policy"
+            onPress={() => router.push('/privacy')}
+          />
+          <ListRow
+            hasDivider
+            leading={<Icon icon={FileTextIcon} color="secondary" />}
+            title="Terms"
+            onPress={() => router.push('/terms')}
+          />
         </Panel>
       </Section>
       <SignOutButton />
