@@ -24,7 +24,7 @@ export function isCuspBirth(birthDate: CalendarDay): boolean {
   return month === 2 && day >= 3 && day <= 5;
 }
 
-export interface FestivalAnimal {
+interface FestivalAnimal {
   animal: Branch;
   lunarNewYear: CalendarDay;
 }

@@ -37,7 +37,7 @@ export function getDirectionBearing(direction: Direction): number {
 }
 
 /** Turns clockwise by `stepCount` steps of 45°. */
-export function rotateDirection(direction: Direction, stepCount: number): Direction {
+function rotateDirection(direction: Direction, stepCount: number): Direction {
   return getCyclicItem(DIRECTIONS, DIRECTIONS.indexOf(direction) + stepCount);
 }
 

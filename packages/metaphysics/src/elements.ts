@@ -5,13 +5,7 @@ export const ELEMENTS = ['wood', 'fire', 'earth', 'metal', 'water'] as const;
 export type Element = (typeof ELEMENTS)[number];
 
 /** Indexed by the number of steps from source to target around the generating cycle. */
-export const ELEMENT_RELATIONS = [
-  'same',
-  'generates',
-  'controls',
-  'controlledBy',
-  'generatedBy',
-] as const;
+const ELEMENT_RELATIONS = ['same', 'generates', 'controls', 'controlledBy', 'generatedBy'] as const;
 export type ElementRelation = (typeof ELEMENT_RELATIONS)[number];
 
 /** Reads as "source <relation> target": Wood `controls` Earth. */

@@ -6,9 +6,9 @@ import { getMountain, getMountainAtBearing, type Mountain } from './mountains';
 /** One of the nine twenty-year periods. */
 export type Period = Star;
 
-export type HouseChartType = 'prosperous' | 'reversed' | 'double-facing' | 'double-sitting';
+type HouseChartType = 'prosperous' | 'reversed' | 'double-facing' | 'double-sitting';
 
-export interface HouseStars {
+interface HouseStars {
   mountain: Star;
   water: Star;
   base: Star;

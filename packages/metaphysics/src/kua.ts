@@ -7,8 +7,7 @@ export type Gender = (typeof GENDERS)[number];
 export const KUAS = [1, 2, 3, 4, 6, 7, 8, 9] as const;
 export type Kua = (typeof KUAS)[number];
 
-export const KUA_GROUPS = ['east', 'west'] as const;
-export type KuaGroup = (typeof KUA_GROUPS)[number];
+export type KuaGroup = 'east' | 'west';
 
 export const KUA_YEAR_RANGE = { min: 1900, max: 2099 };
 

@@ -15,8 +15,7 @@ export type Branch = (typeof BRANCHES)[number];
 
 export type Polarity = 'yang' | 'yin';
 
-export const BRANCH_RELATIONS = ['sixHarmony', 'trine', 'clash', 'same', 'neutral'] as const;
-export type BranchRelation = (typeof BRANCH_RELATIONS)[number];
+export type BranchRelation = 'sixHarmony' | 'trine' | 'clash' | 'same' | 'neutral';
 
 const BRANCH_ELEMENTS: Record<Branch, Element> = {
   rat: 'water',

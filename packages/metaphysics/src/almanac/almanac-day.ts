@@ -27,7 +27,7 @@ export const LUNAR_MANSIONS = [
   'legs', 'bond', 'stomach', 'mane', 'net', 'beak', 'triad',
   'well', 'ghost', 'willow', 'star', 'bow', 'wings', 'chariot',
 ] as const;
-export type LunarMansion = (typeof LUNAR_MANSIONS)[number];
+type LunarMansion = (typeof LUNAR_MANSIONS)[number];
 
 /** 1970-01-01 is a Dipper day. */
 const EPOCH_MANSION_INDEX = 7;

@@ -21,7 +21,7 @@ export const SOLAR_TERMS = [
 export type SolarTerm = (typeof SOLAR_TERMS)[number];
 
 /** Consecutive days that share a Gregorian month and a solar term. */
-export interface TermSpan {
+interface TermSpan {
   year: number;
   month: number;
   firstDay: number;

@@ -14,7 +14,7 @@ export interface DateConditions {
   homeFacing?: number;
 }
 
-export interface Participant {
+interface Participant {
   zodiac: Branch;
   /** The Four Pillars year branch, which differs from `zodiac` only for a cusp birth. */
   yearBranch: Branch;

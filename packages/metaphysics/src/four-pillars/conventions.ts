@@ -12,7 +12,7 @@ import { PILLAR_POSITIONS, type PillarPosition, type Pillars } from './positions
 const CONVENTIONS = ['lunarNewYear', 'chinaTime', 'solarTime', 'clockTime', 'dayAt23'] as const;
 export type Convention = (typeof CONVENTIONS)[number];
 
-export interface ConventionChart {
+interface ConventionChart {
   convention: Convention;
   pillars: Pillars;
   changedPositions: PillarPosition[];

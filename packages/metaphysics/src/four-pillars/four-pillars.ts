@@ -13,7 +13,7 @@ import {
 import { getSolarCorrection } from './solar-time';
 import { getOffsetAtClockTime } from './time-zone';
 
-export interface BirthMoment {
+interface BirthMoment {
   date: CalendarDay;
   /** Wall-clock `HH:mm`. If unknown, noon is assumed and there is no hour pillar. */
   time?: string | null;
@@ -23,7 +23,7 @@ export interface BirthMoment {
   longitude?: number;
 }
 
-export interface YearAndMonth {
+interface YearAndMonth {
   year: Pillar;
   month: Pillar;
 }

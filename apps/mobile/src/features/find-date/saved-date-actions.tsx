@@ -13,7 +13,6 @@ import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { BookmarkIcon, PencilIcon, TrashIcon } from '../../ui/icons';
-import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';

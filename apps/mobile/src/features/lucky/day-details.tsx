@@ -18,7 +18,6 @@ import { DAY_RATING_COLORS } from '../../ui/day-rating-colors';
 import { Icon } from '../../ui/icon';
 import { BookmarkIcon, FlagIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
 import { Panel } from '../../ui/panel';
 import { RatingChip } from '../../ui/rating-chip';
 import { Reading } from '../../ui/reading';
