@@ -1,4 +1,3 @@
-import { entitlementsResponseSchema, SUBSCRIPTION_PRODUCT_ID } from '@fsf/contract/entitlements';
 import { SPREADS } from '@fsf/lore/spreads';
 import type { Billing, BillingAccount, Product, PurchaseOutcome } from '@fsf/mobile/services';
 import { ofetch } from 'ofetch';
@@ -15,14 +14,14 @@ function getSpreadPrice(cardCount: number): string {
 }
 
 const PRODUCTS: Product[] = [
-  { productId: SUBSCRIPTION_PRODUCT_ID, price: '$4.99', period: 'month' },
+  { productId: 'subscription', price: '$4.99', period: 'month' },
   ...SPREADS.map(({ productId, cardCount }) => ({ productId, price: getSpreadPrice(cardCount) })),
 ];
 
 /** Records purchases in the dev server's sandbox store. */
 export function createSandboxBilling(apiUrl: string, promptForPayment: PaymentPrompt): Billing {
-  function postRequest({ token }: BillingAccount, path: string, body?: object) {
-    return ofetch<unknown>(path, {
+  function postRequest<Result>({ token }: BillingAccount, path: string, body?: object) {
+    return ofetch<Result>(path, {
       baseURL: apiUrl,
       method: 'POST',
       headers: { Authorization: `Bearer ${token}` },
@@ -54,8 +53,7 @@ export function createSandboxBilling(apiUrl: string, promptForPayment: PaymentPr
     async restore(account) {
       await postRequest(account, '/dev/purchases/restore');
     },
-    checkEntitlements: async (account) =>
-      entitlementsResponseSchema.parse(await postRequest(account, '/entitlements/refresh')),
+    checkEntitlements: (account) => postRequest(account, '/entitlements/refresh'),
     getManagementUrl: () => Promise.resolve(null),
   };
 }

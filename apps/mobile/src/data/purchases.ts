@@ -4,7 +4,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useServices, type PurchaseOutcome } from '../services';
 import { useClient } from './client-context';
 import { useEnsureConsent } from './consents';
-import { getCachedEntitlements, refreshEntitlements } from './entitlements';
+import { getCachedEntitlements, refreshEntitlements, useEntitlements } from './entitlements';
 import { deletePurchaseAttempts, savePurchaseAttempt } from './purchase-attempts';
 import { useSeeker } from './seeker';
 
@@ -53,10 +53,15 @@ export function useRestorePurchases() {
   });
 }
 
-/** The store's page for the seeker's subscription, once it is known to exist. */
+/** The store's page for the seeker's subscription. Only a subscriber has one. */
 export function useManagementUrl() {
+  const { isSubscribed } = useEntitlements();
   const { billing } = useServices();
   const { account } = useSeeker();
-  return useQuery({ queryKey: ['managementUrl'], queryFn: () => billing.getManagementUrl(account) })
-    .data;
+  return useQuery({
+    queryKey: ['managementUrl'],
+    queryFn: () => billing.getManagementUrl(account),
+    // In the browser, this call downloads the store's SDK.
+    enabled: isSubscribed,
+  }).data;
 }

@@ -167,7 +167,7 @@ export function OracleCardBack({ width }: { width: number }) {
 
 const styles = StyleSheet.create({
   shadow: { boxShadow: '0 3px 10px #1E232126' },
-  edge: { borderWidth: 1, borderColor: '#85807340' },
+  edge: { borderWidth: 1, borderColor: '#9C978859' },
   content: { flex: 1, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
   inscription: { position: 'absolute', top: '4.5%', alignItems: 'center' },
   numberSeal: {

@@ -37,7 +37,7 @@ export function SpreadLayout({ positions, inset = 0, renderCard }: Props) {
     Math.max(MIN_LABEL_WIDTH, cardWidth + SPACING.lg),
   );
   const cellHeight = cardWidth * CARD_HEIGHT_RATIO + LABEL_HEIGHT;
-  const labelSize = Math.min(MAX_LABEL_SIZE, cellWidth / 5.8);
+  const labelSize = Math.min(MAX_LABEL_SIZE, cellWidth / 6.2);
 
   return (
     <View
@@ -69,5 +69,5 @@ export function SpreadLayout({ positions, inset = 0, renderCard }: Props) {
 const styles = StyleSheet.create({
   layout: { alignSelf: 'center' },
   cell: { position: 'absolute', alignItems: 'center', gap: SPACING.xs },
-  label: { lineHeight: 15 },
+  label: { lineHeight: 15, paddingHorizontal: SPACING.xs },
 });

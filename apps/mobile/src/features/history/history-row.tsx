@@ -19,7 +19,7 @@ import { ListRow } from '../../ui/list-row';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { RADII, useTheme, type ColorName } from '../../ui/theme';
+import { RADII, SPACING, useTheme, type ColorName } from '../../ui/theme';
 import { getEntryDate } from './entry-date';
 
 const MAX_TITLE_LENGTH = 56;
@@ -121,7 +121,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, onDelete }: Props) {
   const { id, kind, data } = entry;
 
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.row}>
       <Stack flex>
         <ListRow
           title={title}
@@ -139,6 +139,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, onDelete }: Props) {
 });
 
 const styles = StyleSheet.create({
+  row: { marginRight: -SPACING.md },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,

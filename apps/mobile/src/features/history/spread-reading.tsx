@@ -80,6 +80,7 @@ function FinishedSpread({ id, spread, reading }: KnownSpreadProps) {
       <DrawnCards spread={spread} reading={reading} />
       {spread.positions.map((position, index) => {
         const number = getItemAt(reading.cardNumbers, index);
+        const paragraphs = getItemAt(reading.sections, index).text.split(/\n{2,}/);
         return (
           <Stack key={position.key} gap="md">
             <Divider />
@@ -88,9 +89,10 @@ function FinishedSpread({ id, spread, reading }: KnownSpreadProps) {
               <Text variant="label">{position.name}</Text>
             </Row>
             <CardHeading number={number} />
-            <Reading why={explainCardInPosition(number, position)}>
-              {getItemAt(reading.sections, index).text}
-            </Reading>
+            {paragraphs.slice(0, -1).map((paragraph, paragraphIndex) => (
+              <Reading key={paragraphIndex}>{paragraph}</Reading>
+            ))}
+            <Reading why={explainCardInPosition(number, position)}>{paragraphs.at(-1)}</Reading>
           </Stack>
         );
       })}

@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 
 import { IconButton } from '../../ui/icon-button';
 import { HistoryIcon, LayersIcon } from '../../ui/icons';
-import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { TitleBar } from '../../ui/title-bar';
 import { DailyCardFan } from './daily-card-fan';
@@ -11,14 +10,14 @@ import { SpreadList } from './spread-list';
 export function OracleScreen() {
   const router = useRouter();
   const actions = (
-    <Row gap="none">
+    <>
       <IconButton icon={LayersIcon} label="The deck" onPress={() => router.push('/deck')} />
       <IconButton icon={HistoryIcon} label="History" onPress={() => router.push('/history')} />
-    </Row>
+    </>
   );
 
   return (
-    <Screen header={<TitleBar title="Oracle" right={actions} />}>
+    <Screen header={<TitleBar title="Oracle" actions={actions} />}>
       <DailyCardFan />
       <SpreadList />
     </Screen>

@@ -54,6 +54,7 @@ export function TurnStep({ question, draw, onTurn, onRestart, ...readActionProps
   const { haptics } = useServices().device;
   const { spread, isWriting } = readActionProps;
   const { cardNumbers, turnedIndexes } = draw;
+  const isEveryCardTurned = turnedIndexes.length === cardNumbers.length;
 
   function turnAllCards() {
     haptics.playEffect('impact');
@@ -77,18 +78,20 @@ export function TurnStep({ question, draw, onTurn, onRestart, ...readActionProps
         />
       }
       footer={
-        turnedIndexes.length < cardNumbers.length ? (
-          <>
-            <Text variant="note" align="center">
-              Tap a card to turn it.
-            </Text>
-            {spread.cardCount > 1 && (
-              <Button label="Turn them all" variant="outline" onPress={turnAllCards} />
-            )}
-          </>
-        ) : (
-          <ReadAction {...readActionProps} />
-        )
+        <>
+          <Text variant="note" align="center">
+            {isEveryCardTurned ? 'Tap a card to look closer.' : 'Tap a card to turn it.'}
+          </Text>
+          {isEveryCardTurned ? (
+            <ReadAction {...readActionProps} />
+          ) : (
+            <Button
+              label={spread.cardCount > 1 ? 'Turn them all' : 'Turn it'}
+              variant="outline"
+              onPress={turnAllCards}
+            />
+          )}
+        </>
       }
     >
       <SpreadHeading title={spread.title} question={question} />
