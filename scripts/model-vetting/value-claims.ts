@@ -1,6 +1,7 @@
 import type { SeekerFacts } from '@fsf/contract/seeker-facts';
 import { OFFICER_LORE } from '@fsf/lore/almanac';
 import { formatDoubleHour } from '@fsf/lore/dates';
+import { formatGoodHours } from '@fsf/lore/day-reasons';
 import { ANIMAL_NAMES, ELEMENT_NAMES, formatSector } from '@fsf/lore/names';
 import { SOLAR_TERM_LORE } from '@fsf/lore/solar-terms';
 import { AURA_COLORS, type DayFacts } from '@fsf/metaphysics';
@@ -109,6 +110,10 @@ export const VALUE_CLAIMS: ValueClaim[] = [
   {
     fact: 'good hours',
     phrasings: [hours],
-    getTrueValues: (_, days) => days.flatMap(({ goodHours }) => goodHours.map(formatDoubleHour)),
+    getTrueValues: (_, days) =>
+      days.flatMap(({ goodHours }) => [
+        ...goodHours.map(formatDoubleHour),
+        ...formatGoodHours(goodHours).split(', '),
+      ]),
   },
 ];

@@ -14,7 +14,7 @@ function matchBestDate(activity: DateActivity): RegExp {
 }
 
 /** The fact that a reply to `FIRE_TIGER` on `SAMPLE_DATE` must state, for each kind of question. */
-export const EXPECTED_FACTS = {
+const EXPECTED_FACTS = {
   bed: /(head pointing|headboard) east/,
   desk: /(face|gaze to the) south-east/,
   badHeading: /south-west is (your least helpful|Jue Ming)/i,

@@ -59,7 +59,7 @@ export const LUCKY_ITEMS = {
 
 export type LuckyItemId = keyof typeof LUCKY_ITEMS;
 
-export function isLuckyItemId(id: string): id is LuckyItemId {
+function isLuckyItemId(id: string): id is LuckyItemId {
   return id in LUCKY_ITEMS;
 }
 
