@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
 import { Row } from './row';
@@ -22,19 +22,25 @@ export function DetailRow({ label, value, icon, iconColor, accessory }: Props) {
   return (
     <Row gap="md" align="flex-start" style={[styles.row, { borderColor: colors.hairline }]}>
       {icon && <Icon icon={icon} color={iconColor} size={20} />}
-      <Row flex wrap gap="lg" justify="space-between" style={styles.content}>
+      <View style={styles.content}>
         <Text variant="strong">{label}</Text>
         <Row style={styles.value}>
           {accessory}
           <Text>{value}</Text>
         </Row>
-      </Row>
+      </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md, borderTopWidth: 1 },
-  content: { rowGap: 2 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
+  },
   value: { maxWidth: '100%' },
 });

@@ -52,5 +52,5 @@ function PointRow({ point }: { point: ExplanationPoint }) {
 const styles = StyleSheet.create({
   point: { paddingVertical: SPACING.md, borderTopWidth: 1 },
   mark: { paddingTop: 6 },
-  heading: { rowGap: 0, zIndex: 1 },
+  heading: { zIndex: 1 },
 });

@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: 28,
     maxWidth: '100%',
-    gap: 6,
+
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.card,

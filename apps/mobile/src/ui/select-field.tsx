@@ -1,16 +1,10 @@
 import { useState } from 'react';
 
-import { Field, type FieldProps } from './field';
+import { Field } from './field';
 import { matchesQuery } from './match-query';
-import type { Option, OptionValue } from './option';
+import type { OptionValue, SingleChoiceProps } from './option';
 import { PickerButton } from './picker-button';
 import { SearchSheet } from './search-sheet';
-
-type Props<Value extends OptionValue> = FieldProps & {
-  options: readonly Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: NoInfer<Value>) => void;
-};
 
 export function SelectField<Value extends OptionValue>({
   label,
@@ -19,7 +13,7 @@ export function SelectField<Value extends OptionValue>({
   options,
   value,
   onChange,
-}: Props<Value>) {
+}: SingleChoiceProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState('');
 

@@ -25,6 +25,7 @@ export function useDragToDismiss(onDismiss: () => void) {
         resetOffset();
         if (dy > DISMISS_DISTANCE) onDismiss();
       },
+      onPanResponderTerminationRequest: () => false,
       onPanResponderTerminate: resetOffset,
     });
   }, [dragOffset, onDismiss]);

@@ -11,11 +11,13 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { RADII, useTheme } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
 import { LifeAreaCell } from './life-area-cell';
 import { LifeAreaSheet } from './life-area-sheet';
 
 export function BaguaMap({ doorDirection }: { doorDirection: Direction }) {
   const { colors } = useTheme();
+  const isList = useLargeText();
   const [openSector, setOpenSector] = useState<Sector>();
   const chineseYear = getChineseYear(useToday());
   const stars = getAnnualStars(chineseYear);
@@ -30,17 +32,20 @@ export function BaguaMap({ doorDirection }: { doorDirection: Direction }) {
             <LifeAreaCell
               sector={sector}
               star={stars[sector]}
+              hasDoor={sector === doorDirection}
               isSelected={sector === openSector}
               onPress={() => setOpenSector(sector)}
             />
           )}
         />
       </View>
-      <Row gap="xl">
-        {wall}
-        <Icon icon={ArrowDownIcon} color="fire" size={18} strokeWidth={2.2} />
-        {wall}
-      </Row>
+      {!isList && (
+        <Row gap="xl">
+          {wall}
+          <Icon icon={ArrowDownIcon} color="fire" size={18} strokeWidth={2.2} />
+          {wall}
+        </Row>
+      )}
       <Text variant="label" align="center">
         Front door, facing {formatSector(doorDirection)}
       </Text>

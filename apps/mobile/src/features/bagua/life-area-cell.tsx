@@ -42,9 +42,15 @@ const LIFE_AREA_ICONS: Record<LifeArea, IconComponent> = {
   health: SunIcon,
 };
 
-type Props = { sector: Sector; star: Star; isSelected: boolean; onPress: () => void };
+type Props = {
+  sector: Sector;
+  star: Star;
+  hasDoor: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+};
 
-export function LifeAreaCell({ sector, star, isSelected, onPress }: Props) {
+export function LifeAreaCell({ sector, star, hasDoor, isSelected, onPress }: Props) {
   const isNarrow = useIsNarrowScreen();
   const lifeArea = SECTOR_LIFE_AREAS[sector];
   const { name } = LIFE_AREA_LORE[lifeArea];
@@ -57,7 +63,7 @@ export function LifeAreaCell({ sector, star, isSelected, onPress }: Props) {
       isSelected={isSelected}
       onPress={onPress}
     >
-      <SectorHeading sector={sector} />
+      <SectorHeading sector={sector} badge={hasDoor ? 'Door' : undefined} />
       <Stack align="center" gap="sm" style={{ paddingBottom: SPACING.xs }}>
         <Icon
           icon={LIFE_AREA_ICONS[lifeArea]}

@@ -1,6 +1,6 @@
 import { explainStrengthening } from '@fsf/lore/element-reasons';
 import { ELEMENT_LORE, getElementDirections } from '@fsf/lore/elements';
-import { ELEMENT_NAMES, formatSector } from '@fsf/lore/names';
+import { ELEMENT_NAMES, capitalize, formatSector } from '@fsf/lore/names';
 import { getElementBalance, type Element, type ElementScores } from '@fsf/metaphysics';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,8 +14,7 @@ import { Stack } from '../../ui/stack';
 import { RADII, useTheme } from '../../ui/theme';
 
 function formatItems(items: string[]): string {
-  const text = items.join(', ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalize(items.join(', '));
 }
 
 export function StrengtheningAdvice({ scores }: { scores: ElementScores }) {

@@ -63,7 +63,7 @@ export function KuaResult({ input, onEdit }: { input: KuaInput; onEdit: () => vo
           Face {formatSector(bestDirection)}
         </Text>
         <Row justify="center" wrap>
-          <Text variant="note">
+          <Text variant="note" align="center">
             {yearLabel}, {input.gender} · Kua {kua} · {KUA_GROUP_NAMES[getKuaGroup(kua)]}
           </Text>
           <WhyLink explanation={explainKua(chineseYear, input.gender)} />

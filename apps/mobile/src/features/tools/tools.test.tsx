@@ -1,7 +1,9 @@
+import { getFloorPlanId, getHomeTaskId } from '@fsf/contract/floor-plan';
 import { userEvent } from '@testing-library/react-native';
 import { act, screen, within } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
+import { buildPlan } from '../../../../../packages/metaphysics/test/plans';
 import { renderApp } from '../../../test/render-app';
 import type { Compass, Heading } from '../../device/device';
 
@@ -137,4 +139,27 @@ test('an overlong crystal note is refused and kept', async () => {
 
   expect(await screen.findByText('Use 200 characters or fewer.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue(note);
+});
+
+test('deleting a home in Bagua deletes its floor plan and tasks', async () => {
+  const homeId = '3c0c6a52-8a3e-4d0b-9f6e-5b7a1d2e4f60';
+  const { device } = await renderApp(`/bagua/${homeId}`, {
+    records: [
+      { kind: 'home', id: homeId, data: { name: 'Flat', doorDirection: 'N' } },
+      { kind: 'floorPlan', id: getFloorPlanId(homeId), data: { ...buildPlan('studio'), homeId } },
+      {
+        kind: 'homeTask',
+        id: getHomeTaskId(homeId, 'a'),
+        data: { homeId, key: 'a', status: 'done' },
+      },
+    ],
+  });
+  await pressButton('Delete home');
+
+  await pressButton('Delete');
+
+  await screen.findByText('Map your home');
+  const database = await device.openDatabase(jest.fn());
+  const rows = await database.getAllAsync('SELECT kind FROM records WHERE data IS NOT NULL', []);
+  expect(rows).toEqual([{ kind: 'profile' }]);
 });
