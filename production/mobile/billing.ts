@@ -1,4 +1,3 @@
-import { entitlementsResponseSchema } from '@fsf/contract/entitlements';
 import type { Billing, Monitoring, Product, PurchaseOutcome } from '@fsf/mobile/services';
 import { ofetch } from 'ofetch';
 
@@ -60,12 +59,11 @@ export function createBilling({ apiUrl, monitoring, connectStore }: BillingOptio
     },
 
     async checkEntitlements({ token }) {
-      const body = await ofetch<unknown>(`${apiUrl}/entitlements/refresh`, {
+      await ofetch(`${apiUrl}/entitlements/refresh`, {
         method: 'POST',
         headers: { authorization: `Bearer ${token}` },
         timeout: REFRESH_TIMEOUT_MS,
       });
-      return entitlementsResponseSchema.parse(body);
     },
 
     getManagementUrl: async ({ userId }) => (await connectStore(userId)).getManagementUrl(),

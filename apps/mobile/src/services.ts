@@ -1,4 +1,3 @@
-import type { EntitlementsResponse } from '@fsf/contract/entitlements';
 import { createContext, use, type ComponentType } from 'react';
 
 import type { Device } from './device/device';
@@ -28,10 +27,10 @@ export interface Billing {
   purchase(account: BillingAccount, productId: string): Promise<PurchaseOutcome>;
   restore(account: BillingAccount): Promise<void>;
   /** Has the server re-read the store's customer. Call it after `purchase` and `restore`. */
-  checkEntitlements(account: BillingAccount): Promise<EntitlementsResponse>;
+  checkEntitlements(account: BillingAccount): Promise<void>;
   /**
-   * The store's page for cancelling the subscription, or null without one. Call it on a tap: in the
-   * browser it downloads the store's SDK.
+   * The store's page for cancelling the subscription, or null without one. In the browser this
+   * downloads the store's SDK too, so call it only for a subscriber.
    */
   getManagementUrl(account: BillingAccount): Promise<string | null>;
 }

@@ -9,16 +9,15 @@ const CANCELLATION_CODES = [
   'user_trigger_new_signin_flow',
 ];
 
+const FRAME_STYLE = { display: 'grid', alignSelf: 'center', width: 280, height: 44 };
+
 export function createAppleSignIn(servicesId: string): IdentityProvider {
   function AppleButton({ disabled, onCredential, onError }: IdentityButtonProps) {
     const [nonce] = useState(() => crypto.randomUUID());
     const uiType = useColorScheme() === 'dark' ? 'light' : 'dark';
 
     return (
-      <div
-        inert={disabled}
-        style={{ display: 'grid', alignSelf: 'center', width: 280, height: 44 }}
-      >
+      <div inert={disabled} style={FRAME_STYLE}>
         <AppleSignInButton
           uiType={uiType}
           authOptions={{

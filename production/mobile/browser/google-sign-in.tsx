@@ -15,7 +15,7 @@ export function createGoogleSignIn(clientId: string): IdentityProvider {
         <GoogleLogin
           containerProps={{ inert: disabled, style: { alignSelf: 'center' } }}
           nonce={nonce}
-          shape="pill"
+          text="continue_with"
           theme={theme}
           width={280}
           onSuccess={({ credential }) =>

@@ -9,9 +9,9 @@ export function createBrowserDevice(): Device {
   return {
     openDatabase,
     sessionStorage: {
-      read: async () => localStorage.getItem(SESSION_KEY),
-      write: async (value) => localStorage.setItem(SESSION_KEY, value),
-      clear: async () => localStorage.removeItem(SESSION_KEY),
+      read: () => Promise.resolve(localStorage.getItem(SESSION_KEY)),
+      write: (value) => Promise.resolve(localStorage.setItem(SESSION_KEY, value)),
+      clear: () => Promise.resolve(localStorage.removeItem(SESSION_KEY)),
     },
     haptics,
     photos: browserPhotos,

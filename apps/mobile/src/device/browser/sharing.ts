@@ -11,10 +11,11 @@ function downloadUrl(url: string, fileName: string): void {
 }
 
 export const sharing: Sharing = {
-  async shareTextFile({ fileName, mimeType, text }) {
+  shareTextFile({ fileName, mimeType, text }) {
     const url = URL.createObjectURL(new Blob([text], { type: mimeType }));
     downloadUrl(url, fileName);
     setTimeout(() => URL.revokeObjectURL(url), REVOKE_DELAY_MS);
+    return Promise.resolve();
   },
 
   async shareViewImage(view, fileName) {
