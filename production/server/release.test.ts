@@ -11,6 +11,7 @@ import {
 } from '../../apps/server/test/sample-data';
 import { findStoredTraces } from '../../apps/server/test/stored-traces';
 import { drawPalm } from '../../packages/vision/test/drawn-palm';
+import { drawEmptyRoom } from '../../packages/vision/test/drawn-room';
 import { prepareRelease } from './test/release';
 import { createWebhookBody } from './test/revenuecat-double';
 
@@ -78,6 +79,17 @@ test.each(['anthropic', 'openai'] as const)(
     expect(release.revenueCat.customers.has(seeker.userId)).toBe(false);
   },
 );
+
+test('the model can accept a room in which no furniture was detected', async () => {
+  const seeker = await signUp(sharedServer.url);
+  await seeker.grantConsent('ai');
+  const { body: image } = await seeker.uploadImage(await drawEmptyRoom());
+
+  const request = { kind: 'room', imageRef: image.id, inputs: { roomType: 'bedroom' } };
+  const { body } = await seeker.requestReading(request);
+
+  expect(body.status).toBe('done');
+});
 
 test('nothing reaches the model without consent', async () => {
   const seeker = await signUp(sharedServer.url);

@@ -115,6 +115,16 @@ describe.each(['anthropic', 'openai'] as const)('the %s protocol', (protocol) =>
     },
   );
 
+  test('sends the conversation for a summary', async () => {
+    const { facts } = buildChatContext({ profile: PROFILE }, DATE, '', []);
+    const turns = [{ role: 'user', text: INJECTION } as const];
+    const sections = [{ key: 'asked', title: 'You asked' }];
+
+    await engine.generateSections('chat_summary', CHART, { date: DATE, sections, facts, turns });
+
+    expect(JSON.parse(getSentPrompt().user)).toEqual({ conversation: turns });
+  });
+
   test('sends the photo and its measurements', async () => {
     await generatePalm();
 
