@@ -13,13 +13,13 @@ export interface SqlDatabase {
 }
 
 /** Holds the serialized session across launches. */
-export interface SessionStorage {
+interface SessionStorage {
   read(): Promise<string | null>;
   write(value: string): Promise<void>;
   clear(): Promise<void>;
 }
 
-export type HapticEffect = 'selection' | 'impact' | 'success';
+type HapticEffect = 'selection' | 'impact' | 'success';
 
 export interface Haptics {
   playEffect(effect: HapticEffect): void;
@@ -32,7 +32,7 @@ export interface Heading {
   needsCalibration: boolean;
 }
 
-export type HeadingSubscription = { status: 'active'; remove(): void } | { status: 'denied' };
+type HeadingSubscription = { status: 'active'; remove(): void } | { status: 'denied' };
 
 export interface Compass {
   /** Requests permission if needed. `onError` reports a sensor failure after the start. */
@@ -59,7 +59,7 @@ export interface Reminders {
   addTapListener(onTap: (route: string) => void): () => void;
 }
 
-export interface TextFile {
+interface TextFile {
   /** With its extension, such as `moving-day.ics`. */
   fileName: string;
   mimeType: 'text/calendar' | 'application/json';
