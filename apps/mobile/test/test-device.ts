@@ -28,7 +28,8 @@ export function createTestDevice(overrides: Partial<Device> = {}): Device {
     haptics: { playEffect: () => undefined },
     photos: {
       pickPhoto: async () => ({ status: 'cancelled' }),
-      openFile: async () => new Blob(),
+      readPhoto: async () => new ArrayBuffer(0),
+      uploadPhoto: () => Promise.reject(new TypeError('Network request failed')),
       deletePickedPhotos: doNothing,
       cache: { getUri: doNothing, save: doNothing, retainOnly: doNothing },
     },

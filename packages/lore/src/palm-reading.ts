@@ -4,10 +4,9 @@ import {
   PALM_LINES,
   type DerivedChart,
   type MeasuredHand,
-  type Palace,
   type PalmLine,
 } from '@fsf/metaphysics';
-import { addArticle, ELEMENT_NAMES, formatList, formatYearSign } from './names';
+import { addArticle, capitalize, ELEMENT_NAMES, formatList, formatYearSign } from './names';
 import { HAND_SHAPE_DESCRIPTIONS, PALACE_LORE, PALM_SECTIONS } from './palm';
 import {
   COURSE_MEANINGS,
@@ -22,10 +21,6 @@ function getClearLines({ traits }: MeasuredHand) {
     const trait = traits.lines[line];
     return trait ? [{ line, ...trait, ...COURSE_MEANINGS[trait.course] }] : [];
   });
-}
-
-function formatPalace(palace: Palace): string {
-  return `${PALACE_LORE[palace].name}, the palace of ${PALACE_LORE[palace].subject}`;
 }
 
 export function describeMeasurement(hand: MeasuredHand, line: PalmLine): string {
@@ -57,17 +52,12 @@ function describeOverview(chart: DerivedChart, hand: MeasuredHand): string {
 }
 
 function describeMounts(chart: DerivedChart, hand: MeasuredHand): string {
-  const endings = getClearLines(hand).map(
-    ({ line, endPalace }) => `The ${line} line leads to ${formatPalace(endPalace)}.`,
-  );
-  const ownPalace =
-    hand.kuaPalace &&
-    `As Kua ${chart.kua}, your own is ${formatPalace(hand.kuaPalace)}, ${PALACE_LORE[hand.kuaPalace].location}.`;
-  return [
-    'A line carries its qi to the palace where it ends.',
-    ...endings,
-    ...(ownPalace ? [ownPalace] : []),
-  ].join(' ');
+  const endPalaces = new Set(getClearLines(hand).map(({ endPalace }) => PALACE_LORE[endPalace]));
+  const endings = [...endPalaces].map(({ name, subject }) => `${name} (${subject})`);
+  const linesText = `Each line feeds the palace where it ends: here, ${formatList(endings)}.`;
+  if (!hand.kuaPalace) return linesText;
+  const { name, location } = PALACE_LORE[hand.kuaPalace];
+  return `${linesText} As Kua ${chart.kua}, your own palace is ${name}, ${location}.`;
 }
 
 function describeShape(
@@ -84,11 +74,8 @@ function describeShape(
 export function composePalmSections(chart: DerivedChart, hand: MeasuredHand) {
   const lines = getClearLines(hand);
   const leadingLine = lines.find(({ length }) => length === 'long') ?? getItemAt(lines, 0);
-  const headline = lines
-    .slice(0, 2)
-    .map(({ epithet }) => addArticle(epithet))
-    .join(', ')
-    .replace(/^a/, 'A');
+  const epithets = lines.slice(0, 2).map(({ epithet }) => epithet);
+  const headline = capitalize(epithets.join(', '));
   const texts = {
     overview: describeOverview(chart, hand),
     heart: describeLine(hand, 'heart'),

@@ -49,7 +49,7 @@ export function usePhotoSubmission() {
   const { photos } = useServices().device;
   const requireConsents = useRequireConsents();
   const requestReading = useRequestReading();
-  const [progress, setProgress] = useState<SubmissionProgress>();
+  const [progress, setProgress] = useState<SubmissionProgress>({ stage: 'uploading', fraction: 0 });
   const lastAttempt = useRef<Attempt>(undefined);
   const reportUploadProgress = (fraction: number) => setProgress({ stage: 'uploading', fraction });
 

@@ -1,7 +1,7 @@
 import { getElementBalance, type DerivedChart } from '../chart';
 import { getItemAt } from '../cycle';
 import { getElementRelation } from '../elements';
-import { getLuckiestSectors, getSectorsOfConcern } from '../flying-stars';
+import { getLuckiestSectors, getSectorsOfConcern, STAR_ELEMENTS } from '../flying-stars';
 import { getBestDirection } from '../kua';
 import type { Furnishing, PhotoRoomType, RoomChart, RoomPriority } from './room';
 
@@ -62,6 +62,7 @@ function getElementPriority(chart: DerivedChart, { contents, sectors }: Room): R
   const suitableSectors = sectors.filter(
     (sector) =>
       sector.starRating !== 'caution' &&
+      getElementRelation(element, STAR_ELEMENTS[sector.star]) !== 'controls' &&
       ['same', 'generates'].includes(getElementRelation(element, sector.element)),
   );
   const { sector } =

@@ -7,10 +7,10 @@ export const PHOTO_ROOM_TYPES = [
   'bedroom',
   'living_room',
   'kitchen',
-  'dining_room',
   'office',
   'bathroom',
   'entrance',
+  'dining_room',
 ] as const;
 export type PhotoRoomType = (typeof PHOTO_ROOM_TYPES)[number];
 

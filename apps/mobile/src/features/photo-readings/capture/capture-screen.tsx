@@ -20,11 +20,12 @@ import { getRetakeAdvice } from '../retake-advice';
 import { PhotoPreview } from './photo-preview';
 import { PickFailureNotice } from './pick-failure-notice';
 import { SourceButtons } from './source-buttons';
+import { SubmissionStatus } from './submission-status';
 import { SubmitFooter } from './submit-footer';
 import { usePhotoPicker } from './use-photo-picker';
 
 /** The room form is longer, and both should fit under the photo without scrolling. */
-const PREVIEW_HEIGHTS = { palm: 400, room: 240, submitting: 520 };
+const PREVIEW_HEIGHTS = { palm: 400, room: 240 };
 
 type Props = {
   kind: PhotoKind;
@@ -67,21 +68,24 @@ export function CaptureScreen({ kind, title, guide, validateFields, children }: 
     );
   }
 
+  if (pick?.status === 'picked' && submission.isPending) {
+    return (
+      <Screen header={<NavBar title={title} fallbackHref="/tools" />}>
+        <SubmissionStatus kind={kind} photo={pick.photo} progress={submission.progress} />
+      </Screen>
+    );
+  }
+
   if (pick?.status === 'picked') {
-    const { isPending, progress } = submission;
     const retakeButton = <Button label="Retake" variant="text" onPress={picker.reset} />;
     const submitForm = () => validateFields((subject) => submitPhoto(pick.photo.uri, subject));
     return (
       <Screen
-        header={<NavBar title={title} right={!isPending && retakeButton} fallbackHref="/tools" />}
-        footer={<SubmitFooter kind={kind} submission={submission} onSubmit={submitForm} />}
+        header={<NavBar title={title} right={retakeButton} fallbackHref="/tools" />}
+        footer={<SubmitFooter kind={kind} error={submission.error} onSubmit={submitForm} />}
       >
-        <PhotoPreview
-          photo={pick.photo}
-          maxHeight={PREVIEW_HEIGHTS[isPending ? 'submitting' : kind]}
-          isBeingRead={isPending && progress?.stage === 'reading'}
-        />
-        {!isPending && children}
+        <PhotoPreview photo={pick.photo} maxHeight={PREVIEW_HEIGHTS[kind]} />
+        {children}
       </Screen>
     );
   }

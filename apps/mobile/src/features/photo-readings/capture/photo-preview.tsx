@@ -9,7 +9,7 @@ import { useReducedMotion } from '../../../ui/use-reduced-motion';
 
 const SWEEP_DURATION_MS = 3200;
 
-type Props = { photo: PickedPhoto; maxHeight: number; isBeingRead: boolean };
+type Props = { photo: PickedPhoto; maxHeight: number; isBeingRead?: boolean };
 
 export function PhotoPreview({ photo: { uri, aspectRatio }, maxHeight, isBeingRead }: Props) {
   const isReducedMotion = useReducedMotion();

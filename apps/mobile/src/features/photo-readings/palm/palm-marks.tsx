@@ -13,14 +13,28 @@ import { MARK_COLORS, PhotoTag } from '../result/photo-canvas';
 export const LINE_COLORS = { heart: 'fire', head: 'water', life: 'wood', fate: 'earth' } as const;
 
 const TAG_WIDTH = 56;
+const PALACE_WIDTH = 66;
 const POINTS_PER_TOUCH_TARGET = 3;
-const TAG_OFFSET = { x: 30, y: 18 };
+/** `position` is a fraction of the line's length, and `offset` is in points away from the thumb. */
+const TAG_PLACEMENTS = {
+  heart: { position: 0, offset: 30 },
+  head: { position: 1, offset: 30 },
+  life: { position: 0.7, offset: -30 },
+  fate: { position: 0, offset: 30 },
+};
 
-function getTargetStyle({ x, y }: PhotoPoint, width = MIN_TARGET_SIZE): ViewStyle {
+/** Centers a touch target on a point, or as near as it fits in a square of `viewSize`. */
+function getTargetStyle(
+  { x, y }: PhotoPoint,
+  viewSize: number,
+  width = MIN_TARGET_SIZE,
+): ViewStyle {
+  const getStart = (center: number, length: number) =>
+    Math.min(viewSize - length, Math.max(0, center - length / 2));
   return {
     position: 'absolute',
-    left: x - width / 2,
-    top: y - MIN_TARGET_SIZE / 2,
+    left: getStart(x, width),
+    top: getStart(y, MIN_TARGET_SIZE),
     width,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
@@ -28,26 +42,26 @@ function getTargetStyle({ x, y }: PhotoPoint, width = MIN_TARGET_SIZE): ViewStyl
   };
 }
 
+type TargetProps = { viewSize: number; onPress: () => void };
 type LineProps = { line: PalmLine; points: PhotoPoint[] };
 
 export function LineStroke({ line, points, isDimmed }: LineProps & { isDimmed: boolean }) {
   const coordinates = points.flatMap(({ x, y }) => [x, y]).join();
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round" opacity={isDimmed ? 0.35 : 1}>
-      <Polyline points={coordinates} stroke={MARK_COLORS.shade} strokeWidth={5} />
+      <Polyline
+        points={coordinates}
+        stroke={MARK_COLORS.shade}
+        strokeWidth={5}
+        strokeOpacity={0.6}
+      />
       <Polyline points={coordinates} stroke={DARK_COLORS[LINE_COLORS[line]]} strokeWidth={3} />
     </G>
   );
 }
 
 /** Makes the whole line tappable. Assistive technology uses `LineTag` instead. */
-export function LineTouchTargets({
-  points,
-  onPress,
-}: {
-  points: PhotoPoint[];
-  onPress: () => void;
-}) {
+export function LineTouchTargets({ points, viewSize, onPress }: LineProps & TargetProps) {
   return points
     .filter((_, index) => index % POINTS_PER_TOUCH_TARGET === 0)
     .map((point, index) => (
@@ -56,43 +70,39 @@ export function LineTouchTargets({
         accessible={false}
         tabIndex={-1}
         onPress={onPress}
-        style={getTargetStyle(point)}
+        style={getTargetStyle(point, viewSize)}
       />
     ));
 }
 
-/** Sits just past one end of its line, inside a view of `side` points. */
-export function LineTag({
-  line,
-  points,
-  side,
-  onPress,
-}: LineProps & { side: number; onPress: () => void }) {
-  // The head and life lines start together, and the other two end in the crowded upper palm.
-  const inwardPoints = line === 'head' || line === 'life' ? [...points].reverse() : points;
-  const anchor = getItemAt(inwardPoints, 0);
-  const neighbor = getItemAt(inwardPoints, 2);
-  const angle = Math.atan2(anchor.y - neighbor.y, anchor.x - neighbor.x);
-  const clampToView = (value: number) =>
-    Math.min(side - TAG_WIDTH / 2, Math.max(TAG_WIDTH / 2, value));
-  const center = {
-    x: clampToView(anchor.x + TAG_OFFSET.x * Math.cos(angle)),
-    y: clampToView(anchor.y + TAG_OFFSET.y * Math.sin(angle)),
-  };
+type TagProps = LineProps & TargetProps & { isThumbOnLeft: boolean };
+
+export function LineTag({ line, points, isThumbOnLeft, viewSize, onPress }: TagProps) {
+  const { position, offset } = TAG_PLACEMENTS[line];
+  const anchor = getItemAt(points, Math.round((points.length - 1) * position));
+  const center = { ...anchor, x: anchor.x + (isThumbOnLeft ? offset : -offset) };
   const { name } = PALM_LINE_LORE[line];
   return (
-    <Touchable label={`${name} line`} onPress={onPress} style={getTargetStyle(center, TAG_WIDTH)}>
+    <Touchable
+      label={`${name} line`}
+      onPress={onPress}
+      style={getTargetStyle(center, viewSize, TAG_WIDTH)}
+    >
       <PhotoTag label={name} color={DARK_COLORS[LINE_COLORS[line]]} />
     </Touchable>
   );
 }
 
-type PalaceProps = { palace: Palace; point: PhotoPoint; isSelected: boolean; onPress: () => void };
+type PalaceProps = TargetProps & { palace: Palace; point: PhotoPoint; isSelected: boolean };
 
-export function PalaceMark({ palace, point, isSelected, onPress }: PalaceProps) {
+export function PalaceMark({ palace, point, isSelected, viewSize, onPress }: PalaceProps) {
   const { name, character } = PALACE_LORE[palace];
   return (
-    <Touchable label={`${name} palace`} onPress={onPress} style={getTargetStyle(point, 72)}>
+    <Touchable
+      label={`${name} palace`}
+      onPress={onPress}
+      style={getTargetStyle(point, viewSize, PALACE_WIDTH)}
+    >
       <View
         style={[styles.disc, { backgroundColor: isSelected ? SEAL_COLORS.red : MARK_COLORS.shade }]}
       >

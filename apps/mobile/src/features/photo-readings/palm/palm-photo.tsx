@@ -24,22 +24,18 @@ type Props = {
 
 export function PalmPhoto(props: Props) {
   return (
-    <PhotoCanvas aspectRatio={1}>{(side) => <MarkedPalm {...props} side={side} />}</PhotoCanvas>
+    <PhotoCanvas aspectRatio={1}>{(size) => <MarkedPalm {...props} size={size} />}</PhotoCanvas>
   );
 }
 
-function MarkedPalm({
-  uri,
-  facts: { overlay, traits },
-  layer,
-  selection,
-  onSelect,
-  side,
-}: Props & { side: number }) {
-  const { photoStyle, projectPoint } = getPalmViewport(overlay, side);
+function MarkedPalm({ uri, facts, layer, selection, onSelect, size }: Props & { size: number }) {
+  const { overlay, traits } = facts;
+  const { photoStyle, projectPoint } = getPalmViewport(overlay, size);
   const lines = PALM_LINES.flatMap((line) => {
     const points = overlay.lines[line]?.map(projectPoint);
-    return points ? [{ line, points, onPress: () => onSelect({ section: line }) }] : [];
+    return points
+      ? [{ line, points, viewSize: size, onPress: () => onSelect({ section: line }) }]
+      : [];
   });
   const isDimmed = (line: PalmLine) =>
     layer === 'mounts' || (selection !== undefined && selection.section !== line);
@@ -54,18 +50,18 @@ function MarkedPalm({
           style={photoStyle}
         />
       )}
-      <Svg aria-hidden width={side} height={side} style={StyleSheet.absoluteFill}>
+      <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
         {lines.map(({ line, points }) => (
           <LineStroke key={line} line={line} points={points} isDimmed={isDimmed(line)} />
         ))}
       </Svg>
       {layer === 'lines' ? (
         <>
-          {lines.map(({ line, ...props }) => (
-            <LineTouchTargets key={line} {...props} />
+          {lines.map((props) => (
+            <LineTouchTargets key={props.line} {...props} />
           ))}
           {lines.map((props) => (
-            <LineTag key={props.line} {...props} side={side} />
+            <LineTag key={props.line} {...props} isThumbOnLeft={facts.side === 'left'} />
           ))}
           <Touchable onPress={() => onSelect({ section: 'shape' })} style={styles.shapeTag}>
             <PhotoTag
@@ -78,6 +74,7 @@ function MarkedPalm({
           <PalaceMark
             key={palace}
             palace={palace}
+            viewSize={size}
             point={projectPoint(overlay.palaces[palace])}
             isSelected={selection?.section === 'mounts' && selection.palace === palace}
             onPress={() => onSelect({ section: 'mounts', palace })}

@@ -27,7 +27,10 @@ export function UnfinishedReading({ kind, title, id, reading }: Props) {
       ) : (
         <EmptyState
           icon={CameraIcon}
-          {...(advice || { title: 'This reading isn’t here', text: 'It may have been deleted.' })}
+          {...(advice || {
+            title: 'This reading isn’t here',
+            text: 'It was deleted, or replaced by a corrected one in History.',
+          })}
           action={`Read a ${kind}`}
           onPress={() => router.replace(`/${kind}`)}
         />

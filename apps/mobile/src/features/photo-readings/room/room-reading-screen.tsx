@@ -17,7 +17,6 @@ import { PencilIcon } from '../../../ui/icons';
 import { Reading } from '../../../ui/reading';
 import { Section } from '../../../ui/section';
 import { Sheet } from '../../../ui/sheet';
-import { Text } from '../../../ui/text';
 import { WhyLink } from '../../../ui/why-link';
 import { getSection, ReadingFrame } from '../result/reading-frame';
 import { UnfinishedReading } from '../result/unfinished-reading';
@@ -85,9 +84,8 @@ function RoomReading({ id, reading, facts, correction }: Props) {
       >
         <RoomPriorities sections={sections} />
       </Section>
-      <Section title={`The nine sectors in ${facts.year}`}>
+      <Section title="The nine sectors">
         <RoomSectors facts={facts} onSelect={setOpenSector} />
-        <Text variant="note">South is at the top. Tap a sector for what to place there.</Text>
       </Section>
       <Section title={paletteSection.title}>
         <PaletteBar palette={facts.contents.palette} />

@@ -1,8 +1,10 @@
 import type { RoomFacts } from '@fsf/contract/room';
 import { LIFE_AREA_LORE } from '@fsf/lore/bagua';
+import { formatDayRange } from '@fsf/lore/dates';
 import { ELEMENT_NAMES, SECTOR_NAMES } from '@fsf/lore/names';
 import { STAR_RATING_NAMES } from '@fsf/lore/stars';
 import {
+  getChineseYearRange,
   getItemAt,
   SECTOR_LIFE_AREAS,
   SECTORS,
@@ -11,15 +13,18 @@ import {
 } from '@fsf/metaphysics';
 
 import { GridCell } from '../../../ui/grid-cell';
+import { Icon } from '../../../ui/icon';
+import { CameraIcon } from '../../../ui/icons';
 import { NineGrid } from '../../../ui/nine-grid';
 import { RatingLabel } from '../../../ui/rating-label';
+import { Row } from '../../../ui/row';
 import { SectorHeading } from '../../../ui/sector-heading';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 
 type Props = { facts: RoomFacts; onSelect: (sector: RoomSector) => void };
 
-export function RoomSectors({ facts: { sectors, view }, onSelect }: Props) {
+export function RoomSectors({ facts: { sectors, view, year }, onSelect }: Props) {
   function renderCell(sector: Sector) {
     const roomSector = getItemAt(sectors, SECTORS.indexOf(sector));
     const { element, star, starRating } = roomSector;
@@ -32,9 +37,12 @@ export function RoomSectors({ facts: { sectors, view }, onSelect }: Props) {
         rating={starRating}
         onPress={() => onSelect(roomSector)}
       >
-        <SectorHeading sector={sector} badge={isInView ? 'In photo' : undefined} />
-        <Stack>
-          <Text variant="row" size={18}>
+        <Row justify="space-between">
+          <SectorHeading sector={sector} />
+          {isInView && <Icon icon={CameraIcon} size={18} />}
+        </Row>
+        <Stack align="center">
+          <Text variant="row" size={18} align="center">
             {lifeArea}
           </Text>
           <Text variant="note">{`${ELEMENT_NAMES[element]} · star ${star}`}</Text>
@@ -44,5 +52,14 @@ export function RoomSectors({ facts: { sectors, view }, onSelect }: Props) {
     );
   }
 
-  return <NineGrid renderCell={renderCell} />;
+  return (
+    <>
+      <Text color="secondary">Tap a sector for what to place there.</Text>
+      <NineGrid renderCell={renderCell} />
+      <Stack>
+        <Text variant="note">{`South is at the top. Stars for ${formatDayRange(getChineseYearRange(year))}.`}</Text>
+        {view.length > 0 && <Text variant="note">A camera marks each sector in your photo.</Text>}
+      </Stack>
+    </>
+  );
 }
