@@ -18,6 +18,7 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['*/mobile/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{js,mjs,cjs,ts,tsx}'],
     extends: [typescriptEslint.configs.strict],

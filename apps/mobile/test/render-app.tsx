@@ -1,6 +1,6 @@
 import type { Profile } from '@fsf/contract/profile';
 import { PROFILE_ID } from '@fsf/contract/records';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, renderRouter } from 'expo-router/testing-library';
 
 import { createDatabase } from '../src/data/database';
 import { setOwner, writeServerRows } from '../src/data/sync-store';
@@ -61,5 +61,7 @@ export async function renderApp(initialUrl: string, options: RenderOptions = {})
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
+  // Start-up is a chain of promises, which an async act() runs to its end.
+  await act(async () => undefined);
   return services;
 }
