@@ -34,7 +34,7 @@ export function ConfirmDialog({
   return (
     <Overlay isOpen={isOpen} label={title} justify="center" onClose={onCancel}>
       <View style={[styles.dialog, { backgroundColor: colors.card }]}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <Text variant="heading">{title}</Text>
           <Text color="secondary">{message}</Text>
           <Stack gap="xs" style={styles.actions}>

@@ -3,7 +3,7 @@ import { Newsreader_400Regular_Italic } from '@expo-google-fonts/newsreader/400R
 import { Newsreader_500Medium } from '@expo-google-fonts/newsreader/500Medium';
 import { SourceSans3_400Regular } from '@expo-google-fonts/source-sans-3/400Regular';
 import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
-import { useFonts } from 'expo-font';
+import { useFonts, type FontSource } from 'expo-font';
 
 export const FONTS = {
   serif: 'Newsreader_400Regular',
@@ -22,7 +22,7 @@ export function useAppFonts(): boolean {
     [FONTS.serifMedium]: Newsreader_500Medium,
     [FONTS.sans]: SourceSans3_400Regular,
     [FONTS.sansSemiBold]: SourceSans3_600SemiBold,
-    [FONTS.characters]: require('../../assets/generated/noto-serif-sc-subset.ttf'),
+    [FONTS.characters]: require('../../assets/generated/noto-serif-sc-subset.ttf') as FontSource,
   });
   return isLoaded || error !== null;
 }

@@ -31,13 +31,14 @@ export function Overlay({ isOpen, label, justify, onClose, children }: Props) {
         onAccessibilityEscape={onClose}
         style={[styles.scrim, { justifyContent: justify, paddingTop: insets.top + SPACING.xl }]}
       >
+        {children}
+        {/* It comes last so that keyboard focus starts in the content. */}
         <Pressable
           accessible={false}
           tabIndex={-1}
           onPress={onClose}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
-        {children}
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -45,4 +46,5 @@ export function Overlay({ isOpen, label, justify, onClose, children }: Props) {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: SCRIM_COLOR },
+  backdrop: { zIndex: -1 },
 });
