@@ -192,3 +192,22 @@ test('a home from the Bagua tool grows a plan, after a bad bearing is corrected'
 
   await expect(getButton(page, /^Canal flat/)).toContainText('4 rooms · door faces south');
 });
+
+test('a corrected facing changes the advice, and the home can then be deleted', async ({
+  page,
+  createSeeker,
+}) => {
+  await openHome(page, await createSeeker(KUA_1_PROFILE), buildPlan(600));
+  await tapButtons(page, 'Home details and report', /^Facing, year and name/);
+  await getField(page, 'Degrees').fill('315');
+  await tapButtons(page, 'Save');
+  await expect(getVisibleText(page, 'North-west, 315° (NW2)')).toBeVisible();
+  await tapButtons(page, 'Back');
+  await expect(
+    page.getByRole('heading', { name: 'Headboard on the south-east wall' }),
+  ).toBeVisible();
+
+  await tapButtons(page, 'Home details and report', 'Delete this home', 'Delete home');
+
+  await expect(getVisibleText(page, 'Which is closest to your home?')).toBeVisible();
+});

@@ -90,5 +90,6 @@ export function listLayers({ seekerChart, residents, houseChart, today }: LayerS
     ...(houseChart ? [createHouseLayer(houseChart, chineseYear)] : []),
     createYearLayer(seekerChart.kua, chineseYear),
     createMonthLayer(seekerChart.kua, today),
+    createAfflictionLayer(chineseYear),
   ];
 }

@@ -35,11 +35,9 @@ export function formatPlacement({ piece, heading }: Verdict): string {
     : `Sit facing ${formatSector(heading)}`;
 }
 
-/** For the middle of a line: "head to the west" or "facing east". */
+/** For the middle of a line: "head west" or "facing east". */
 export function formatHeading({ piece, heading }: Verdict): string {
-  return piece.kind === 'bed'
-    ? `head to the ${formatSector(heading)}`
-    : `facing ${formatSector(heading)}`;
+  return piece.kind === 'bed' ? `head ${formatSector(heading)}` : `facing ${formatSector(heading)}`;
 }
 
 /** One sentence on the form of a position: its most serious fault, or that it has none. */

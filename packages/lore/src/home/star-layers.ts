@@ -108,7 +108,7 @@ export function createAfflictionLayer(chineseYear: number): Layer {
   return {
     id: 'afflictions',
     name: 'Afflictions',
-    caption: 'Shaded: undisturbed until 3 February',
+    caption: 'Shaded: no building work this year',
     wedges: [...new Set([taiSui, suiPo, ...threeKillings.mountains])],
     describeSector(sector) {
       const { names, advice, explanation } = describeSectorAfflictions(sector, chineseYear);
@@ -144,7 +144,7 @@ export function createMonthLayer(kua: Kua, today: CalendarDay): Layer {
       return {
         ...note,
         title: `${note.title} and Three Killings`,
-        text: `${note.text} Leave the walls alone this month.`,
+        text: `${note.text} Leave the walls in the shaded areas alone this month.`,
       };
     },
     wedges: getThreeKillings(pillar.branch).branches.map(getBranchMountain),

@@ -31,32 +31,32 @@ export const NO_CHANGEOVER_DAY_TEXT =
 /** The object that follows each annual star round the home, and the task of placing it. */
 const STAR_CURES: Record<CuredStar, { name: string; action: string; reason: string }> = {
   5: {
-    name: 'Solid metal',
+    name: 'solid metal',
     action: 'Stand a solid metal object here, such as a heavy pan, and keep the area quiet.',
     reason: 'Metal draws the strength out of this Earth star.',
   },
   2: {
-    name: 'Something brass',
+    name: 'something brass',
     action: 'Set something brass here, such as old keys, and take candles away.',
     reason: 'Metal drains this Earth star, and Fire would feed it.',
   },
   3: {
-    name: 'A red cushion',
-    action: 'Move a red cushion or cloth here.',
+    name: 'something red',
+    action: 'Move something red here, such as a bowl or a vase.',
     reason: 'Red is Fire, which gently uses up this Wood star.',
   },
   7: {
-    name: 'Still water',
+    name: 'still water',
     action: 'Keep a glass of still water here.',
     reason: 'Water takes the edge off this Metal star.',
   },
   9: {
-    name: 'A bright lamp',
+    name: 'a bright lamp',
     action: 'Move a bright lamp here, and use it in the evenings.',
     reason: 'Light and company bring out this Fire star.',
   },
   8: {
-    name: 'A smooth stone',
+    name: 'a smooth stone',
     action: 'Put a smooth stone here, in good light.',
     reason: 'Stone and light both strengthen this Earth star.',
   },
@@ -157,7 +157,7 @@ function formatCureRoute({ star, from, to }: CureMove, layout: Layout): string {
 
 export function describeCureMove(move: CureMove, layout: Layout): { title: string; text: string } {
   return {
-    title: `${STAR_CURES[move.star].name}, for star ${move.star}`,
+    title: `Star ${move.star}: ${STAR_CURES[move.star].name}`,
     text: formatCureRoute(move, layout),
   };
 }

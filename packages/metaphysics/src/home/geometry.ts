@@ -38,7 +38,7 @@ export const OPPOSITE_SIDE: Record<Side, Side> = {
 /** Degrees clockwise from the top of the drawing. */
 export const SIDE_ANGLE: Record<Side, number> = { top: 0, right: 90, bottom: 180, left: 270 };
 
-export const SIDE_VECTOR: Record<Side, Point> = {
+const SIDE_VECTOR: Record<Side, Point> = {
   top: { x: 0, y: -1 },
   right: { x: 1, y: 0 },
   bottom: { x: 0, y: 1 },

@@ -35,7 +35,7 @@ export const FACING_BASES = ['building', 'door', 'window'] as const;
 export type FacingBasis = (typeof FACING_BASES)[number];
 
 export const PERIOD_BASES = ['completion', 'move_in'] as const;
-export type PeriodBasis = (typeof PERIOD_BASES)[number];
+type PeriodBasis = (typeof PERIOD_BASES)[number];
 
 export const LENGTH_UNITS = ['meters', 'feet'] as const;
 export type LengthUnit = (typeof LENGTH_UNITS)[number];

@@ -27,6 +27,12 @@ test('the notch of an L-shaped home is missing', () => {
   expect(cells.filter(({ isMissing }) => isMissing).map(({ sector }) => sector)).toEqual(['SW']);
 });
 
+test('the L-shaped template has a missing corner', () => {
+  const { cells } = createSectorGrid(buildPlan('l_shaped'));
+
+  expect(cells.find(({ sector }) => sector === 'SW')?.isMissing).toBe(true);
+});
+
 test.each<[string, RoomSpec]>([
   ['a projection under half its wall', { type: 'study', rect: [0, -300, 440, 300] }],
   ['a balcony', { type: 'balcony', rect: [0, -300, 900, 300] }],

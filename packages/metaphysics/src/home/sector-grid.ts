@@ -23,7 +23,7 @@ import {
 import type { Facing, FloorPlan } from './plan';
 import { isIndoorRoom } from './shapes';
 
-export interface SectorCell extends Rect {
+interface SectorCell extends Rect {
   sector: Sector;
   /** True if over a third of an outer cell lies outside the home. */
   isMissing: boolean;
@@ -40,7 +40,7 @@ export interface SectorGrid {
 
 const CELL_OFFSETS = [-1, 0, 1];
 
-export function getSideBearing(facing: Facing, side: Side): number {
+function getSideBearing(facing: Facing, side: Side): number {
   return normalizeBearing(facing.degrees + (SIDE_ANGLE[side] - SIDE_ANGLE[facing.side]));
 }
 

@@ -18,7 +18,7 @@ const PILLOW_INSET = 25;
 const CHAIR_SIZE = 50;
 
 /** Throws if `roomId` is unknown, which the plan's schema rules out. */
-export function getRoom(layout: Layout, roomId: string): Room {
+export function getRoom(layout: Pick<Layout, 'rooms'>, roomId: string): Room {
   const room = layout.rooms.find(({ id }) => id === roomId);
   if (!room) throw new Error(`The plan has no room with id "${roomId}"`);
   return room;

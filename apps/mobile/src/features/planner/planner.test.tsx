@@ -63,6 +63,10 @@ function fireGesture(testId: string, events: object[]) {
   });
 }
 
+function tapPlan(point: Point) {
+  return fireGesture('plan-tap', [{ state: State.ACTIVE, ...getTouch(point) }]);
+}
+
 function dragFinger(from: Point, to: Point, finalState: State = State.END) {
   return fireGesture('plan-pan', [
     { state: State.BEGAN, ...getTouch(from) },
@@ -93,7 +97,7 @@ describe('editor', () => {
   test('a tap selects a room, and its handle resizes it on the grid', async () => {
     await openEditor();
 
-    await fireGesture('plan-tap', [getTouch({ x: 450, y: 450 })]);
+    await tapPlan({ x: 450, y: 450 });
     await dragFinger({ x: 600, y: 300 }, { x: 497, y: 310 });
 
     expect(screen.getByText('5 m × 6 m')).toBeOnTheScreen();
@@ -126,13 +130,13 @@ describe('editor', () => {
 
   test('undo and redo step through a turn', async () => {
     await openEditor();
-    await fireGesture('plan-tap', [getTouch({ x: 300, y: 100 })]);
+    await tapPlan({ x: 300, y: 100 });
     await pressControl('Turn');
 
     await pressControl('Undo');
-    expect(screen.getByText(/head to the south$/)).toBeOnTheScreen();
+    expect(screen.getByText(/head south$/)).toBeOnTheScreen();
     await pressControl('Redo');
-    expect(screen.getByText(/head to the west$/)).toBeOnTheScreen();
+    expect(screen.getByText(/head west$/)).toBeOnTheScreen();
   });
 });
 

@@ -15,6 +15,7 @@ import {
   type Layout,
   type Point,
   type Rect,
+  type Room,
 } from '@fsf/metaphysics/home';
 
 import { drawText, estimateTextWidth, type DrawingStyle, type Figure } from './figure';
@@ -67,30 +68,25 @@ export function placeLabel(
 }
 
 /** A name shrinks until it finds clear floor. In a room with none, it is left out. */
-export function drawRoomNames(
+export function drawRoomName(
   layout: Layout,
+  room: Room,
   obstacles: readonly Rect[],
   { colors, pointSize }: DrawingStyle,
 ): Figure[] {
-  return layout.rooms.flatMap((room) => {
-    const name = formatRoomName(layout, room.id);
-    const area = inflateRect(room, -4 * pointSize);
-    for (const fontSize of ROOM_FONT_SIZES.map((size) => size * pointSize)) {
-      const size = { width: estimateTextWidth(name, fontSize), height: fontSize * 1.3 };
-      const rect = placeLabel(size, area, getCenter(room), obstacles);
-      if (
-        containsRect(room, rect) &&
-        getCoveredArea(rect, obstacles) < getArea(rect) * MAX_COVERED_SHARE
-      ) {
-        return [
-          drawText(name, getCenter(rect), {
-            font: 'serifItalic',
-            fontSize,
-            fill: colors.secondary,
-          }),
-        ];
-      }
+  const name = formatRoomName(layout, room.id);
+  const area = inflateRect(room, -4 * pointSize);
+  for (const fontSize of ROOM_FONT_SIZES.map((size) => size * pointSize)) {
+    const size = { width: estimateTextWidth(name, fontSize), height: fontSize * 1.3 };
+    const rect = placeLabel(size, area, getCenter(room), obstacles);
+    if (
+      size.width <= room.width &&
+      getCoveredArea(rect, obstacles) < getArea(rect) * MAX_COVERED_SHARE
+    ) {
+      return [
+        drawText(name, getCenter(rect), { font: 'serifItalic', fontSize, fill: colors.secondary }),
+      ];
     }
-    return [];
-  });
+  }
+  return [];
 }

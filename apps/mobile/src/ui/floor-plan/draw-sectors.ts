@@ -1,14 +1,18 @@
 import type { SectorNote } from '@fsf/lore/home/layer';
 import type { Sector } from '@fsf/metaphysics';
 import {
+  PLAN_LIMITS,
   SIDES,
   clamp,
+  getBounds,
   getCenter,
   getEdge,
   getIntersection,
   inflateRect,
   isIndoorRoom,
   isIntersecting,
+  projectEdge,
+  translateToward,
   type Rect,
   type Room,
   type SectorGrid,
@@ -28,13 +32,26 @@ import {
   type Figure,
 } from './figure';
 
-export type SectorMarks = Record<Sector, Pick<SectorNote, 'label' | 'rating' | 'element'>>;
+type SectorMarks = Record<Sector, Pick<SectorNote, 'label' | 'rating' | 'element'>>;
 
 const LABEL_FONT_SIZE = 12;
 const RATING_MARK_WIDTH = 11;
+/** A narrower cell shows only its rating mark. */
+const MIN_LABELED_CELL_WIDTH = 56;
 
 function getColorName({ rating, element }: SectorMarks[Sector]) {
   return element ?? RATING_COLORS[rating ?? 'neutral'];
+}
+
+/** An outer cell reaches past the frame, because an extension belongs to the nearest sector. */
+function extendCell(cell: Rect, frame: Rect): Rect {
+  const outerSides = SIDES.filter(
+    (side) => !isIntersecting(frame, translateToward(getEdge(cell, side), side, 1)),
+  );
+  return getBounds([
+    cell,
+    ...outerSides.map((side) => projectEdge(cell, side, PLAN_LIMITS.maxCoordinate)),
+  ]);
 }
 
 /** Tints only the floor inside each cell, so that a missing corner stays blank within the dashed grid. */
@@ -46,11 +63,12 @@ export function drawSectors(
 ): Figure[] {
   const tints = cells.map((cell): Figure => {
     const colorName = getColorName(marks[cell.sector]);
+    const area = extendCell(cell, frame);
     return {
       type: 'path',
       d: rooms
-        .filter((room) => isIndoorRoom(room) && isIntersecting(room, cell))
-        .map((room) => formatRectPath(getIntersection(room, cell)))
+        .filter((room) => isIndoorRoom(room) && isIntersecting(room, area))
+        .map((room) => formatRectPath(getIntersection(room, area)))
         .join(''),
       fill:
         colorName === 'secondary'
@@ -91,13 +109,14 @@ export function drawSectorLabels(
   );
 
   return cells.map((cell) => {
-    const { label, rating } = marks[cell.sector];
+    const { rating } = marks[cell.sector];
+    const label = cell.width < MIN_LABELED_CELL_WIDTH * pointSize ? '' : marks[cell.sector].label;
     const fill = colors[getColorName(marks[cell.sector])];
     const bounds = inflateRect(cell, -6 * pointSize);
     const markWidth = rating ? RATING_MARK_WIDTH * pointSize : 0;
     const fittingSize = (bounds.width - markWidth) / estimateTextWidth(label, 1);
     const fontSize = clamp(fittingSize, MIN_FONT_SIZE * pointSize, LABEL_FONT_SIZE * pointSize);
-    const lines = cell.isMissing ? [label, 'missing'] : [label];
+    const lines = cell.isMissing && label ? [label, 'missing'] : [label];
     const lineHeight = fontSize * 1.25;
     const textWidth =
       Math.max(...lines.map((line) => estimateTextWidth(line, fontSize))) + 4 * pointSize;

@@ -62,7 +62,10 @@ function formatDoorPath({ side, hinge, width }: Opening, segment: Rect): string 
 }
 
 /** Walls, doors and windows. Outside walls are heavier than inside ones. */
-export function drawStructure(layout: Layout, { colors, pointSize }: DrawingStyle): Figure[] {
+export function drawStructure(
+  layout: Omit<Layout, 'furniture'>,
+  { colors, pointSize }: DrawingStyle,
+): Figure[] {
   const indoorRooms = layout.rooms.filter(isIndoorRoom);
   const balconies = layout.rooms.filter((room) => !isIndoorRoom(room));
   const openings = layout.openings.map((opening) => ({

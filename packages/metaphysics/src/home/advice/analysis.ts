@@ -5,7 +5,7 @@ import type { Facing, FloorPlan } from '../plan';
 import { createSectorGrid, type SectorGrid } from '../sector-grid';
 import { createRoomContexts, type RoomContext } from './room-context';
 
-export const COMPASS_ERROR_DEGREES = 10;
+const COMPASS_ERROR_DEGREES = 10;
 
 export interface Resident {
   id: string;

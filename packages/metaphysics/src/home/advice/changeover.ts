@@ -15,7 +15,7 @@ export interface CureMove {
   to: SectorLocation;
 }
 
-export interface Changeover {
+interface Changeover {
   /** The Chinese year that is about to begin. */
   chineseYear: number;
   deadline: CalendarDay;

@@ -1,6 +1,6 @@
 import { normalizeBearing } from '../../directions';
 
-export interface AveragedBearing {
+interface AveragedBearing {
   /** Whole degrees, from 0 to 359. */
   degrees: number;
   /** The angle between the two most distant readings, in whole degrees. */

@@ -6,9 +6,14 @@ import { isIndoorRoom } from '../shapes';
 
 export interface SectorLocation {
   sector: Sector;
-  /** The room that covers most of the sector; absent if the sector lies outside the home. */
+  /** The main room of the sector; absent if the sector lies outside the home. */
   roomId?: string;
   areas: Rect[];
+}
+
+/** Objects for the stars belong in rooms that are lived in, wherever the sector has one. */
+function getWeight({ type }: Room): number {
+  return type === 'bathroom' || type === 'storage' ? 0.125 : 1;
 }
 
 export function locateSector(
@@ -21,7 +26,7 @@ export function locateSector(
     .flatMap((cell) =>
       rooms
         .filter(isIndoorRoom)
-        .map((room) => ({ room, area: Math.round(getOverlapArea(room, cell)) })),
+        .map((room) => ({ room, area: Math.round(getOverlapArea(room, cell)) * getWeight(room) })),
     )
     .filter(({ area }) => area > 0)
     .sort((first, second) => second.area - first.area);

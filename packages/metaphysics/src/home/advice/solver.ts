@@ -3,7 +3,6 @@ import type { Furniture, PlanRoomType } from '../plan';
 import type { HomeAnalysis, Orientation } from './analysis';
 import { checkPiece } from './checks/check-layout';
 import { findClearanceProblem } from './clearance';
-import { getNatalStar } from './natal-stars';
 import { listPositions, listSidesFrom } from './positions';
 import {
   createCandidate,
@@ -26,7 +25,7 @@ export interface Suggestion extends Verdict {
 /** `too_small`: the piece exceeds its room. `obstructed`: doors, furniture or walkways rule it out. */
 export type NoFitReason = 'too_small' | 'obstructed';
 
-export type Solution =
+type Solution =
   { status: 'solved'; suggestions: Suggestion[] } | { status: 'no_fit'; reason: NoFitReason };
 
 const SUGGESTION_COUNT = 3;

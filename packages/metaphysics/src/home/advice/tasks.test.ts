@@ -54,6 +54,24 @@ describe('listTasks', () => {
     );
   });
 
+  test.each([
+    [600, ['heading']],
+    [160, []],
+  ])('a bed that points west in a room %i cm deep has the heading tasks %j', (depth, expected) => {
+    // In the shallow room the bed fits only under the east window or against the west wall.
+    const plan = buildPlan([
+      {
+        type: 'bedroom',
+        rect: [0, 0, 600, depth],
+        openings: [['window', 'left', 0, depth]],
+        furniture: [['bed', 400, 0, 'right', 100]],
+      },
+    ]);
+    const rules = listTasks(analyzePlan(plan)).map(({ reason }) => reason.rule);
+
+    expect(rules.filter((rule) => rule === 'heading')).toEqual(expected);
+  });
+
   test('an empty plan has no tasks', () => {
     expect(listTasks(analyzePlan(buildPlan('empty')))).toEqual([]);
   });

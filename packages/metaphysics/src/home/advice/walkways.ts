@@ -20,7 +20,8 @@ const WALKER_RADIUS = 29.5;
 function splitFloor(floor: Rect, obstacles: readonly Rect[], axis: Axis): Interval[] {
   const { start, end } = getInterval(floor, axis);
   const cuts = obstacles
-    .flatMap((obstacle) => Object.values(getInterval(obstacle, axis)))
+    .map((obstacle) => getInterval(obstacle, axis))
+    .flatMap((interval) => [interval.start, interval.end])
     .filter((cut) => cut > start && cut < end);
   const ends = [...new Set(cuts)].sort((first, second) => first - second).concat(end);
   return ends.map((cellEnd, index) => ({ start: ends[index - 1] ?? start, end: cellEnd }));

@@ -20,7 +20,7 @@ import type { FloorPlan, Opening, OpeningKind, PlanRoomType, Room } from '../pla
 import { getDoorSwing, getFootprint, getOpeningSegment, getRoom } from '../shapes';
 import { GRID_STEP, getNextItemId, snapToGrid } from './items';
 
-export const MIN_OPENING_WIDTH = 40;
+const MIN_OPENING_WIDTH = 40;
 const DEFAULT_OPENING_WIDTHS: Record<OpeningKind, number> = {
   front_door: 90,
   door: 80,

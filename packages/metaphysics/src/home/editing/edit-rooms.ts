@@ -46,7 +46,7 @@ function findFreePosition(rooms: readonly Room[], size: Size): Point {
       { x: x - size.width, y },
       { x, y: y + height },
     ])
-    .filter(({ x, y }) => Math.max(Math.abs(x), Math.abs(y)) <= maxCoordinate)
+    .filter(({ x, y }) => Math.max(Math.abs(x), Math.abs(y)) <= maxCoordinate - maxRoomSize)
     .filter((candidate) => !rooms.some((room) => isIntersecting(room, { ...candidate, ...size })))
     .sort((first, second) => getSpread(first) - getSpread(second));
   return position;
@@ -119,7 +119,11 @@ export function moveWall(
     axis,
   );
   const moveEdge = (edge: number) =>
-    Math.max(-maxCoordinate, edge + snapShift([edge], delta[axis], walls, snapDistance));
+    clamp(
+      edge + snapShift([edge], delta[axis], walls, snapDistance),
+      -maxCoordinate,
+      maxCoordinate,
+    );
   const interval =
     side === 'top' || side === 'left'
       ? { start: clamp(moveEdge(start), end - maxRoomSize, end - minRoomSize), end }

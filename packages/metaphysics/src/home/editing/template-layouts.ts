@@ -108,7 +108,10 @@ export const TEMPLATE_ROOMS: Record<PlanTemplate, RoomSpec[]> = {
     { type: 'hall', rect: [260, 400, 140, 460], openings: [['front_door', 'bottom', 20, 90]] },
     { type: 'living_room', rect: [400, 400, 500, 460],
       openings: [['archway', 'left', 200, 140], ['window', 'top', 280, 160], ['window', 'right', 280, 120]],
-      furniture: [['sofa', 170, 370, 'bottom'], ['desk', 80, 0, 'top']] },
+      furniture: [['sofa', 170, 370, 'bottom'], ['desk', 300, 0, 'top']] },
+    { type: 'study', rect: [400, 0, 220, 400],
+      openings: [['door', 'bottom', 20, 80], ['window', 'right', 200, 120]],
+      furniture: [['desk', 50, 0, 'top']] },
   ],
   empty: [],
 };

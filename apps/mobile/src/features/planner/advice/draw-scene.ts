@@ -15,7 +15,7 @@ import {
 } from '@fsf/metaphysics/home';
 
 import { drawPiece } from '../../../ui/floor-plan/draw-furniture';
-import { drawRoomNames, listLabelObstacles } from '../../../ui/floor-plan/draw-labels';
+import { drawRoomName, listLabelObstacles } from '../../../ui/floor-plan/draw-labels';
 import { drawSectorLabels, drawSectors } from '../../../ui/floor-plan/draw-sectors';
 import { drawFloors, drawStructure } from '../../../ui/floor-plan/draw-structure';
 import {
@@ -51,7 +51,7 @@ function getFramePoint({ frame, centroid, topBearing }: SectorGrid, bearing: num
   return { x: centroid.x + ray.x * distance, y: centroid.y + ray.y * distance };
 }
 
-function drawWedges({ grid, layer }: Scene, { colors, pointSize }: DrawingStyle): Figure[] {
+function drawWedges({ grid, layer }: Scene, { colors }: DrawingStyle): Figure[] {
   return (layer.wedges ?? []).map(({ from, to }) => {
     const rim = createRange(0, normalizeBearing(to - from)).map((offset) =>
       getFramePoint(grid, from + offset),
@@ -110,6 +110,7 @@ export function drawScene(scene: Scene, style: DrawingStyle): Figure[] {
   const marks = mapSectors(layer.describeSector);
   const obstacles = [...listLabelObstacles(plan), ...alternatives.map(getFootprint)];
   const sectorLabels = drawSectorLabels(plan.rooms, grid, marks, obstacles, style);
+  const nameObstacles = [...obstacles, ...sectorLabels.map(({ area }) => area)];
 
   return [
     ...drawFloors(plan.rooms, style),
@@ -124,7 +125,7 @@ export function drawScene(scene: Scene, style: DrawingStyle): Figure[] {
       strokeDasharray: `${4 * pointSize} ${3 * pointSize}`,
     })),
     ...drawStructure(plan, style),
-    ...drawRoomNames(plan, [...obstacles, ...sectorLabels.map(({ area }) => area)], style),
+    ...plan.rooms.flatMap((room) => drawRoomName(plan, room, nameObstacles, style)),
     ...sectorLabels.flatMap(({ figures }) => figures),
     ...featuredPieces.flatMap(({ piece, userNames }) => [
       ...drawPiece(piece, style, colors.water),

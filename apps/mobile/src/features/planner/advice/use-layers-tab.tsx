@@ -43,6 +43,7 @@ export function useLayersTab(): TabContent {
       area: cell,
       onPress: () => setSector(cell.sector),
     })),
+    headline: `${SECTOR_NAMES[sector]}: ${title}`,
     details: (
       <Stack gap="xs" aria-live="polite" style={styles.note}>
         <Row justify="space-between" style={styles.header}>

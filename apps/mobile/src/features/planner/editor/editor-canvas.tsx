@@ -29,14 +29,15 @@ export function EditorCanvas({ ref, selectedId, onSelect, onEdit }: Props) {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const [draft, setDraft] = useState<FloorPlan>();
   const { viewport, setViewport, zoomBy, fitPlan } = useViewport(plan.rooms, size);
-  const problems = useMemo(() => findPlanProblems(analysis), [analysis]);
+  const savedProblems = useMemo(() => findPlanProblems(analysis), [analysis]);
+  const problems = draft ? [] : savedProblems;
   useImperativeHandle(ref, () => ({ zoomBy, fitPlan }));
 
   return (
     <Stack flex>
       <EditorStatus
         item={findItem(draft ?? plan, selectedId)}
-        problems={draft ? [] : problems}
+        problems={problems}
         onSelect={onSelect}
       />
       <GestureHandlerRootView

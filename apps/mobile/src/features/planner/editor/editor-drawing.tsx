@@ -1,14 +1,14 @@
-import type { FloorPlan } from '@fsf/metaphysics/home';
+import type { FloorPlan, Furniture } from '@fsf/metaphysics/home';
 import type { PlanProblem } from '@fsf/metaphysics/home/advice';
 import { findItem } from '@fsf/metaphysics/home/editing';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { drawPiece } from '../../../ui/floor-plan/draw-furniture';
-import { drawRoomNames, listLabelObstacles } from '../../../ui/floor-plan/draw-labels';
+import { drawRoomName, listLabelObstacles } from '../../../ui/floor-plan/draw-labels';
 import { drawFloors, drawStructure } from '../../../ui/floor-plan/draw-structure';
-import { drawHighlight } from '../../../ui/floor-plan/figure';
+import { drawHighlight, type DrawingStyle } from '../../../ui/floor-plan/figure';
 import { FigureGroup } from '../../../ui/floor-plan/figure-group';
 import { formatViewBox, type Size, type Viewport } from '../../../ui/floor-plan/viewport';
 import { useTheme } from '../../../ui/theme';
@@ -25,48 +25,55 @@ type Props = {
   size: Size;
 };
 
+const Piece = memo(function Piece({ piece, style }: { piece: Furniture; style: DrawingStyle }) {
+  return <FigureGroup figures={drawPiece(piece, style)} />;
+});
+
+/** Each part is memoised on the lists that it draws, so a drag redraws only what it changes. */
 export function EditorDrawing({ plan, draft, selectedId, problems, viewport, size }: Props) {
   const { colors } = useTheme();
   const style = useMemo(
     () => ({ colors, pointSize: viewport.pointSize }),
     [colors, viewport.pointSize],
   );
-  const selectedItem = findItem(draft ?? plan, selectedId);
-  // A dragged piece is drawn only as the selection, so its drag leaves everything beneath it as it is.
-  const basePlan = draft && selectedItem?.category !== 'furniture' ? draft : plan;
+  const shownPlan = draft ?? plan;
+  const { rooms, openings, furniture } = shownPlan;
+  const selectedItem = findItem(shownPlan, selectedId);
+  const draggedId = draft && selectedId;
 
   const gridFigures = useMemo(
     () => drawGridPaper(getVisibleArea(viewport, size), style),
     [viewport, size, style],
   );
-  const baseFigures = useMemo(
-    () => [
-      ...drawFloors(basePlan.rooms, style),
-      ...drawStructure(basePlan, style),
-      ...drawRoomNames(basePlan, listLabelObstacles(basePlan), style),
-    ],
-    [basePlan, style],
+  const structureFigures = useMemo(
+    () => [...drawFloors(rooms, style), ...drawStructure({ rooms, openings }, style)],
+    [rooms, openings, style],
   );
-  const furniture = useMemo(
-    () => basePlan.furniture.map((piece) => ({ id: piece.id, figures: drawPiece(piece, style) })),
-    [basePlan, style],
-  );
-  const problemAreas = draft ? [] : problems.flatMap(({ areas }) => areas);
+  const roomNames = useMemo(() => {
+    const obstacles = listLabelObstacles(plan);
+    return plan.rooms.map((room) => ({
+      id: room.id,
+      figures: drawRoomName(plan, room, obstacles, style),
+    }));
+  }, [plan, style]);
+  const problemAreas = problems.flatMap(({ areas }) => areas);
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width={size.width} height={size.height} viewBox={formatViewBox(viewport, size)}>
         <FigureGroup figures={gridFigures} />
-        <FigureGroup figures={baseFigures} />
+        <FigureGroup figures={structureFigures} />
+        {roomNames.map(
+          ({ id, figures }) => id !== draggedId && <FigureGroup key={id} figures={figures} />,
+        )}
         {furniture.map(
-          ({ id, figures }) => id !== selectedId && <FigureGroup key={id} figures={figures} />,
+          (piece) =>
+            piece.id !== selectedId && <Piece key={piece.id} piece={piece} style={style} />,
         )}
         <FigureGroup
           figures={problemAreas.map((area) => drawHighlight(area, colors.fire, style))}
         />
-        {selectedItem && (
-          <FigureGroup figures={drawSelection(draft ?? plan, selectedItem, style)} />
-        )}
+        {selectedItem && <FigureGroup figures={drawSelection(shownPlan, selectedItem, style)} />}
       </Svg>
     </View>
   );

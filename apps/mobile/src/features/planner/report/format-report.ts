@@ -154,7 +154,7 @@ export function formatReport(report: Report): string {
       formatPlanFigure(
         { plan, grid, layer },
         { width: 400, height: 330 },
-        `${layer.name} (${layer.caption})`,
+        `${layer.name}. ${layer.caption}.`,
       ),
     ),
     '</div>',

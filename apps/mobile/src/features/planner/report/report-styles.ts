@@ -16,7 +16,7 @@ p { margin: 1pt 0 0; color: ${secondary}; }
 figure { margin: 8pt 0; break-inside: avoid; }
 figcaption { color: ${secondary}; font-size: 9pt; text-align: center; }
 svg { display: block; width: 100%; }
-.layers { break-before: page; }
+.layers { orphans: 1; widows: 1; }
 .layers figure { display: inline-block; width: 50%; vertical-align: top; }
 .serifItalic { font-family: Times, serif; font-style: italic; }
 .sansSemiBold { font-family: Helvetica, Arial, sans-serif; font-weight: 600; letter-spacing: -0.04em; }
