@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useScaledTextStyle } from './font-scale';
 import { FONTS } from './fonts';
 import { useTheme } from './theme';
 import { useInputStyle } from './use-input-style';
@@ -23,6 +24,13 @@ export function Input({
 }: InputProps) {
   const { colors } = useTheme();
   const inputStyle = useInputStyle(isInvalid);
+  const scaledStyle = useScaledTextStyle([
+    inputStyle,
+    styles.text,
+    inputProps.multiline && styles.multiline,
+    { color: colors.ink },
+    style,
+  ]);
 
   return (
     <TextInput
@@ -34,13 +42,7 @@ export function Input({
       placeholderTextColor={colors.secondary}
       cursorColor={colors.ink}
       {...inputProps}
-      style={[
-        inputStyle,
-        styles.text,
-        inputProps.multiline && styles.multiline,
-        { color: colors.ink },
-        style,
-      ]}
+      style={scaledStyle}
     />
   );
 }

@@ -7,12 +7,13 @@ import { Stack } from './stack';
 import { Text } from './text';
 import { SPACING, useTheme } from './theme';
 import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
 
 type Props = {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
-  /** Defaults to a chevron when the row can be pressed. */
+  /** Defaults to a chevron when the row can be pressed. Large text moves it under the title. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** Draws a hairline above the row. */
@@ -21,6 +22,7 @@ type Props = {
 
 export function ListRow({ title, subtitle, leading, trailing, onPress, hasDivider }: Props) {
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
   const rowStyle = [styles.row, hasDivider && { borderTopWidth: 1, borderColor: colors.hairline }];
   const content = (
     <>
@@ -30,8 +32,12 @@ export function ListRow({ title, subtitle, leading, trailing, onPress, hasDivide
           {title}
         </Text>
         {subtitle ? <Text variant="note">{subtitle}</Text> : null}
-      </Stack>
-      {trailing ?? (onPress && <Icon icon={ChevronRightIcon} color="outline" size={18} />)}
+        {isLargeText && <Stack align="flex-start">{trailing}</Stack>}
+      </Stack>{' '}
+      {!isLargeText && trailing}{' '}
+      {trailing === undefined && onPress && (
+        <Icon icon={ChevronRightIcon} color="outline" size={18} />
+      )}
     </>
   );
 

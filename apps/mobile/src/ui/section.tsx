@@ -10,7 +10,7 @@ type Props = { title: string; right?: ReactNode; children: ReactNode };
 export function Section({ title, right, children }: Props) {
   return (
     <Stack gap="md" style={{ marginTop: SPACING.sm }}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text variant="label" role="heading" aria-level={2}>
           {title}
         </Text>

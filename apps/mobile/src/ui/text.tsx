@@ -1,5 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
+import { useScaledTextStyle } from './font-scale';
 import { FONTS } from './fonts';
 import { useTheme, type ColorName } from './theme';
 import { useIsNarrowScreen } from './use-is-narrow-screen';
@@ -30,7 +31,12 @@ type Variant = keyof typeof variants;
 const HEADING_LEVELS: Partial<Record<Variant, number>> = { title: 1, heading: 2 };
 
 /** Display type is already large: at the full system scale, single words would overflow a line. */
-const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { title: 1.4, numeral: 1.4 };
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
+  title: 1.4,
+  numeral: 1.4,
+  heading: 1.7,
+  quote: 1.7,
+};
 
 type Props = TextProps & {
   variant?: Variant;
@@ -40,29 +46,41 @@ type Props = TextProps & {
   size?: number;
 };
 
-export function Text({ variant = 'body', color, align, size, style, ...textProps }: Props) {
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  size,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant],
+  style,
+  ...textProps
+}: Props) {
   const { colors } = useTheme();
   const isNarrow = useIsNarrowScreen();
   const { fontSize, lineHeight } = variants[variant];
   const defaultColor = variant === 'note' || variant === 'label' ? 'secondary' : 'ink';
   const headingLevel = textProps.role === undefined ? HEADING_LEVELS[variant] : undefined;
+  const textStyle = useScaledTextStyle(
+    [
+      variants[variant],
+      styles.text,
+      variant === 'title' && isNarrow && styles.narrowTitle,
+      { color: colors[color ?? defaultColor], textAlign: align },
+      size !== undefined && {
+        fontSize: size,
+        lineHeight: Math.round((size * lineHeight) / fontSize),
+      },
+      style,
+    ],
+    textProps.allowFontScaling === false ? 1 : maxFontSizeMultiplier,
+  );
 
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
-      style={[
-        variants[variant],
-        styles.text,
-        variant === 'title' && isNarrow && styles.narrowTitle,
-        { color: colors[color ?? defaultColor], textAlign: align },
-        size !== undefined && {
-          fontSize: size,
-          lineHeight: Math.round((size * lineHeight) / fontSize),
-        },
-        style,
-      ]}
+      style={textStyle}
     />
   );
 }

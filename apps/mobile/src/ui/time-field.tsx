@@ -1,7 +1,8 @@
 import { useRef, useState, type Ref } from 'react';
-import { useWindowDimensions, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { Field, type FieldProps } from './field';
+import { useFontScale } from './font-scale';
 import { Input } from './input';
 import { Row } from './row';
 import { Text } from './text';
@@ -29,7 +30,7 @@ type Props = FieldProps & {
 };
 
 export function TimeField({ label, hint, error, value, onChange, inputRef }: Props) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const minuteInput = useRef<TextInput>(null);
   const [parts, setParts] = useState(() => splitTime(value));
   const sharedProps = {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from './row';
 import { Text } from './text';
 import { SPACING } from './theme';
+import { usePageTitle } from './use-page-title';
 
 type Props = {
   title: string;
@@ -15,6 +16,8 @@ type Props = {
 
 /** The large title of a tab. */
 export function TitleBar({ title, right, actions }: Props) {
+  usePageTitle(title);
+
   return (
     <Row justify="space-between" wrap style={styles.bar}>
       <Text variant="title" style={styles.title}>

@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from './font-scale';
 
 const LARGE_FONT_SCALE = 1.35;
 
 /** Returns true when the system text size leaves no room for columns. */
 export function useLargeText(): boolean {
-  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  return useFontScale() >= LARGE_FONT_SCALE;
 }

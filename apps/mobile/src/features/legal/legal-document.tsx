@@ -6,6 +6,7 @@ import { NavBar } from '../../ui/nav-bar';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { usePageTitle } from '../../ui/use-page-title';
 
 export interface LegalText {
   title: string;
@@ -16,6 +17,7 @@ export interface LegalText {
 
 export function LegalDocument({ text, footer }: { text: LegalText; footer?: ReactNode }) {
   const { operator } = useServices();
+  usePageTitle(text.title);
   const contactSection = operator && {
     title: 'Who we are',
     paragraphs: [`${operator.name} runs Feng Shui Fortune. Write to us at ${operator.email}.`],

@@ -10,6 +10,7 @@ import { ConsentPromptProvider } from './consent-prompt-provider';
 import { ErrorScreen } from './error-screen';
 import { RejectedEditsSheet } from './rejected-edits-sheet';
 import { ReminderScheduler } from './reminder-scheduler';
+import { useStackOptions } from '../../ui/use-stack-options';
 
 export function SeekerLayout() {
   const { queryClient, records } = useClient();
@@ -22,6 +23,7 @@ export function SeekerLayout() {
   );
   useEffect(() => prefetchToolRecords(queryClient, records), [queryClient, records]);
   usePhotoCachePruning();
+  const stackOptions = useStackOptions();
 
   // The session ends one render before the root navigator removes this layout.
   if (!seeker) return null;
@@ -29,7 +31,7 @@ export function SeekerLayout() {
   return (
     <SeekerContext value={seeker}>
       <ConsentPromptProvider>
-        <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ErrorScreen}>
+        <Stack screenOptions={stackOptions} unstable_screenErrorBoundary={ErrorScreen}>
           <Stack.Screen name="(tabs)" />
         </Stack>
       </ConsentPromptProvider>

@@ -16,6 +16,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { AuthenticationError } from './authentication-error';
 import { PasswordField } from './password-field';
+import { usePageTitle } from '../../ui/use-page-title';
 
 export type CredentialsMode = 'sign-up' | 'sign-in' | 'password-reset';
 
@@ -57,6 +58,7 @@ type Props = {
 
 export function CredentialsForm({ mode, isBusy, error, onModeChange, onSubmit }: Props) {
   const { schema, title, introduction, submitLabel, links } = MODES[mode];
+  usePageTitle(title);
   const { control, handleSubmit, setFocus, clearErrors } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: '', password: '' },
