@@ -1,4 +1,4 @@
-import { EARLIEST_BIRTH_DATE, GENDERS } from '@fsf/metaphysics';
+import { EARLIEST_BIRTH_DATE, GENDERS, isTimeZone } from '@fsf/metaphysics';
 import * as z from 'zod';
 import { MINIMUM_AGE_YEARS, TEXT_LIMITS } from './limits';
 import { createTextSchema, daySchema, timestampSchema } from './text';
@@ -9,15 +9,6 @@ const birthDateSchema = daySchema.refine(
 );
 
 const genderSchema = z.enum(GENDERS, 'Choose one. The Kua formula needs it.');
-
-function isTimeZone(zone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone: zone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 const birthplaceSchema = z.object({
   name: createTextSchema(120, 'Choose a city.'),

@@ -35,6 +35,7 @@ export * from './four-pillars/luck-pillars';
 export * from './four-pillars/pair-notes';
 export * from './four-pillars/positions';
 export * from './four-pillars/ten-gods';
+export { isTimeZone } from './four-pillars/time-zone';
 export * from './four-pillars/unknown-hour';
 export * from './hexagrams';
 export * from './house-chart';

@@ -1,40 +1,45 @@
-import { toEpochDay } from '../calendar-day';
+// Offsets come from a bundled table. Hermes's Intl reads the phone's own database, and throws for
+// a zone name that it lacks, as older Android versions lack Europe/Kyiv.
 import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../clock-time';
 import { getItemAt } from '../cycle';
+import table from './time-zones.generated.json';
 
-/** Constructing a formatter costs far more than using it. */
-const formatterCache = new Map<string, Intl.DateTimeFormat>();
-
-function getFormatter(zone: string): Intl.DateTimeFormat {
-  let formatter = formatterCache.get(zone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone: zone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      second: 'numeric',
-    });
-    formatterCache.set(zone, formatter);
-  }
-  return formatter;
+/** In seconds. */
+interface OffsetPeriod {
+  offset: number;
+  endInstant: number;
 }
 
-/**
- * Derives the offset from the formatted wall clock, "M/D/YYYY, HH:mm:ss". Time zone libraries read
- * `timeZoneName` instead, which Hermes does not format reliably.
- */
+const historyIndexes = new Map(Object.entries(table.historyIndexes));
+const periodCache = new Map<string, OffsetPeriod[]>();
+
+export function isTimeZone(name: string): boolean {
+  return historyIndexes.has(name);
+}
+
+/** `history` lists consecutive periods as `offset:duration`, both in hours. */
+function parseHistory(history: string): OffsetPeriod[] {
+  let endInstant = table.startInstant;
+  return history.split(' ').map((period) => {
+    const fields = period.split(':').map((hours) => Math.round(Number(hours) * SECONDS_PER_HOUR));
+    endInstant += getItemAt(fields, 1);
+    return { offset: getItemAt(fields, 0), endInstant };
+  });
+}
+
+function getPeriods(zone: string): OffsetPeriod[] {
+  const historyIndex = historyIndexes.get(zone);
+  if (historyIndex === undefined) throw new RangeError(`Unknown time zone: ${zone}`);
+
+  const periods = periodCache.get(zone) ?? parseHistory(getItemAt(table.histories, historyIndex));
+  periodCache.set(zone, periods);
+  return periods;
+}
+
 function getOffsetAtInstant(zone: string, instant: number): number {
-  const text = getFormatter(zone).format(instant * 1000);
-  const fields = text.split(/\D+/);
-  const getField = (index: number) => Number(getItemAt(fields, index));
-  const epochDay = toEpochDay({ year: getField(2), month: getField(0), day: getField(1) });
-  // Some engines format the hour after midnight as 24.
-  const secondOfDay = (getField(3) % 24) * SECONDS_PER_HOUR + getField(4) * 60 + getField(5);
-  return epochDay * SECONDS_PER_DAY + secondOfDay - instant;
+  const period = getPeriods(zone).find(({ endInstant }) => instant < endInstant);
+  if (!period) throw new RangeError(`Instant ${instant} is after the time zone table's end`);
+  return period.offset;
 }
 
 /**
