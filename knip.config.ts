@@ -13,7 +13,7 @@ const EXPO_PROJECT = {
 export default {
   workspaces: {
     '.': {
-      entry: ['bench/server-load/*-main.ts'],
+      entry: ['bench/server-load/*-main.ts', 'e2e/screens/*.ts'],
       vitest: ['vitest*.config.ts'],
       ignoreBinaries: ['expo'],
       // jest-expo's preset names it.

@@ -24,7 +24,7 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 
 /** `date` is `YYYY-MM-DD`. */
 export async function fillDate(page: Page, label: string, date: string) {
-  const [year, month, day] = date.split('-');
+  const [year, month, day] = [date.slice(0, 4), date.slice(5, 7), date.slice(8)];
   const monthName = new Date(2000, Number(month) - 1).toLocaleString('en-GB', { month: 'long' });
   await getField(page, `${label}, day`).fill(day);
   await pressButton(page, new RegExp(`^${label}, month`));

@@ -7,6 +7,11 @@ function createMetroConfig(projectRoot, loadDefaults = getDefaultConfig) {
   // expo-sqlite runs as WebAssembly in the browser.
   config.resolver.assetExts.push('wasm');
 
+  // Evaluates each module on first use, so that start-up does not pay for unopened screens.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+
   // Metro inlines EXPO_PUBLIC_* values but omits them from its cache key.
   const publicSettings = Object.entries(process.env).filter(([name]) =>
     name.startsWith('EXPO_PUBLIC_'),

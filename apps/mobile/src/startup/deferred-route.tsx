@@ -13,7 +13,11 @@ export function createDeferredRoute(name: RouteComponentName) {
     const { colors } = useTheme();
     if (!app)
       return (
-        <ActivityIndicator aria-label="Loading" color={colors.secondary} style={{ flex: 1 }} />
+        <ActivityIndicator
+          accessibilityLabel="Loading"
+          color={colors.secondary}
+          style={{ flex: 1 }}
+        />
       );
 
     const { ClientProvider } = app.modules;

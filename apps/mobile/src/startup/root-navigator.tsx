@@ -3,6 +3,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { subscribe } from 'valtio';
 
 import type { Client } from '../data/client-context';
+import { useStackOptions } from '../ui/use-stack-options';
 
 function getSessionStage(client: Client | undefined) {
   if (!client?.session.account) return 'guest';
@@ -26,9 +27,10 @@ function useSessionStage(client: Client | undefined) {
 /** When a guard closes the current screen, the router opens the first screen that is allowed. */
 export function RootNavigator({ client }: { client: Client | undefined }) {
   const stage = useSessionStage(client);
+  const screenOptions = useStackOptions();
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={screenOptions}>
       <Stack.Protected guard={stage === 'seeker'}>
         <Stack.Screen name="(seeker)" />
       </Stack.Protected>
