@@ -1,13 +1,16 @@
 import { explainKua } from '@fsf/lore/kua-reasons';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent, within } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from './button';
 import { DateField } from './date-field';
 import { FormSheet } from './form-sheet';
+import { OverlayPortal } from './overlay-portal';
 import { Reading } from './reading';
 import { SelectField } from './select-field';
+import { Sheet } from './sheet';
+import { SwitchRow } from './switch-row';
 import { Text } from './text';
 import { TimeField } from './time-field';
 
@@ -143,4 +146,64 @@ test('a Reading leads through its explanation to the glossary', async () => {
   await user.press(screen.getByRole('button', { name: 'Chinese year' }));
 
   expect(screen.getByText(/the year begins with spring/)).toBeOnTheScreen();
+});
+
+test('SwitchRow names the switch with the prop that the native view reads', () => {
+  renderComponent(<SwitchRow label="Daily reminder" value onChange={jest.fn()} />);
+
+  expect(screen.getByLabelText('Daily reminder')).toHaveProp(
+    'accessibilityLabel',
+    'Daily reminder',
+  );
+});
+
+describe('OverlayPortal', () => {
+  function SheetWithPrompt() {
+    const [isSheetOpen, setIsSheetOpen] = useState(true);
+    const [isPromptOpen, setIsPromptOpen] = useState(false);
+    return (
+      <>
+        <Sheet isOpen={isSheetOpen} title="Correction" onClose={jest.fn()}>
+          <Button label="Submit" onPress={() => setIsPromptOpen(true)} />
+          <Button label="Cancel" onPress={() => setIsSheetOpen(false)} />
+        </Sheet>
+        {isPromptOpen && (
+          <OverlayPortal>
+            <Sheet isOpen title="Consent" onClose={jest.fn()}>
+              <Button label="Agree" onPress={() => setIsPromptOpen(false)} />
+            </Sheet>
+          </OverlayPortal>
+        )}
+      </>
+    );
+  }
+
+  async function openPrompt() {
+    const user = renderComponent(<SheetWithPrompt />);
+    await user.press(screen.getByRole('button', { name: 'Submit' }));
+    return user;
+  }
+
+  test('nests its modal in the one that is open', async () => {
+    await openPrompt();
+
+    expect(within(screen.getByLabelText('Correction')).getByLabelText('Consent')).toBeOnTheScreen();
+  });
+
+  test('leaves the outer modal open when it unmounts', async () => {
+    const user = await openPrompt();
+
+    await user.press(screen.getByRole('button', { name: 'Agree' }));
+
+    expect(screen.queryByLabelText('Consent')).toBeNull();
+    expect(screen.getByLabelText('Correction')).toBeOnTheScreen();
+  });
+
+  test('keeps its content when the outer modal closes', async () => {
+    const user = await openPrompt();
+
+    await user.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(screen.getByLabelText('Consent')).toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OverlayOutlet } from './overlay-portal';
 import { SCRIM_COLOR, SPACING } from './theme';
 
 type Props = {
@@ -28,6 +29,8 @@ export function Overlay({ isOpen, label, justify, onClose, children }: Props) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // If this view were flattened, the backdrop would sort behind the scrim and get no taps.
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.scrim, { justifyContent: justify, paddingTop: insets.top + SPACING.xl }]}
       >
@@ -40,6 +43,7 @@ export function Overlay({ isOpen, label, justify, onClose, children }: Props) {
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
       </KeyboardAvoidingView>
+      <OverlayOutlet />
     </Modal>
   );
 }

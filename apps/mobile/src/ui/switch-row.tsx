@@ -24,12 +24,14 @@ export function SwitchRow({ label, hint, value, onChange }: Props) {
         {hint ? <Text variant="note">{hint}</Text> : null}
       </Pressable>
       <Switch
-        aria-label={label}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.outline, true: colors.wood }}
         ios_backgroundColor={colors.outline}
         {...THUMB_COLORS}
+        style={styles.switch}
       />
     </Row>
   );
@@ -42,4 +44,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
   },
+  // iOS defaults to flex-start.
+  switch: { alignSelf: 'center' },
 });

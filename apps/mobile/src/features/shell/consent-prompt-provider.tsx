@@ -2,6 +2,7 @@ import type { ConsentKind } from '@fsf/contract/consents';
 import { useCallback, useState, type ReactNode } from 'react';
 
 import { ConsentPromptContext } from '../../data/consents';
+import { OverlayPortal } from '../../ui/overlay-portal';
 import { ConsentSheet } from './consent-sheet';
 
 interface Prompt {
@@ -24,7 +25,11 @@ export function ConsentPromptProvider({ children }: { children: ReactNode }) {
   return (
     <ConsentPromptContext value={promptForConsent}>
       {children}
-      {prompt && <ConsentSheet kind={prompt.kind} onClose={closePrompt} />}
+      {prompt && (
+        <OverlayPortal>
+          <ConsentSheet kind={prompt.kind} onClose={closePrompt} />
+        </OverlayPortal>
+      )}
     </ConsentPromptContext>
   );
 }
