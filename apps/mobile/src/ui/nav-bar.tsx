@@ -8,6 +8,8 @@ import { Row } from './row';
 import { Text } from './text';
 import { MIN_TARGET_SIZE, SPACING } from './theme';
 import { useGoBack } from './use-go-back';
+import { useHardwareBack } from './use-hardware-back';
+import { usePageTitle } from './use-page-title';
 
 const LEADING_BUTTONS = {
   back: { icon: ChevronLeftIcon, label: 'Back' },
@@ -25,6 +27,8 @@ type Props = {
 
 export function NavBar({ title, right, leading = 'back', onBack, fallbackHref }: Props) {
   const goBack = useGoBack(fallbackHref);
+  useHardwareBack(onBack);
+  usePageTitle(title);
 
   return (
     <Row style={styles.bar}>
@@ -34,7 +38,14 @@ export function NavBar({ title, right, leading = 'back', onBack, fallbackHref }:
         )}
       </Row>
       {title ? (
-        <Text variant="button" role="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="button"
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}

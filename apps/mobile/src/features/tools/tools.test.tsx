@@ -1,7 +1,7 @@
 import { getFloorPlanId, getHomeTaskId } from '@fsf/contract/floor-plan';
 import { userEvent } from '@testing-library/react-native';
 import { act, screen, within } from 'expo-router/testing-library';
-import { Dimensions } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 import { buildPlan } from '../../../../../packages/metaphysics/test/plans';
 import { renderApp } from '../../../test/render-app';
@@ -42,6 +42,17 @@ describe('Kua', () => {
     emitHeading(0);
     expect(screen.getByText('You are facing north')).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    test('the hardware back button returns from the form to the result', async () => {
+      await renderApp('/kua');
+      await pressButton('Change year or gender');
+
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(screen.getByText('Face south-east')).toBeOnTheScreen();
+    });
+  }
 
   test('explains a refused compass permission', async () => {
     await renderApp('/kua', {
