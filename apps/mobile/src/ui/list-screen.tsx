@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
+import { LIST_KEYBOARD_PROPS } from './list-keyboard-props';
 import { CONTENT_COLUMN, ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { SPACING } from './theme';
 import { useScrollEdges } from './use-scroll-edges';
@@ -18,7 +19,7 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame header={header} footer={footer} {...(!listProps.inverted && edges)}>
       <FlatList
-        keyboardShouldPersistTaps="handled"
+        {...LIST_KEYBOARD_PROPS}
         {...scrollProps}
         {...listProps}
         contentContainerStyle={[CONTENT_COLUMN, styles.content, contentContainerStyle]}

@@ -18,6 +18,8 @@ export function TextField({ label, hint, error, accessory, style, ...inputProps 
         <Input
           label={label}
           isInvalid={Boolean(error)}
+          // iOS brings a multiline input above the keyboard only if the input does not scroll.
+          scrollEnabled={false}
           {...inputProps}
           style={[Boolean(accessory) && styles.inputWithAccessory, style]}
         />

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../data/network';
 import { Divider } from '../../ui/divider';
+import { LIST_KEYBOARD_PROPS } from '../../ui/list-keyboard-props';
 import { CONTENT_COLUMN, ScreenFrame } from '../../ui/screen-frame';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -119,7 +120,7 @@ export function MasterScreen() {
         onEndReached={loadNextPage}
         onScrollToIndexFailed={scrollToLatest}
         windowSize={7}
-        keyboardShouldPersistTaps="handled"
+        {...LIST_KEYBOARD_PROPS}
         contentContainerStyle={[CONTENT_COLUMN, styles.thread]}
       />
     </ScreenFrame>
