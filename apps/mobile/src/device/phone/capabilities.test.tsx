@@ -4,11 +4,13 @@ import { requestForegroundPermissionsAsync, watchHeadingAsync } from 'expo-locat
 import * as Notifications from 'expo-notifications';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { useCompassHeading } from '../../data/compass';
 import { ServicesContext, type Services } from '../../services';
+import { createPhoneDevice } from '.';
 import { compass } from './compass';
 import { createReminders } from './reminders';
 import { sharing } from './sharing';
@@ -30,6 +32,9 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(async () => ({})) }));
+jest.mock('react-native-haptic-feedback', () => ({}));
+jest.mock('react-native-image-crop-picker', () => ({}));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-router', () => ({
   useFocusEffect: (effect: () => void) => require('react').useEffect(effect, [effect]),
@@ -39,6 +44,15 @@ const getMock = (libraryFunction: unknown) => libraryFunction as jest.Mock;
 
 beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.useRealTimers());
+
+test('a remounted app reuses the open database', async () => {
+  const device = createPhoneDevice();
+
+  await device.openDatabase(jest.fn());
+  await device.openDatabase(jest.fn());
+
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
 
 describe('compass', () => {
   const remove = jest.fn();

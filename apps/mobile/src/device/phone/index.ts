@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Linking } from 'react-native';
 
 import type { Device } from '../device';
@@ -14,8 +14,12 @@ import { sharing } from './sharing';
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function createPhoneDevice(): Device {
+  // Android remounts the app in the same runtime when it recreates the activity. A second open
+  // would share the native connection, which closes when the first handle is garbage-collected.
+  let connection: Promise<SQLiteDatabase> | undefined;
+
   return {
-    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    openDatabase: () => (connection ??= openDatabaseAsync(DATABASE_NAME)),
     sessionStorage: {
       read: () => SecureStore.getItemAsync(SESSION_KEY),
       write: (value) => SecureStore.setItemAsync(SESSION_KEY, value, KEYCHAIN_OPTIONS),

@@ -11,6 +11,7 @@ jest.mock('react-native-image-crop-picker', () => ({
   openPicker: jest.fn(),
   openCropper: jest.fn(),
   clean: jest.fn(),
+  cleanSingle: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -38,8 +39,12 @@ const manipulatorContext = {
   }),
 };
 
+function createPickerError(code: string) {
+  return Object.assign(new Error(code), { code });
+}
+
 function rejectCamera(code: string) {
-  jest.mocked(ImagePicker.openCamera).mockRejectedValue(Object.assign(new Error(code), { code }));
+  jest.mocked(ImagePicker.openCamera).mockRejectedValue(createPickerError(code));
 }
 
 /** Renders a capture screen against a server that refuses every photo, and takes a photo. */
@@ -95,6 +100,33 @@ test('cancelling is not a failure', async () => {
   rejectCamera('E_PICKER_CANCELLED');
 
   expect(await phonePhotos.pickPhoto(CAMERA_REQUEST)).toEqual({ status: 'cancelled' });
+});
+
+test('deletes the camera’s original and the cropper’s output', async () => {
+  await phonePhotos.pickPhoto(CAMERA_REQUEST);
+
+  expect(jest.mocked(ImagePicker.cleanSingle).mock.calls).toEqual([
+    ['/original.jpg'],
+    ['/cropped.jpg'],
+  ]);
+});
+
+test('deletes the camera’s original when cropping is cancelled', async () => {
+  jest.mocked(ImagePicker.openCropper).mockRejectedValue(createPickerError('E_PICKER_CANCELLED'));
+
+  await phonePhotos.pickPhoto(CAMERA_REQUEST);
+
+  expect(jest.mocked(ImagePicker.cleanSingle).mock.calls).toEqual([['/original.jpg']]);
+});
+
+test('never deletes a photo of the library', async () => {
+  jest
+    .mocked(ImagePicker.openPicker)
+    .mockResolvedValue({ path: '/DCIM/hand.jpg', width: 3024, height: 4032 });
+
+  await phonePhotos.pickPhoto({ source: 'library', cropTitle: 'Crop' });
+
+  expect(jest.mocked(ImagePicker.cleanSingle).mock.calls).toEqual([['/cropped.jpg']]);
 });
 
 test('deletes picked photos', async () => {

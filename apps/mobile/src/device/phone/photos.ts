@@ -22,11 +22,17 @@ function getPickedDirectory(): Directory {
   return new Directory(Paths.cache, 'picked-photos');
 }
 
-async function pickAndCrop({ source, cropTitle }: PhotoRequest): Promise<PickedPhoto> {
+/** Adds to `leftoverPaths` the files that Android keeps outside the picker's temporary directory. */
+async function pickAndCrop(
+  { source, cropTitle }: PhotoRequest,
+  leftoverPaths: string[],
+): Promise<PickedPhoto> {
   const options = { mediaType: 'photo', forceJpg: true } as const;
   const original = await (source === 'camera'
     ? ImagePicker.openCamera(options)
     : ImagePicker.openPicker(options));
+  // A library photo must stay: before Android 10, its path is the gallery's own file.
+  if (source === 'camera') leftoverPaths.push(original.path);
 
   // `width` and `height` set both the frame's shape and the result's size. iOS defaults to 200.
   const scale = Math.min(1, MAX_IMAGE_SIDE / Math.max(original.width, original.height));
@@ -37,6 +43,7 @@ async function pickAndCrop({ source, cropTitle }: PhotoRequest): Promise<PickedP
     height: Math.round(original.height * scale),
     cropperToolbarTitle: cropTitle,
   });
+  leftoverPaths.push(path);
 
   const jpeg = await encodeJpeg(path, { x: 0, y: 0, width, height });
   const file = new File(jpeg.uri);
@@ -48,8 +55,9 @@ async function pickAndCrop({ source, cropTitle }: PhotoRequest): Promise<PickedP
 
 export const phonePhotos: Photos = {
   async pickPhoto(request) {
+    const leftoverPaths: string[] = [];
     try {
-      return { status: 'picked', photo: await pickAndCrop(request) };
+      return { status: 'picked', photo: await pickAndCrop(request, leftoverPaths) };
     } catch (error) {
       const code = error instanceof Error && 'code' in error ? String(error.code) : '';
       const status = STATUSES_BY_ERROR_CODE[code];
@@ -57,7 +65,10 @@ export const phonePhotos: Photos = {
       return { status };
     } finally {
       // Deletes the picker's own copies. On Android it rejects when there are none.
-      await Promise.allSettled([ImagePicker.clean()]);
+      await Promise.allSettled([
+        ...leftoverPaths.map((path) => ImagePicker.cleanSingle(path)),
+        ImagePicker.clean(),
+      ]);
     }
   },
 

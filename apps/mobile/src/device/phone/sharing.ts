@@ -5,6 +5,13 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { Sharing } from '../device';
 
+const PRINT_OPTIONS = {
+  // iOS takes its margins from here instead of CSS `@page`. 45 points is 16 mm.
+  margins: { top: 45, right: 45, bottom: 45, left: 45 },
+  // Android's WebView would otherwise apply the system text size.
+  textZoom: 100,
+};
+
 function getShareDirectory(): Directory {
   return new Directory(Paths.cache, 'shared');
 }
@@ -42,7 +49,7 @@ export const sharing: Sharing = {
   },
 
   async sharePdf(html, fileName) {
-    const { uri } = await printToFileAsync({ html });
+    const { uri } = await printToFileAsync({ html, ...PRINT_OPTIONS });
     const file = prepareSharedFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
