@@ -36,9 +36,8 @@ export async function startServerProcess({
       calls.length = 0;
       isPaused = true;
     },
-    resumeCalls(): void {
-      isPaused = false;
-      calls.forEach(() => child.send('continue'));
+    resumeOldestCall(): void {
+      child.send('continue');
     },
     /** Returns the exit code. */
     async sendSignal(signal: NodeJS.Signals): Promise<number | null> {

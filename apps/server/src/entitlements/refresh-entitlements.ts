@@ -31,9 +31,7 @@ async function replaceEntitlements(
   if (rowCount === 0) return;
 
   await tx.delete(entitlements).where(eq(entitlements.userId, userId));
-  const rows = purchases
-    .filter((purchase) => PRODUCT_IDS.includes(purchase.productId))
-    .map((purchase) => ({ userId, ...purchase }));
+  const rows = purchases.map((purchase) => ({ userId, ...purchase }));
   if (rows.length > 0) await tx.insert(entitlements).values(rows);
 }
 
@@ -52,9 +50,10 @@ export async function refreshEntitlements(
   const [account] = await findAccount();
   if (!account) return;
   try {
-    const purchases = await callService(settings, 'store', (signal) =>
-      store.getPurchases(userId, signal),
-    );
+    const purchases = await callService(settings, 'store', async (signal) => {
+      const allPurchases = await store.getPurchases(userId, signal);
+      return allPurchases.filter((purchase) => PRODUCT_IDS.includes(purchase.productId));
+    });
     await runTransaction(db, (tx) => replaceEntitlements(tx, userId, purchases, account.readAt));
   } finally {
     // Reading a customer creates it, even if the account was deleted in the meantime.

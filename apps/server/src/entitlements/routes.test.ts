@@ -114,6 +114,7 @@ describe('refreshing', () => {
   test.each([
     ['is down', () => Promise.reject(new Error('HTTP 503'))],
     ['never answers', waitForever],
+    ['answers with something else', () => Promise.resolve('<html>' as never)],
   ])('entitlements are kept when the store %s', async (_fault, getPurchases) => {
     const server = await startServerForTest({
       database,

@@ -1,8 +1,9 @@
+import { setTimeout } from 'node:timers/promises';
 import type { SyncResponse } from '@fsf/contract/sync';
 import { getCyclicItem } from '@fsf/metaphysics';
-import { drawChair } from '../../../../packages/vision/test/drawn-room';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { drawChair } from '../../../../packages/vision/test/drawn-room';
 import { images } from '../../src/db/schema';
 import { createApiClient } from '../api-client';
 import { expireLeases } from '../generation-faults';
@@ -179,6 +180,7 @@ test('on SIGTERM a process finishes its readings, even one whose client has left
   const connection = new AbortController();
   secondProcess.pauseCalls();
   const response = createApiClient(secondProcess.url, waiting.token).post('/chat', CHAT_REQUEST);
+  await vi.waitUntil(() => secondProcess.calls.length === 1, POLLING);
   const abandoned = createApiClient(
     secondProcess.url,
     departed.token,
@@ -193,9 +195,12 @@ test('on SIGTERM a process finishes its readings, even one whose client has left
     () => expect(fetch(`${secondProcess.url}/config`)).rejects.toThrow('fetch failed'),
     POLLING,
   );
-  secondProcess.resumeCalls();
-
+  secondProcess.resumeOldestCall();
   expect((await response).status).toBe(200);
+  // Long enough for a process that waited only for its connections to exit.
+  await setTimeout(500);
+  secondProcess.resumeOldestCall();
+
   expect(await exitCode).toBe(0);
   expect(await departed.pullRecords('reading')).toMatchObject([{ data: { status: 'done' } }]);
 });
