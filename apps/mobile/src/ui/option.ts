@@ -2,7 +2,13 @@ import type { FieldProps } from './field';
 
 export type OptionValue = string | number;
 
-export type Option<Value extends OptionValue> = { value: Value; label: string; detail?: string };
+export type Option<Value extends OptionValue> = {
+  value: Value;
+  label: string;
+  detail?: string;
+  /** Other names by which a search finds the option. */
+  aliases?: string[];
+};
 
 export type SingleChoiceProps<Value extends OptionValue> = FieldProps & {
   options: readonly Option<Value>[];

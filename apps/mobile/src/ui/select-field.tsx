@@ -42,7 +42,9 @@ export function SelectField<Value extends OptionValue>({
         onClose={closeSheet}
         query={query}
         onQueryChange={setQuery}
-        options={query ? options.filter((option) => matchesQuery(option.label, query)) : options}
+        options={options.filter(({ label: name, aliases = [] }) =>
+          [name, ...aliases].some((text) => matchesQuery(text, query)),
+        )}
         selectedValue={value}
         onSelect={selectValue}
         emptyText="Nothing matches. Try fewer letters."

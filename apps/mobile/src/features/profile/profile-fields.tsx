@@ -11,7 +11,23 @@ import { SelectField } from '../../ui/select-field';
 import { TextField } from '../../ui/text-field';
 import { BirthDateFields, BirthTimeFields } from './birth-fields';
 
-const COUNTRY_OPTIONS = COUNTRIES.map(({ code, name }) => ({ value: code, label: name }));
+const COUNTRY_ALIASES: Partial<Record<string, string[]>> = {
+  AE: ['UAE'],
+  CI: ['Ivory Coast'],
+  CZ: ['Czech Republic'],
+  GB: ['UK', 'Great Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
+  MO: ['Macau'],
+  NL: ['Holland', 'The Netherlands'],
+  NZ: ['NZ'],
+  TR: ['Turkey'],
+  US: ['USA', 'United States of America'],
+};
+
+const COUNTRY_OPTIONS = COUNTRIES.map(({ code, name }) => ({
+  value: code,
+  label: name,
+  aliases: COUNTRY_ALIASES[code],
+}));
 
 function findDeviceCountry(): string | undefined {
   const [{ regionCode }] = getLocales();

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { zones } from './cities.generated.json';
+import { names, zones } from './cities.generated.json';
+import { CITY_ALIASES } from './city-aliases';
 import { loadCitySearch } from './city-search';
 
 const searchCities = await loadCitySearch();
@@ -23,6 +24,14 @@ test.each([
   ["xi'an", 'Xi’an'],
   ['St. Petersburg', 'Saint Petersburg'],
   ['new york', 'New York City'],
+  ['Ft. Worth', 'Fort Worth'],
+  ['Cologne', 'Köln'],
+  ['cologne, germany', 'Köln'],
+  ['Munich', 'Munich'],
+  ['Muenchen', 'Munich'],
+  ['Bombay', 'Mumbai'],
+  ['Peking', 'Beijing'],
+  ['Sài Gòn', 'Ho Chi Minh City'],
 ])('"%s" finds %s first', (query, expected) => {
   expect(searchCities(query)[0]?.name).toBe(expected);
 });
@@ -30,6 +39,8 @@ test.each([
 test.each([
   ['London', 'Europe/London'],
   ['london, ontario', 'America/Toronto'],
+  ['London, UK', 'Europe/London'],
+  ['Geneva', 'Europe/Zurich'],
   ['urumqi', 'Asia/Shanghai'],
 ])('the first match for "%s" is in %s', (query, expected) => {
   expect(searchCities(query)[0]?.zone).toBe(expected);
@@ -41,6 +52,14 @@ test('a short name is found although larger cities start with it', () => {
 
 test.each(['', '   ', '.*', '🏮', 'qqqq'])('"%s" finds nothing', (query) => {
   expect(searchCities(query)).toEqual([]);
+});
+
+test('an alias belongs to one of several places that share a name', () => {
+  expect(searchCities('Firenze').map(({ region }) => region)).toEqual(['Tuscany, Italy']);
+});
+
+test('every alias belongs to a place in the list', () => {
+  expect(Object.keys(CITY_ALIASES).filter((name) => !names.includes(name))).toEqual([]);
 });
 
 test('Intl accepts every zone in the list', () => {

@@ -1,6 +1,7 @@
 import { getItemAt } from '@fsf/metaphysics';
 
 import { normalizeSearchText } from '../normalize-search-text';
+import { CITY_ALIASES } from './city-aliases';
 
 export interface City {
   name: string;
@@ -14,27 +15,45 @@ export type CitySearch = (query: string) => City[];
 
 interface IndexEntry {
   city: City;
-  /** The name without spaces, so that "Ha Noi" finds Hanoi. */
-  compactName: string;
-  /** Every word of the name and region, each preceded by a space. */
+  /** The name and its aliases without spaces, so that "Ha Noi" finds Hanoi. */
+  compactNames: string[];
+  /** Every word of the names and region, each preceded by a space. */
   words: string;
 }
 
 const MAX_RESULTS = 30;
+const UMLAUT = /[äöü]/;
 
 let cityIndex: IndexEntry[] | undefined;
 
 function normalizeName(name: string): string {
-  return normalizeSearchText(name).replace(/^st /, 'saint ');
+  return normalizeSearchText(name)
+    .replace(/^st /, 'saint ')
+    .replace(/^ft /, 'fort ')
+    .replace(/^mt /, 'mount ');
+}
+
+function removeSpaces(text: string): string {
+  return text.replaceAll(' ', '');
+}
+
+/** On a keyboard without umlauts, "München" is typed as "Munchen" or as "Muenchen". */
+function listSpellings(name: string): string[] {
+  return UMLAUT.test(name) ? [name, name.replace(UMLAUT, '$&e')] : [name];
 }
 
 async function loadCityIndex(): Promise<IndexEntry[]> {
   // The dynamic import keeps the list out of the first-load bundle.
   const { default: table } = await import('./cities.generated.json');
   const normalizedRegions = table.regions.map(normalizeSearchText);
+  const aliasesByIndex = new Map(
+    Object.entries(CITY_ALIASES).map(([name, aliases]) => [table.names.indexOf(name), aliases]),
+  );
   return table.names.map((name, index) => {
     const regionIndex = getItemAt(table.regionIndexes, index);
-    const normalizedName = normalizeName(name);
+    const names = [name, ...(aliasesByIndex.get(index) ?? [])]
+      .flatMap(listSpellings)
+      .map(normalizeName);
     return {
       city: {
         name,
@@ -42,10 +61,18 @@ async function loadCityIndex(): Promise<IndexEntry[]> {
         zone: getItemAt(table.zones, getItemAt(table.zoneIndexes, index)),
         longitude: getItemAt(table.longitudes, index),
       },
-      compactName: normalizedName.replaceAll(' ', ''),
-      words: ` ${normalizedName} ${getItemAt(normalizedRegions, regionIndex)}`,
+      compactNames: names.map(removeSpaces),
+      words: ` ${names.join(' ')} ${getItemAt(normalizedRegions, regionIndex)}`,
     };
   });
+}
+
+/** For a query whose last word is a region under another name, such as "Paris TX". */
+function findCitiesIgnoringLastWord(entries: readonly IndexEntry[], query: string): City[] {
+  const compactName = query.split(' ').slice(0, -1).join('');
+  return entries
+    .filter(({ compactNames }) => compactNames.includes(compactName))
+    .map(({ city }) => city);
 }
 
 /**
@@ -55,19 +82,23 @@ async function loadCityIndex(): Promise<IndexEntry[]> {
 function searchCities(entries: readonly IndexEntry[], query: string): City[] {
   const normalizedQuery = normalizeName(query);
   if (!normalizedQuery) return [];
-  const compactQuery = normalizedQuery.replaceAll(' ', '');
+  const compactQuery = removeSpaces(normalizedQuery);
   const wordPrefixes = normalizedQuery.split(' ').map((word) => ` ${word}`);
   const nameMatches: City[] = [];
   const wordMatches: City[] = [];
 
-  for (const { city, compactName, words } of entries) {
-    if (compactName.startsWith(compactQuery)) {
-      if (nameMatches.length < MAX_RESULTS || compactName === compactQuery) nameMatches.push(city);
+  for (const { city, compactNames, words } of entries) {
+    if (compactNames.some((name) => name.startsWith(compactQuery))) {
+      if (nameMatches.length < MAX_RESULTS || compactNames.includes(compactQuery))
+        nameMatches.push(city);
     } else if (wordPrefixes.every((prefix) => words.includes(prefix))) {
       wordMatches.push(city);
     }
   }
 
+  if (nameMatches.length + wordMatches.length === 0) {
+    return findCitiesIgnoringLastWord(entries, normalizedQuery);
+  }
   const remainingCount = Math.max(0, MAX_RESULTS - nameMatches.length);
   return [...nameMatches, ...wordMatches.slice(0, remainingCount)];
 }
