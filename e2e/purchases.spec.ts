@@ -3,6 +3,7 @@ import { expect, openApp, test } from './support/fixtures';
 import { attemptPurchase, dropResponses, getAdSlot, getSpreadRow } from './support/oracle';
 
 const HOUR_MS = 3_600_000;
+const PRICE_PATTERN = String.raw`\$\d\.\d\d`;
 const CONFIRMATION_PROMPT = 'Connect to confirm your purchases';
 
 test('acceptance check 5: a locked spread opens the Paywall, and after a purchase its reading is in History', async ({
@@ -10,7 +11,7 @@ test('acceptance check 5: a locked spread opens the Paywall, and after a purchas
   createSeeker,
 }) => {
   await openApp(page, await createSeeker(), '/oracle');
-  await getSpreadRow(page, 'Career', 'Locked').click();
+  await getSpreadRow(page, 'Career', PRICE_PATTERN).click();
   await expect(page.getByRole('radio').first()).toHaveAccessibleName(/^Career.*\$1\.99/);
   await expect(page.getByRole('radio').first()).toBeChecked();
 
@@ -33,7 +34,7 @@ test('cancelled, failed and pending purchases each show their state, and approva
 }) => {
   const seeker = await createSeeker();
   await openApp(page, seeker, '/oracle');
-  await getSpreadRow(page, 'Love', 'Locked').click();
+  await getSpreadRow(page, 'Love', PRICE_PATTERN).click();
 
   await attemptPurchase(page, 'Cancel');
   await expect(getVisibleText(page, 'Purchase cancelled')).toBeVisible();
@@ -71,7 +72,7 @@ test('after closing at the payment sheet, the app asks the store and finds the s
   createSeeker,
 }) => {
   await openApp(page, await createSeeker(), '/oracle');
-  await getSpreadRow(page, 'Love', 'Locked').click();
+  await getSpreadRow(page, 'Love', PRICE_PATTERN).click();
   await pressButton(page, 'Buy for $1.99');
   await expect(page.getByRole('dialog', { name: 'Sandbox store' })).toBeVisible();
 
@@ -88,7 +89,7 @@ test('a purchase whose response from the store is lost still unlocks', async ({
 }) => {
   await openApp(page, await createSeeker(), '/oracle');
   await dropResponses(page, '/dev/purchases');
-  await getSpreadRow(page, 'Love', 'Locked').click();
+  await getSpreadRow(page, 'Love', PRICE_PATTERN).click();
 
   await attemptPurchase(page);
 
@@ -100,7 +101,7 @@ test('a purchase cut off before its confirmation is not sold again, and unlocks 
   createSeeker,
 }) => {
   await openApp(page, await createSeeker(), '/oracle');
-  await getSpreadRow(page, 'Love', 'Locked').click();
+  await getSpreadRow(page, 'Love', PRICE_PATTERN).click();
   await page.route(/\/entitlements(\/refresh)?$/, (route) => route.abort());
 
   await attemptPurchase(page);
@@ -121,7 +122,7 @@ test('Restore on a second device unlocks what the first one bought', async ({
   const secondPage = await createDevicePage();
   for (const devicePage of [secondPage, page]) {
     await openApp(devicePage, seeker, '/oracle');
-    await getSpreadRow(devicePage, 'Wealth', 'Locked').click();
+    await getSpreadRow(devicePage, 'Wealth', PRICE_PATTERN).click();
   }
   await attemptPurchase(page);
   await expect(getButton(page, 'Draw the cards')).toBeVisible();
@@ -152,7 +153,7 @@ for (const [event, productId] of [
     await expect(getVisibleText(page, 'This spread is locked again')).toBeVisible();
 
     await pressButton(page, 'Back');
-    await expect(getSpreadRow(page, 'Love', 'Locked')).toBeVisible();
+    await expect(getSpreadRow(page, 'Love', PRICE_PATTERN)).toBeVisible();
     await expect(getAdSlot(page)).toBeVisible();
     await pressButton(page, 'History');
     await pressButton(page, /^The Red Thread Love/);
@@ -202,7 +203,7 @@ test('ads show on three tabs, never in chat or on the Paywall, and end with any 
     await expect(getAdSlot(page)).toBeVisible();
   }
 
-  await getSpreadRow(page, 'Love', 'Locked').click();
+  await getSpreadRow(page, 'Love', PRICE_PATTERN).click();
   await expect(getAdSlot(page)).toBeHidden();
   await attemptPurchase(page);
   await pressButton(page, 'Back');

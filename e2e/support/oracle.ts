@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, pressButton } from './actions';
 
-/** A row of the Oracle tab. `status` is its trailing text, such as `Yours` or `Locked`. */
+/** A row of the Oracle tab. `status` is a pattern for its trailing text: `Yours` or a price. */
 export function getSpreadRow(page: Page, topic: string, status = '') {
   return getButton(page, new RegExp(`^${topic} .*${status}$`));
 }

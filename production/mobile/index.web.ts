@@ -28,7 +28,7 @@ startApp({
     operatorName && operatorEmail ? { name: operatorName, email: operatorEmail } : undefined,
   monitoring,
   device: createBrowserDevice(),
-  billing: createBilling({ apiUrl, monitoring, connectStore }),
+  billing: { ...createBilling({ apiUrl, monitoring, connectStore }), isLoadedOnDemand: true },
   identityProviders: [
     ...(appleServicesId ? [createAppleSignIn(appleServicesId)] : []),
     ...(googleClientId ? [createGoogleSignIn(googleClientId)] : []),

@@ -22,7 +22,8 @@ export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending' | 'failed';
 
 /** Every method except `purchase` rejects when the store or the server is unreachable. */
 export interface Billing {
-  /** In the browser this downloads the store's SDK, so only the Paywall calls it. */
+  /** True if the first call downloads the store's SDK. Then only the Paywall asks for prices. */
+  isLoadedOnDemand?: boolean;
   getProducts(account: BillingAccount): Promise<Product[]>;
   purchase(account: BillingAccount, productId: string): Promise<PurchaseOutcome>;
   restore(account: BillingAccount): Promise<void>;

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import * as z from 'zod';
 
 import { useServices } from '../services';
@@ -9,12 +9,11 @@ import { useSeeker } from './seeker';
 const PRICES_CACHE_KEY = 'prices';
 const pricesSchema = z.record(z.string(), z.string());
 
-/** The store's current products. Only the Paywall asks the store. */
-export function useProducts() {
+function useProductsQueryOptions() {
   const { billing } = useServices();
   const { cache } = useClient();
   const { account } = useSeeker();
-  return useQuery({
+  return queryOptions({
     queryKey: ['products'],
     queryFn: async () => {
       const products = await billing.getProducts(account);
@@ -27,7 +26,14 @@ export function useProducts() {
   });
 }
 
-/** The prices that the Paywall last showed, by product id. */
-export function useCachedPrices() {
+/** The store's current products. */
+export function useProducts() {
+  return useQuery(useProductsQueryOptions());
+}
+
+/** The store's last known prices, by product id. They are shown offline too. */
+export function usePrices() {
+  const { billing } = useServices();
+  useQuery({ ...useProductsQueryOptions(), enabled: !billing.isLoadedOnDemand });
   return useCachedValue(PRICES_CACHE_KEY, pricesSchema);
 }

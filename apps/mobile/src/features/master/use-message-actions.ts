@@ -1,4 +1,3 @@
-import { SUBSCRIPTION_PRODUCT_ID } from '@fsf/contract/entitlements';
 import { randomUUID } from 'expo-crypto';
 import { useRouter } from 'expo-router';
 
@@ -24,7 +23,7 @@ export function useMessageActions() {
       return 'sent';
     } catch (error) {
       if (hasErrorCode(error, 'purchase_required')) {
-        router.push(`/paywall?productId=${SUBSCRIPTION_PRODUCT_ID}`);
+        router.push('/paywall?allowance=chat');
       } else {
         showToast(getErrorMessage(error), 'error');
       }

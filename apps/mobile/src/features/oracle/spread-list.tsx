@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { useEntitlements, type Access } from '../../data/entitlements';
-import { useCachedPrices } from '../../data/products';
+import { usePrices } from '../../data/products';
 import { Icon } from '../../ui/icon';
 import { CheckIcon, LockIcon } from '../../ui/icons';
 import { LandscapeThumbnail } from '../../ui/landscape';
@@ -33,7 +33,7 @@ function AccessLabel({ access, price }: { access: Access; price: string | undefi
 export function SpreadList() {
   const router = useRouter();
   const { getAccess } = useEntitlements();
-  const prices = useCachedPrices();
+  const prices = usePrices();
   const accesses = SPREADS.map(({ productId }) => getAccess(productId));
   const unlockedCount = accesses.filter((access) => access === 'unlocked').length;
 

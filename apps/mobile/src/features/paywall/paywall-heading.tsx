@@ -1,3 +1,4 @@
+import { FREE_ALLOWANCES } from '@fsf/contract/limits';
 import type { Spread } from '@fsf/lore/spreads';
 import { useWindowDimensions } from 'react-native';
 
@@ -9,19 +10,25 @@ import { Text } from '../../ui/text';
 /** On a shorter screen the cards would push the prices out of view. */
 const MIN_HEIGHT_FOR_CARDS = 700;
 
+const ALLOWANCE_NOTES = new Map([
+  [
+    'chat',
+    `You have sent today’s ${FREE_ALLOWANCES.chat} free messages. Subscribe to carry on, or wait until midnight.`,
+  ],
+  ['palm', 'You have had your free palm reading. More come with the subscription.'],
+  ['room', 'You have had your free room reading. More come with the subscription.'],
+]);
+
 function getTitle(spread: Spread | undefined, isUnlocked: boolean): string {
   if (spread) return isUnlocked ? `${spread.title} is yours` : spread.title;
   return isUnlocked ? 'Everything is yours' : 'Open everything';
 }
 
-export function PaywallHeading({
-  spread,
-  isUnlocked,
-}: {
-  spread: Spread | undefined;
-  isUnlocked: boolean;
-}) {
+type Props = { spread: Spread | undefined; allowance: string | undefined; isUnlocked: boolean };
+
+export function PaywallHeading({ spread, allowance = '', isUnlocked }: Props) {
   const { height } = useWindowDimensions();
+  const note = isUnlocked ? undefined : (spread?.description ?? ALLOWANCE_NOTES.get(allowance));
   return (
     <Stack gap="xl">
       {height >= MIN_HEIGHT_FOR_CARDS && (
@@ -33,9 +40,16 @@ export function PaywallHeading({
           <OracleCard number={spread?.coverCardNumber ?? 31} width={112} />
         </CardFan>
       )}
-      <Text variant="title" align="center">
-        {getTitle(spread, isUnlocked)}
-      </Text>
+      <Stack gap="xs">
+        <Text variant="title" align="center">
+          {getTitle(spread, isUnlocked)}
+        </Text>
+        {note ? (
+          <Text variant="note" align="center">
+            {note}
+          </Text>
+        ) : null}
+      </Stack>
     </Stack>
   );
 }

@@ -21,10 +21,12 @@ import { ProductOptions } from './product-options';
 import { SubscriptionBenefits } from './subscription-benefits';
 
 type Params = {
-  /** The product that the seeker needs. It is listed first and preselected. */
+  /** The product that the seeker needs. It is preselected, and defaults to the subscription. */
   productId?: string;
   /** The spread to open after a purchase. Without it, the seeker returns to the previous screen. */
   spreadId?: string;
+  /** The free allowance that has run out: `chat`, `palm` or `room`. */
+  allowance?: string;
 };
 
 export function PaywallScreen() {
@@ -121,7 +123,11 @@ export function PaywallScreen() {
       }
       footer={renderFooter()}
     >
-      <PaywallHeading spread={requestedSpread} isUnlocked={requestedAccess === 'unlocked'} />
+      <PaywallHeading
+        spread={requestedSpread}
+        allowance={params.allowance}
+        isUnlocked={requestedAccess === 'unlocked'}
+      />
       <ProductOptions
         products={offeredProducts}
         requestedId={requestedId}

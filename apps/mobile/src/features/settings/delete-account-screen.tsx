@@ -28,7 +28,7 @@ export function DeleteAccountScreen() {
       <Text>To keep a copy, choose “Export my data” in Settings first.</Text>
       <Notice
         title="A subscription keeps renewing"
-        text="Deleting your account doesn’t cancel it. Cancel it first, under “Manage subscription” in Settings."
+        text="Deleting your account doesn’t cancel it. If you have one, cancel it first, under “Manage subscription” in Settings."
       />
       {deleteAccount.isError && (
         <Notice kind="failed" text={getErrorMessage(deleteAccount.error)} />
