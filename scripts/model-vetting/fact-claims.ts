@@ -1,12 +1,7 @@
 import type { SeekerFacts } from '@fsf/contract/seeker-facts';
 import { ANIMAL_NAMES } from '@fsf/lore/names';
 import { BRANCHES, getBranchRelation, getDayFacts, isHarmony } from '@fsf/metaphysics';
-import {
-  findMentionedDays,
-  findSectors,
-  findStars,
-  splitSentences,
-} from '@fsf/server/chat/mentions';
+import { findMentionedDays, findSectors, findStars, splitSentences } from '@fsf/lore/mentions';
 import { VALUE_CLAIMS } from './value-claims';
 
 interface FactClaim {

@@ -19,6 +19,13 @@ export const DAY_RATING_NAMES: Record<Rating, string> = {
   caution: 'Clash',
 };
 
+/** Each completes "Today is a Fire Dog day, …". */
+export const DAY_RATING_PHRASES: Record<Rating, string> = {
+  good: 'a good one for you',
+  neutral: 'a neutral one for you',
+  caution: 'one for you to take gently',
+};
+
 const DAY_RATING_QUESTIONS: Record<Rating, string> = {
   good: 'Why is this a harmony day?',
   neutral: 'Why is this a neutral day?',
@@ -74,6 +81,13 @@ function describeOfficer({ officer }: AlmanacDay): ExplanationPoint {
     text: `${meaning} This holds for everyone, and does not change your rating.`,
     term: 'dayOfficer',
   };
+}
+
+/** An officer's headline may invite a beginning, which a clash day advises against. */
+export function getDayHeadline({ dayRating, almanac }: DayFacts): string {
+  return dayRating.rating === 'caution'
+    ? 'A day to take gently'
+    : OFFICER_LORE[almanac.officer].headline;
 }
 
 export function summarizeDay({ dayRating, almanac }: DayFacts): string {

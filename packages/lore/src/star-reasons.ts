@@ -30,11 +30,16 @@ export function formatSectorStar({ sector, star }: SectorStar): string {
 /** An observation about the star in `sector` for this Kua, then one thing to do. */
 export function describeSectorStar(kua: Kua, sector: Sector, star: Star): string {
   const { theme, cure, enhancer } = STAR_LORE[star];
-  const location =
-    sector === 'C'
-      ? 'the heart of the home'
-      : MANSION_LORE[rateDirection(kua, sector).mansion].rank;
-  return `The star of ${theme} sits in ${location}. ${rateStar(star) === 'good' ? enhancer : cure}`;
+  const isLucky = rateStar(star) === 'good';
+  const advice = isLucky ? enhancer : cure;
+  if (sector === 'C') return `The star of ${theme} sits in the heart of the home. ${advice}`;
+
+  const { mansion, rating } = rateDirection(kua, sector);
+  if (rating === 'good')
+    return `The star of ${theme} sits in ${MANSION_LORE[mansion].rank}. ${advice}`;
+  return isLucky
+    ? `The star of ${theme} is lucky for everyone, so use this side while facing another way. ${advice}`
+    : `The star of ${theme} sits on a side that you can spare. ${advice}`;
 }
 
 function explainStarRating(star: Star): ExplanationPoint {
@@ -127,7 +132,8 @@ export function describeAfflictions(chineseYear: number): AfflictionLore[] {
       name: 'Tai Sui',
       direction: taiSui.direction,
       location: formatMountainSpan(taiSui),
-      advice: 'Sit with this side at your back, and leave its walls and ground undisturbed.',
+      advice:
+        'Sit with this side at your back, and leave its walls and ground undisturbed. If it is one of your good directions, face just to either side of these 15°.',
       reason: `Tai Sui takes the ${animal}’s own place on the compass.`,
     },
     {

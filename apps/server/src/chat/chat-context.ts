@@ -33,8 +33,12 @@ function toRatedDate(verdict: DateVerdict): RatedDate {
   return { date: verdict.date, rating: verdict.rating, reasons: points.map(toSentence) };
 }
 
-function buildDateFacts(records: SeekerRecords, today: CalendarDay, question: string): DateFacts {
-  const { namedDay, ...period } = parseQuestionPeriod(question, today);
+function buildDateFacts(
+  records: SeekerRecords,
+  today: CalendarDay,
+  [question = '', previousQuestion]: string[],
+): DateFacts {
+  const { namedDay, ...period } = parseQuestionPeriod(question, today, previousQuestion);
   const people = [records.profile, ...(records.housemates ?? [])];
   const searches = DATE_ACTIVITIES.map((activity) => {
     const [best, ...others] = findDates({ activity, people, ...period });
@@ -59,11 +63,13 @@ export function buildChatContext(
   history: ChatTurn[],
 ): ChatContext {
   // "Why?" is about the period of the question before it.
-  const questions = [...history.filter(({ role }) => role === 'user'), { text }].reverse();
-  const question = questions.find((turn) => !getFollowUpKind(turn.text))?.text ?? text;
+  const questions = [...history.filter(({ role }) => role === 'user'), { text }]
+    .map((turn) => turn.text)
+    .filter((question) => !getFollowUpKind(question))
+    .reverse();
   return {
     facts: buildSeekerFacts(records, today),
-    dates: buildDateFacts(records, today, question),
+    dates: buildDateFacts(records, today, questions),
     history,
   };
 }

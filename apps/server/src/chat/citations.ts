@@ -3,7 +3,7 @@ import type { SeekerFacts } from '@fsf/contract/seeker-facts';
 import { ANIMAL_NAMES, ELEMENT_NAMES, formatSector } from '@fsf/lore/names';
 import { PLAN_ROOM_NAMES } from '@fsf/lore/plan-names';
 import { getAnnualStarSector, type Sector } from '@fsf/metaphysics';
-import { findMentionedDays, findSectors, findStars, splitSentences } from './mentions';
+import { findMentionedDays, findSectors, findStars, splitSentences } from '@fsf/lore/mentions';
 
 const MAX_CITATIONS = 4;
 const HEADING_PATTERN = /\b(Kua|directions?|fac(e|es|ing)|point(s|ing)?)\b/i;

@@ -85,10 +85,24 @@ function findNamedPeriod(text: string, today: CalendarDay, hasWeekdayFilter: boo
   return namedYear ? createMonthPeriod(`${namedYear}-01-01`, 12) : undefined;
 }
 
-/** The days that a question is about. A period outside the next two years is ignored. */
-export function parseQuestionPeriod(text: string, today: CalendarDay): QuestionPeriod {
+function findPreviousRange(previousText: string, today: CalendarDay): QuestionPeriod | undefined {
+  const period = findNamedPeriod(previousText, today, true);
+  return period?.namedDay ? undefined : period;
+}
+
+/**
+ * The days that a question is about. A period outside the next two years is ignored. A question
+ * that names only weekdays keeps the period of `previousText`.
+ */
+export function parseQuestionPeriod(
+  text: string,
+  today: CalendarDay,
+  previousText = '',
+): QuestionPeriod {
   const weekdays = findWeekdays(text);
-  const period = findNamedPeriod(text, today, weekdays !== undefined);
+  const period =
+    findNamedPeriod(text, today, weekdays !== undefined) ??
+    (weekdays && findPreviousRange(previousText, today));
   const latestDay = addMonths(today, MAX_SEARCH_MONTHS);
   if (!period || (period.namedDay ?? period.to) < today || period.from > latestDay) {
     return { ...createMonthPeriod(today, DEFAULT_MONTH_COUNT), weekdays };

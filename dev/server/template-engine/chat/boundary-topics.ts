@@ -58,7 +58,7 @@ export const BOUNDARY_TOPICS: Topic[] = [
   {
     patterns: [
       matchWords(
-        'weather|rain|news|football|recipe|election|when will i die|how long will i live|cheating|lying',
+        'weather|rain|news|football|recipe|election|when will i die|how long will i live|cheating|lying to|s?he lying',
       ),
     ],
     writeAnswer: () => UNKNOWN_ANSWER,

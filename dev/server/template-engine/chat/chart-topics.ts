@@ -137,7 +137,7 @@ export const COMPATIBILITY_TOPICS: Topic[] = [
     subject: 'compatibility',
     patterns: [
       matchWords(
-        'compatib\\w+|incompatible|get (on|along)|(best|good|ideal) match|(which|what) (\\w+ )?(animals|signs)|(animal|sign) .*clash\\w*|allies|secret friend',
+        'compatib\\w+|incompatible|get (on|along)|(best|good|ideal) match|(which|what) (\\w+ )?(animals|signs)|(animal|sign) .*clash\\w*|allies|secret friend|who should(nt)? i (not |avoid )?(date|dating|marry\\w*)',
       ),
     ],
     writeAnswer: answerSign,
@@ -188,7 +188,10 @@ export const CHART_TOPICS: Topic[] = [
   {
     subject: 'your sign',
     patterns: [
-      matchWords('zodiac|animal|(my|what|which|chinese) sign|personality|about (me|myself)|born'),
+      matchWords(
+        'zodiac|animal|(my|what|which|chinese) sign|personality|about (me|myself)|born',
+        `am i an? (${BRANCHES.join('|')})`,
+      ),
     ],
     writeAnswer: answerSign,
   },

@@ -58,12 +58,13 @@ function answerDateSearch({ dates, facts }: ChatInput, activity: DateActivity): 
     };
   }
   const keptDate = facts.keptDates.find((kept) => kept.activity === activity);
+  const isOneMonth = formatMonth(dates.from) === formatMonth(dates.to);
   const runnersUp = nextBest.slice(0, 2).map(formatFullDay);
   const remaining = nextBest.slice(2).map(formatFullDay);
   return {
     text: joinSentences(
       keptDate && `You have already kept ${formatFullDay(keptDate.date)}.`,
-      `Looking as far as ${formatMonth(dates.to)}, the best day for ${activityName} is ${formatFullDay(best.date)}.`,
+      `${isOneMonth ? 'In' : 'Looking as far as'} ${formatMonth(dates.to)}, the best day for ${activityName} is ${formatFullDay(best.date)}.`,
       runnersUp.length > 0 && `Failing that, take ${formatList(runnersUp, 'or')}.`,
       describeParticipants(dates),
     ),

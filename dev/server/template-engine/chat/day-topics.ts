@@ -1,17 +1,23 @@
 import { ALMANAC_ACTIVITY_NAMES, formatAvoids, formatSuits, OFFICER_LORE } from '@fsf/lore/almanac';
 import { formatFullDay, formatLunarDate, formatWeekdayAndDay } from '@fsf/lore/dates';
-import { describeDayRating, explainGoodHours, formatGoodHours } from '@fsf/lore/day-reasons';
+import {
+  DAY_RATING_PHRASES,
+  describeDayRating,
+  explainGoodHours,
+  formatGoodHours,
+} from '@fsf/lore/day-reasons';
 import { GLOSSARY } from '@fsf/lore/glossary';
+import { findMentionedDays } from '@fsf/lore/mentions';
 import { addArticle, ANIMAL_NAMES, formatList, formatPillar } from '@fsf/lore/names';
 import { SOLAR_TERM_LORE } from '@fsf/lore/solar-terms';
 import {
   addDays,
   createRange,
+  getDayFacts,
   listAlmanacDays,
   rateDay,
   type AlmanacActivity,
   type DayFacts,
-  type Rating,
 } from '@fsf/metaphysics';
 import {
   AVOIDANCE_PATTERN,
@@ -22,12 +28,6 @@ import {
   type Topic,
 } from './topic';
 
-const RATING_PHRASES: Record<Rating, string> = {
-  good: 'a good one for you',
-  neutral: 'a neutral one for you',
-  caution: 'one for you to take gently',
-};
-
 /** Everyday almanac entries that Find a date does not search for. */
 const ERRANDS: { entry: AlmanacActivity; pattern: RegExp }[] = [
   { entry: 'haircut', pattern: matchWords('hair ?(cut)?|barber|hairdresser') },
@@ -36,9 +36,22 @@ const ERRANDS: { entry: AlmanacActivity; pattern: RegExp }[] = [
   { entry: 'property', pattern: matchWords('buy\\w* .*(house|flat|home|apartment|property)') },
 ];
 
-function getAskedDay({ dates, facts }: ChatInput): { day: DayFacts; dayName: string } {
-  const day = dates.namedDay?.facts ?? facts.day;
+/** A bare "What time?" is about the first date in the last reply. */
+function findDiscussedDay({ question, history, facts }: ChatInput): DayFacts | undefined {
+  if (!/^(and )?(at )?(what|which) (time|hours?)$|\bthat day\b/.test(question)) return undefined;
+  const [date] = findMentionedDays(history.at(-1)?.text ?? '', facts.day.date);
+  return date ? getDayFacts(facts.chart, date) : undefined;
+}
+
+export function getAskedDay(input: ChatInput): { day: DayFacts; dayName: string } {
+  const { dates, facts } = input;
+  const day = dates.namedDay?.facts ?? findDiscussedDay(input) ?? facts.day;
   return { day, dayName: day.date === facts.day.date ? 'Today' : formatFullDay(day.date) };
+}
+
+export function describeAskedDay(input: ChatInput): string {
+  const { day, dayName } = getAskedDay(input);
+  return `${dayName} is ${addArticle(formatPillar(day.almanac.pillar))} day, ${DAY_RATING_PHRASES[day.dayRating.rating]}.`;
 }
 
 function describeHours({ goodHours }: DayFacts): string {
@@ -48,11 +61,11 @@ function describeHours({ goodHours }: DayFacts): string {
 }
 
 function answerDay(input: ChatInput): Answer {
-  const { day, dayName } = getAskedDay(input);
+  const { day } = getAskedDay(input);
   const { almanac, dayRating } = day;
   const officer = OFFICER_LORE[almanac.officer];
   return {
-    text: `${dayName} is ${addArticle(formatPillar(almanac.pillar))} day, ${RATING_PHRASES[dayRating.rating]}. The almanac marks it ${officer.name}. ${officer.meaning}`,
+    text: `${describeAskedDay(input)} The almanac marks it ${officer.name}. ${officer.meaning}`,
     reason: describeDayRating(dayRating).text,
     more: [
       describeHours(day),
@@ -69,7 +82,7 @@ function answerComingDays({ question, facts, dates }: ChatInput): Answer | undef
   const days = createRange(0, 35)
     .map((offset) => addDays(dates.from, offset))
     .filter((date) => rateDay(zodiac, date).rating === rating)
-    .map(formatWeekdayAndDay);
+    .map((date) => (date === facts.day.date ? 'today' : formatWeekdayAndDay(date)));
   const firstDays = formatList(days.slice(0, 3));
   return rating === 'good'
     ? {
@@ -99,11 +112,11 @@ function answerErrand(input: ChatInput, entry: AlmanacActivity): Answer {
       : `The almanac names no day for ${name} in that period, so any of your good days will do.`;
   if (!dates.namedDay) return { text: listing, reason: GLOSSARY.almanac.text };
 
-  const { day, dayName } = getAskedDay(input);
+  const { day } = getAskedDay(input);
   const listedVerdict = day.almanac.suits.includes(entry) ? 'recommends' : 'says nothing about';
   const verdict = day.almanac.avoids.includes(entry) ? 'advises against' : listedVerdict;
   return {
-    text: `${dayName} is ${addArticle(formatPillar(day.almanac.pillar))} day, ${RATING_PHRASES[day.dayRating.rating]}. Its page of the almanac ${verdict} ${name}.`,
+    text: `${describeAskedDay(input)} Its page of the almanac ${verdict} ${name}.`,
     reason: describeDayRating(day.dayRating).text,
     more: [listing],
   };

@@ -112,7 +112,7 @@ export const FURNITURE_TOPICS: Topic[] = [
     subject: 'your bed',
     patterns: [
       matchWords(
-        'beds?|bedhead|head ?board|pillows?|mattress|a?sleep\\w*|slept|insomnia|nap|my head|(at|all|every|the) night|overnight|nights rest|lie (down|awake)|(king|queen) size|toss\\w* and turn\\w*|wak(e|ing) up|nightmares?|dreams|snooze|doze|futon|bedtime|bedframe|(better|more|deeper|good) rest|rest (better|well)',
+        'beds?|bedhead|head ?board|pillows?|mattress|a?sleep\\w*|slept|insomnia|nap|my head|(at|all|every|the) night|overnight|nights rest|lie (down|awake)|(king|queen) size|toss\\w* and turn\\w*|wak(e|ing) up|nightmares|dreams|divan|bunk|snooze|doze|futon|bedtime|bedframe|(better|more|deeper|good) rest|rest (better|well)',
       ),
     ],
     writeAnswer: answerBed,

@@ -3,7 +3,7 @@ import { GLOSSARY, GLOSSARY_TERMS, type GlossaryTerm } from '@fsf/lore/glossary'
 import { ELEMENT_NAMES, formatSector, formatStem } from '@fsf/lore/names';
 import { SOLAR_TERM_LORE } from '@fsf/lore/solar-terms';
 import { MANSIONS } from '@fsf/metaphysics';
-import { joinSentences } from './sentences';
+import { formatCurrentYear, joinSentences } from './sentences';
 import {
   findNamedItem,
   matchWords,
@@ -57,10 +57,10 @@ function describeOwnValue(term: GlossaryTerm, facts: SeekerFacts): string | unde
     fiveElements: `Your year element is ${ELEMENT_NAMES[facts.chart.yearElement]}.`,
     dayMaster: `Yours is ${formatStem(facts.fourPillars.dayMaster)}.`,
     solarTerm: `We are now in ${SOLAR_TERM_LORE[facts.day.almanac.term].name}.`,
-    taiSui: `This year it is in the ${formatSector(taiSui.direction)}.`,
-    suiPo: `This year it is in the ${formatSector(suiPo.direction)}.`,
-    threeKillings: `This year they are in the ${formatSector(threeKillings.direction)}.`,
-    fiveYellow: `This year it is in the ${formatSector(fiveYellow)}.`,
+    taiSui: `${formatCurrentYear(facts)} it is in the ${formatSector(taiSui.direction)}.`,
+    suiPo: `${formatCurrentYear(facts)} it is in the ${formatSector(suiPo.direction)}.`,
+    threeKillings: `${formatCurrentYear(facts)} they are in the ${formatSector(threeKillings.direction)}.`,
+    fiveYellow: `${formatCurrentYear(facts)} it is in the ${formatSector(fiveYellow)}.`,
   };
   return values[term];
 }
@@ -94,7 +94,7 @@ export const GLOSSARY_TOPICS: Topic[] = [
       matchWords(
         'whats|what (\\w+ )?(is|are)|mean\\w*|explain\\w*|defin\\w+|tell me about|how (does|do) .* work|understand|heard',
       ),
-      /^(?!.*\b(my|mine|our|for me|todays?|best|should|this year|drew|bed|desk|door|\w*room|kitchen|cures? for|(wealth|money|love|career|lucky) (sector|area|corner)|(hexagram|card) \d+)\b)/,
+      /^(?!.*\b(my|mine|our|for me|todays?|best|should|this year|drew|bed|desk|door|\w*room|kitchen|cures? for|(wealth|money|love|career|lucky) (sector|area|corner)|(hexagram|card|number) \d+)\b)/,
     ],
     writeAnswer: answerTerm,
   },

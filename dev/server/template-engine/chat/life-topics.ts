@@ -1,4 +1,3 @@
-import type { SeekerFacts } from '@fsf/contract/seeker-facts';
 import { LIFE_AREA_LORE } from '@fsf/lore/bagua';
 import { getBaguaAdvice } from '@fsf/lore/bagua-advice';
 import { ELEMENT_LORE } from '@fsf/lore/elements';
@@ -11,14 +10,16 @@ import {
   type Sector,
   type Star,
 } from '@fsf/metaphysics';
+import { describeAskedDay } from './day-topics';
 import {
   describeMansion,
   describeStarPosition,
   formatMansionDirection,
   formatSectorAndRoom,
   getStarAdvice,
+  joinSentences,
 } from './sentences';
-import { matchWords, type Answer, type Topic } from './topic';
+import { matchWords, type Answer, type ChatInput, type Topic } from './topic';
 
 /** A part of life, with the bagua sector, the annual star and the direction that govern it. */
 interface LifeConcern {
@@ -33,7 +34,8 @@ interface LifeConcern {
 const LIFE_CONCERNS: LifeConcern[] = [
   {
     subject: 'quarrels',
-    words: 'argu\\w+|fight\\w*|quarrel\\w*|bicker\\w*|conflicts?|tension|rows|rowing',
+    words:
+      'argu\\w+|fight\\w*|quarrel\\w*|bicker\\w*|conflicts?|tension|rows|rowing|bull(y|ies|ied|ying)|gossip\\w*|office politics|(boss|colleague|neighbou?r)s? (is|are) (a |so )?(nightmare|awful|horrible|difficult|toxic)',
     sector: 'E',
     star: 3,
     mansion: 'yanNian',
@@ -43,7 +45,7 @@ const LIFE_CONCERNS: LifeConcern[] = [
   {
     subject: 'money',
     words:
-      'money|wealth\\w*|rich\\w*|financ\\w+|income|cash|prosper\\w*|abundan\\w+|earn\\w*|broke(?! up)|bills|save|saving|profits?|sales|afford|skint|poor|budget|bank|wallet|purse|spending|expenses|rent|payday|windfall|ends meet|end of the month|overdraft|well off|revenue|funds|millionaire',
+      'money|wealth\\w*|rich\\w*|financ\\w+|income|cash|prosper\\w*|abundan\\w+|earn\\w*|broke(?! up)|bills|save|saving|profits?|sales|afford|skint|poor|budget|bank|wallet|purse|spending|expenses|rent|payday|windfall|ends meet|end of the month|overdraft|well off|revenue|funds|millionaire|customers',
     sector: 'SE',
     star: 8,
     mansion: 'shengQi',
@@ -53,7 +55,7 @@ const LIFE_CONCERNS: LifeConcern[] = [
   {
     subject: 'love',
     words:
-      'love|romanc?\\w*|relationships?|partner|(boy|girl)friend|husband|wife|spouse|marri\\w+|marry|dating|single|soul ?mate|crush|my ex|meet (someone|somebody|the one)|peach blossom|lonely|(he|she) (like|fanc|want|miss)\\w* me|fianc\\w+|lover|break ?up|broke up|heart\\w*(?! line)|spark|passion|intimacy|find (someone|somebody|a man|a woman|the one)|(someone|somebody) special|mr right|other half|couple',
+      'love|romanc?\\w*|relationships?|partner|(boy|girl)friend|husband|wife|spouse|marri\\w+|marry|dating|single|soul ?mate|crush|my ex|meet (someone|somebody|the one)|lonely|(he|she) (like|fanc|want|miss)\\w* me|fianc\\w+|lover|break ?up|broke up|heart\\w*(?! line)|spark|passion|intimacy|find (someone|somebody|a man|a woman|the one)|(someone|somebody) special|mr right|other half|couple',
     sector: 'SW',
     star: 4,
     mansion: 'yanNian',
@@ -73,7 +75,7 @@ const LIFE_CONCERNS: LifeConcern[] = [
   {
     subject: 'work',
     words:
-      'work\\w*|career|jobs?|promot\\w+|boss|manager|interview\\w*|business|colleagues?|co ?workers?|profession\\w*|raise|pay rise|salary|clients?|customers|meetings?|presentation|negotiat\\w+|succe\\w+|redundan\\w+|laid off|fired|sacked|\\w*employ\\w+|hired?|resign\\w*|quit|cv|resume|company|ladder|get ahead|vocation',
+      'work\\w*|career|jobs?|promot\\w+|boss|manager|interview\\w*|business|colleagues?|co ?workers?|profession\\w*|raise|pay rise|salary|clients?|meetings?|presentation|negotiat\\w+|succe\\w+|redundan\\w+|laid off|fired|sacked|\\w*employ\\w+|hired?|resign\\w*|quit|cv|resume|company|ladder|get ahead|vocation',
     sector: 'N',
     star: 1,
     mansion: 'shengQi',
@@ -118,7 +120,16 @@ const LIFE_CONCERNS: LifeConcern[] = [
   },
 ];
 
-function answerConcern(facts: SeekerFacts, concern: LifeConcern): Answer {
+/** A question about a day gets that day's rating first, and a prediction is declined. */
+function writeOpening(input: ChatInput): string | undefined {
+  if (input.dates.namedDay) return describeAskedDay(input);
+  return matchWords('will (i|we|he|she|my)|am i (ever )?going to').test(input.question)
+    ? 'No chart can foretell that, so here is what lies in your own hands.'
+    : undefined;
+}
+
+function answerConcern(input: ChatInput, concern: LifeConcern): Answer {
+  const { facts } = input;
   const { sector, star, mansion } = concern;
   const { name, upkeep } = LIFE_AREA_LORE[SECTOR_LIFE_AREAS[sector]];
   const { cures, enhancers } = getBaguaAdvice(facts.chart, sector, facts.year.chineseYear);
@@ -130,7 +141,11 @@ function answerConcern(facts: SeekerFacts, concern: LifeConcern): Answer {
     (remedy) => remedy !== upkeep && remedy !== getStarAdvice(star),
   );
   return {
-    text: `${first} ${concern.writeAdvice(formatMansionDirection(facts, mansion))}`,
+    text: joinSentences(
+      writeOpening(input),
+      first,
+      concern.writeAdvice(formatMansionDirection(facts, mansion)),
+    ),
     reason: `The bagua gives the ${formatSector(sector)} of every home to ${name.toLowerCase()}, and the stars are the same for everyone. The direction is yours alone. ${describeMansion(facts, mansion)}`,
     more: [
       second,
@@ -143,7 +158,7 @@ export const LIFE_TOPICS: Topic[] = [
   ...LIFE_CONCERNS.map((concern): Topic => ({
     subject: concern.subject,
     patterns: [matchWords(concern.words)],
-    writeAnswer: ({ facts }) => answerConcern(facts, concern),
+    writeAnswer: (input) => answerConcern(input, concern),
   })),
   {
     subject: 'finding calm',

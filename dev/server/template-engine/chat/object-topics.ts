@@ -1,51 +1,9 @@
-import { explainAura } from '@fsf/lore/day-reasons';
-import { ELEMENT_LORE } from '@fsf/lore/elements';
-import { GLOSSARY } from '@fsf/lore/glossary';
 import { ELEMENT_NAMES, formatList, formatSector } from '@fsf/lore/names';
 import { STAR_LORE } from '@fsf/lore/stars';
-import { ELEMENT_COLORS, getItemAt, getRelatedElement, type Element } from '@fsf/metaphysics';
+import { getItemAt } from '@fsf/metaphysics';
+import { COLOR_TOPIC } from './color-topic';
 import { describeStarPosition, formatSectorAndRoom } from './sentences';
-import { AVOIDANCE_PATTERN, matchWords, type Answer, type ChatInput, type Topic } from './topic';
-
-const COLOR_PATTERN = matchWords(
-  'colou?r\\w*|shades?|hues?|palette|tones?|paint\\w*|repaint\\w*|wallpaper|wear\\w*|outfit|dress|shirt|clothes|clothing|aura|(which|what|a) (top|tie|suit)|jacket|jumper|sweater|scarf|blouse|lipstick|nail (polish|varnish)|dressed',
-  'red|green|blue|yellow|white|black|purple|pink|grey|orange',
-);
-
-function formatColors(element: Element): string {
-  return formatList(
-    ELEMENT_LORE[element].colors.map(({ name }) => name),
-    'or',
-  );
-}
-
-function answerColor({ question, facts }: ChatInput): Answer {
-  const { chart, day, elementBalance } = facts;
-  const own = ELEMENT_NAMES[chart.yearElement];
-  const weakest = ELEMENT_NAMES[elementBalance.weakest];
-  const controller = getRelatedElement(chart.yearElement, 'controlledBy');
-  const toWear = {
-    text: `Your aura today is ${day.aura.color}, so wear ${formatColors(day.aura.element)}. A scarf or a pair of socks is enough.`,
-    reason: explainAura(day.aura)
-      .points.map(({ text }) => text)
-      .join(' '),
-  };
-  const toLiveWith = {
-    text: `For a colour to live with, try ${formatColors(elementBalance.weakest)}. They stand for ${weakest}, your weakest element. Keep the shade soft wherever you sleep.`,
-    reason: `${weakest} brings ${ELEMENT_LORE[elementBalance.weakest].quality}, and neither your birth year nor your season supplies any. A room can lend what a chart lacks.`,
-  };
-  const toLimit = {
-    text: `No colour is forbidden, but go lightly with ${ELEMENT_COLORS[controller]} on days that matter. It stands for ${ELEMENT_NAMES[controller]}, which restrains your ${own}.`,
-    reason: GLOSSARY.controllingCycle.text,
-  };
-  const isForHome = matchWords(
-    '\\w*paint\\w*|walls?|wallpaper|\\w*room|kitchen|office|lounge|door|home|house|flat|\\w*decor\\w*|hall\\w*|study|apartment|interior|cushions|carpet|tiles|furni\\w+|duvet|curtains|sheets|bedding|rug|sofa|car',
-  ).test(question);
-  const preferred = isForHome ? toLiveWith : toWear;
-  const answer = AVOIDANCE_PATTERN.test(question) ? toLimit : preferred;
-  const others = [toWear, toLiveWith, toLimit].filter((other) => other !== answer);
-  return { ...answer, more: others.map(({ text }) => text) };
-}
+import { matchWords, type Topic } from './topic';
 
 export const OBJECT_TOPICS: Topic[] = [
   {
@@ -79,11 +37,15 @@ export const OBJECT_TOPICS: Topic[] = [
     patterns: [
       matchWords('aquariums?|fish ?(tank|bowl)?|goldfish|fountains?|water features?|pond'),
     ],
-    writeAnswer: ({ facts }) => ({
-      text: `${describeStarPosition(facts, 1)} That is the natural side for water, though never in a bedroom. Keep it clean and quiet.`,
-      reason: `Star 1 is Water itself, so water keeps it company. ${STAR_LORE[1].meaning}`,
-      more: [`${describeStarPosition(facts, 9)} ${STAR_LORE[9].cure}`],
-    }),
+    writeAnswer({ facts }) {
+      // The center belongs to Earth, so tradition keeps water out of it whatever its star.
+      const star = facts.year.stars.C === 1 ? 4 : 1;
+      return {
+        text: `${describeStarPosition(facts, star)} That is the natural side for water, though never in a bedroom. Keep it clean and quiet.`,
+        reason: `Water strengthens star ${star}. ${STAR_LORE[star].meaning}`,
+        more: [`${describeStarPosition(facts, 9)} ${STAR_LORE[9].cure}`],
+      };
+    },
   },
   {
     subject: 'wind chimes',
@@ -106,7 +68,7 @@ export const OBJECT_TOPICS: Topic[] = [
       reason: `The first two belong to ${ELEMENT_NAMES[facts.day.aura.element]}, the element of your aura today. The third is ${ELEMENT_NAMES[facts.elementBalance.weakest]}, your weakest.`,
     }),
   },
-  { subject: 'colours', patterns: [COLOR_PATTERN], writeAnswer: answerColor },
+  COLOR_TOPIC,
   {
     subject: 'clutter',
     patterns: [matchWords('(de)?clutter\\w*|mess|messy|tidy\\w*|junk|clean\\w*')],

@@ -22,11 +22,17 @@ const CARD_THEMES = [
   { theme: 'home', pattern: matchWords('home|family') },
 ] as const;
 
+/** Most card names are everyday words, so a name counts only as the whole subject of a question. */
+const CARD_NAME_PATTERN = new RegExp(
+  `^(tell me about|what does|what is|whats|explain|i (drew|got|pulled)) (?!more$)(${HEXAGRAMS.map(({ name }) => normalizeText(name)).join('|')})( mean| today| what|$)`,
+);
+
 function answerCard({ question, facts }: ChatInput): Answer {
   const namedCard =
     findNamedItem(question, HEXAGRAMS, ({ number }) => String(number)) ??
     findNamedItem(question, HEXAGRAMS, ({ name }) => `${name} card`) ??
-    findNamedItem(question, HEXAGRAMS, ({ name }) => `card ${name}`);
+    findNamedItem(question, HEXAGRAMS, ({ name }) => `card ${name}`) ??
+    findNamedItem(CARD_NAME_PATTERN.exec(question)?.[0] ?? '', HEXAGRAMS, ({ name }) => name);
   const cardNumber = namedCard?.number ?? facts.cardNumber;
   if (cardNumber === undefined) {
     return {
@@ -97,6 +103,7 @@ export const ORACLE_TOPICS: Topic[] = [
     ],
     writeAnswer: answerCard,
   },
+  { subject: 'the cards', patterns: [CARD_NAME_PATTERN], writeAnswer: answerCard },
   {
     subject: 'crystals',
     patterns: [

@@ -81,6 +81,27 @@ test('a follow-up that names a month keeps the activity', () => {
   expect(reply).toMatch(/best day for moving in is \w+ \d+ June 2027/);
 });
 
+test('a follow-up that names a weekday keeps the activity and the month', () => {
+  const [, reply] = askQuestions(['When can we marry in June?', 'A Saturday, please']);
+
+  expect(reply).toMatch(/best day for weddings is Saturday \d+ June 2027/);
+});
+
+test('a follow-up that names a direction keeps the piece of furniture', () => {
+  const [, reply] = askQuestions(['Which way should my bed point?', 'What about north?']);
+
+  expect(reply).toContain('North is the gentlest of your good directions. You can happily sleep');
+});
+
+test('another person is not given the seeker’s directions, but their own once their year is known', () => {
+  const replies = askQuestions(['Which way should my son’s desk face?', 'He was born in 2012']);
+
+  expect(replies).toEqual([
+    expect.stringContaining('I hold only your chart'),
+    expect.stringMatching(/Kua 6, of the West group.*looking west\./),
+  ]);
+});
+
 test('a date that clashes with a housemate is advised against', () => {
   // 14 May 2027 is a Snake day, and 1983 is a Pig year.
   const seeker = { ...FIRE_TIGER, housemates: [{ birthDate: '1983-05-05' }] };

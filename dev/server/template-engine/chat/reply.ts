@@ -1,6 +1,7 @@
-import type { ChatContext } from '@fsf/contract/chat';
+import type { ChatContext, ChatTurn } from '@fsf/contract/chat';
 import { getFollowUpKind } from '@fsf/server/chat/follow-up';
 import { UNKNOWN_ANSWER } from './boundary-topics';
+import { completeFragment } from './fragments';
 import { normalizeText, type Answer } from './topic';
 import { findTopics } from './topics';
 
@@ -9,10 +10,16 @@ const NO_SUBJECT_REPLY =
 const NO_REASON_REPLY =
   'That is simply how the tradition has it, and I would be inventing if I gave you a deeper reason.';
 const NO_MORE_REPLY =
-  'That is all I have on this. Try one of those things for a week, or ask me about something new.';
+  'That is all I have on this. Ask me about something new, and I will look again.';
+
+function listQuestionTurns(history: ChatTurn[]): ChatTurn[] {
+  return history.filter(({ role, text }) => role === 'user' && !getFollowUpKind(text));
+}
 
 function answerQuestion(text: string, context: ChatContext): Answer {
-  const question = normalizeText(text);
+  const question = [...listQuestionTurns(context.history), { text }]
+    .map((turn) => normalizeText(turn.text))
+    .reduce(completeFragment);
   for (const topic of findTopics(question)) {
     const answer = topic.writeAnswer({ ...context, question });
     if (answer) return answer;
@@ -25,9 +32,7 @@ export function writeChatReply(text: string, context: ChatContext): string {
   if (!followUpKind) return answerQuestion(text, context).text;
 
   const { history } = context;
-  const questionTurn = history
-    .filter((turn) => turn.role === 'user' && !getFollowUpKind(turn.text))
-    .at(-1);
+  const questionTurn = listQuestionTurns(history).at(-1);
   if (!questionTurn) return NO_SUBJECT_REPLY;
   const questionIndex = history.indexOf(questionTurn);
   const answer = answerQuestion(questionTurn.text, {

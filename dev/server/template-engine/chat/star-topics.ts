@@ -10,12 +10,16 @@ import {
   getBranchRelation,
   getItemAt,
   getYearPillar,
+  parseDay,
   type BranchRelation,
 } from '@fsf/metaphysics';
-import { findSectors, findStars } from '@fsf/server/chat/mentions';
+import { findSectors, findStars } from '@fsf/lore/mentions';
 import {
+  describeQuietSides,
   describeStarPosition,
+  findNamedStar,
   formatSectorAndRoom,
+  getAskedYear,
   getMansionDirection,
   getStarAdvice,
   joinSentences,
@@ -38,8 +42,12 @@ function answerYear(facts: SeekerFacts, year: YearFacts): Answer {
   const pillar = getYearPillar(year.chineseYear);
   const relation = YEAR_RELATION_PHRASES[getBranchRelation(pillar.branch, facts.chart.zodiac)];
   const { sector, star } = getItemAt(year.luckiestSectors, 0);
+  const isEnding = parseDay(facts.day.date).year > year.chineseYear;
   return {
-    text: `The ${formatPillar(pillar)} year runs from ${formatDay(year.from)} to ${formatDay(year.to)}. It ${relation} your ${ANIMAL_NAMES[facts.chart.zodiac]}. Your luckiest sector is the ${formatSector(sector)}, with star ${star}.`,
+    text: joinSentences(
+      `The ${formatPillar(pillar)} year runs from ${formatDay(year.from)} to ${formatDay(year.to)}. It ${relation} your ${ANIMAL_NAMES[facts.chart.zodiac]}. Your luckiest sector is the ${formatSector(sector)}, with star ${star}.`,
+      isEnding && `Ask me about ${year.chineseYear + 1} for what follows.`,
+    ),
     reason: GLOSSARY.annualStar.text,
     more: [
       `In that year, star 5 sits in the ${formatSector(year.afflictions.fiveYellow)}. ${STAR_LORE[5].cure}`,
@@ -48,13 +56,12 @@ function answerYear(facts: SeekerFacts, year: YearFacts): Answer {
 }
 
 function answerSectorsOfConcern({ facts }: ChatInput): Answer {
-  const { taiSui, threeKillings } = facts.year.afflictions;
   return {
     text: `${describeStarPosition(facts, 5)} ${STAR_LORE[5].cure} That is all it asks.`,
     reason: GLOSSARY.fiveYellow.text,
     more: [
       `${describeStarPosition(facts, 2)} ${STAR_LORE[2].cure}`,
-      `Tai Sui is in the ${formatSector(taiSui.direction)} and the Three Killings are in the ${formatSector(threeKillings.direction)}. Live there as usual, and keep building work for another year.`,
+      describeQuietSides(facts.year),
     ],
   };
 }
@@ -99,9 +106,9 @@ export const CHANGE_TOPIC: Topic = {
 
 export const NAMED_STAR_TOPIC: Topic = {
   subject: 'the flying stars',
-  patterns: [/\bstar (number )?[1-9]\b|\b[1-9] star\b/],
+  patterns: [matchWords('star')],
   writeAnswer({ question, facts }) {
-    const [star] = findStars(question.replace('number ', ''));
+    const star = findNamedStar(question);
     return (
       star && {
         text: `${describeStarPosition(facts, star)} ${getStarAdvice(star)}`,
@@ -109,6 +116,21 @@ export const NAMED_STAR_TOPIC: Topic = {
       }
     );
   },
+};
+
+/** Comes before the date topics, since "where" asks for a side of the home and not for a day. */
+export const BUILDING_SITE_TOPIC: Topic = {
+  subject: 'building work',
+  patterns: [
+    matchWords('where|(which|what|any) (sides?|parts?|areas?|sectors?|rooms?|walls?|corners?)'),
+    matchWords(
+      'renovat\\w+|drill\\w*|dig|digging|remodel\\w*|building work|builders|diy|knock\\w*',
+    ),
+  ],
+  writeAnswer: ({ question, facts }) => ({
+    text: describeQuietSides(getAskedYear(question, facts)),
+    reason: GLOSSARY.taiSui.text,
+  }),
 };
 
 export const STAR_TOPICS: Topic[] = [
@@ -153,11 +175,8 @@ export const STAR_TOPICS: Topic[] = [
     subject: 'the year ahead',
     patterns: [matchWords('(this|next|new|coming|the|my) years?|20[2-9]\\d|annual')],
     writeAnswer({ question, facts }) {
-      const isNextYear = matchWords(
-        '(next|new|coming) years?',
-        String(facts.nextYear.chineseYear),
-      ).test(question);
-      if (isNextYear) return answerYear(facts, facts.nextYear);
+      if (getAskedYear(question, facts) === facts.nextYear)
+        return answerYear(facts, facts.nextYear);
       return AREA_PATTERN.test(question) ? undefined : answerYear(facts, facts.year);
     },
   },

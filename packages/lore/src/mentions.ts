@@ -1,5 +1,3 @@
-import { MONTH_NAMES } from '@fsf/lore/dates';
-import { formatSector } from '@fsf/lore/names';
 import {
   createDay,
   isValidDay,
@@ -10,6 +8,8 @@ import {
   type Sector,
   type Star,
 } from '@fsf/metaphysics';
+import { MONTH_NAMES } from './dates';
+import { formatSector } from './names';
 
 const SECTOR_PATTERN =
   /\b(?:(?:north|south)(?:[- ]?(?:east|west))?|east|west|cent(?:re|er))\b(?! group)/gi;

@@ -1,0 +1,98 @@
+import { GLOSSARY } from '@fsf/lore/glossary';
+import { LAYOUT_CHECK_LORE } from '@fsf/lore/home/layout-checks';
+import { formatMansionDirection } from './sentences';
+import { matchWords, type Topic } from './topic';
+
+const BED = 'bed|head ?board|sleep\\w*|pillows?';
+const IN_LINE =
+  'opposite|fac(es?|ing)|in line|lines? up|lined up|aligned|straight|towards?|point\\w* at';
+
+/** A question that holds one alternative of each of `wordGroups` describes the fault. */
+function createFaultTopic(
+  wordGroups: string[],
+  { reason, remedy }: { reason: string; remedy: string },
+): Topic {
+  return {
+    subject: 'the layout of your home',
+    patterns: wordGroups.map((words) => matchWords(words)),
+    writeAnswer: () => ({
+      text: `Tradition advises against that, but it is no cause for worry. ${reason} ${remedy}`,
+      reason: `This comes from Form. ${GLOSSARY.form.text}`,
+      more: [
+        'Sketch your rooms in the Home planner, in Tools, and it will look for thirty faults of this kind.',
+      ],
+    }),
+  };
+}
+
+export const LAYOUT_TOPICS: Topic[] = [
+  createFaultTopic(
+    [`(feet|foot|${BED}) .*(${IN_LINE}) (with |to |at )?the (bedroom )?door`],
+    LAYOUT_CHECK_LORE.door_onto_bed,
+  ),
+  createFaultTopic(
+    [BED, '(under|below|beneath|against|in front of) (a|the|my) window'],
+    LAYOUT_CHECK_LORE.head_under_window,
+  ),
+  createFaultTopic(
+    [BED, 'bathroom|toilet|loo|en ?suite', 'wall|behind|backs?'],
+    LAYOUT_CHECK_LORE.bathroom_behind_head,
+  ),
+  createFaultTopic([BED, '(in|into) (a|the) corner|one side'], LAYOUT_CHECK_LORE.one_sided_bed),
+  createFaultTopic(['back (is )?to the door'], LAYOUT_CHECK_LORE.back_to_door),
+  createFaultTopic(['front', 'back doors?', IN_LINE], LAYOUT_CHECK_LORE.straight_through),
+  createFaultTopic(
+    ['front door|entrance', 'bathroom|toilet|loo', IN_LINE],
+    LAYOUT_CHECK_LORE.entrance_faces_bathroom,
+  ),
+  createFaultTopic(
+    ['bathroom|toilet|loo', 'middle|cent(re|er)'],
+    LAYOUT_CHECK_LORE.central_bathroom,
+  ),
+  createFaultTopic(['beams?|slop(ed|ing) ceiling'], {
+    reason: 'A weight overhead is said to press on whoever rests below it.',
+    remedy: 'Move your pillow or chair out from under it, or paint it to match the ceiling.',
+  }),
+  createFaultTopic(['stairs|staircase', 'door|entrance'], {
+    reason: 'Qi is said to run down the stairs and straight out of the door.',
+    remedy: 'Slow it with a rug, and a plant or a lamp at the foot of the stairs.',
+  }),
+  {
+    subject: 'finding directions',
+    patterns: [
+      matchWords(
+        'how (do|can|would) (i|you|we) (find|tell|know|measure|work out|check) .*(north|direction|which way|fac\\w+|sector)|use (a|the|my) compass',
+      ),
+    ],
+    writeAnswer: () => ({
+      text: 'Hold your phone flat, away from metal, and open its compass. For a part of your home, stand in the middle and look towards it. For a door, stand inside and look out. For a bed, read the way that the top of your head points.',
+      reason: GLOSSARY.sector.text,
+    }),
+  },
+  {
+    subject: 'house numbers',
+    patterns: [
+      matchWords('(house|flat|door|apartment|floor) number|(4th|fourth|13th) floor|live at number'),
+    ],
+    writeAnswer: () => ({
+      text: 'A house number counts for nothing in classical feng shui. Four is disliked and eight is prized only for what they sound like in Chinese. The way that the home faces matters far more.',
+      reason: GLOSSARY.facing.text,
+    }),
+  },
+];
+
+export const FIRST_STEPS_TOPIC: Topic = {
+  subject: 'where to start',
+  patterns: [
+    matchWords(
+      '(where|how) (do|should|would|to) (i |we )?(even )?(start|begin)|beginner|new to (this|feng ?shui)|first steps?|just moved|do first',
+    ),
+  ],
+  writeAnswer: ({ facts }) => ({
+    text: `Three things matter most, in this order. Clear the way in at your front door. Give your bed a solid wall, with your head pointing ${formatMansionDirection(facts, 'tianYi')} if you can. Then turn your desk to face ${formatMansionDirection(facts, 'shengQi')}.`,
+    reason: 'Everything comes in by the door, and the bed and desk are where you stay longest.',
+    more: [
+      'Sketch your rooms in the Home planner, in Tools. It finds the positions that really fit, for everyone who lives there.',
+    ],
+  }),
+};
