@@ -120,7 +120,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
     coverCardNumber: 41,
     theme: 'general',
     description:
-      'The Luo Shu square gives each part of life a room of its own. Nine cards look into every one.',
+      'The Lo Shu square gives each part of life a room of its own. Nine cards look into every one.',
     sampleQuestion: 'Which part of my life needs me most?',
   },
   year: {

@@ -1,12 +1,13 @@
+import { quoteCardName } from '@fsf/lore/hexagram-chart';
 import type { Counsel, Hexagram } from '@fsf/lore/hexagrams';
 import { formatList } from '@fsf/lore/names';
 import { TRIGRAM_LORE } from '@fsf/lore/trigrams';
 import { getItemAt, TRIGRAMS } from '@fsf/metaphysics';
 
 /** When two counsels tie, the seeker is advised to follow them in this order. */
-const COUNSEL_ORDER: Counsel[] = ['yield', 'mend', 'wait', 'advance'];
+export const COUNSEL_ORDER: Counsel[] = ['yield', 'mend', 'wait', 'advance'];
 
-const COUNSEL_VERBS: Record<Counsel, string> = {
+export const COUNSEL_VERBS: Record<Counsel, string> = {
   yield: 'loosen your grip',
   mend: 'put things in order',
   wait: 'give it time',
@@ -21,7 +22,7 @@ const COUNSEL_SUMMARIES: Record<Counsel, string> = {
 };
 
 function formatNames(cards: Hexagram[]): string {
-  return formatList(cards.map(({ name }) => name));
+  return formatList(cards.map(quoteCardName));
 }
 
 /** The two largest groups. Groups of equal size keep the order of `keys`. */

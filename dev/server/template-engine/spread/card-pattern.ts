@@ -1,4 +1,4 @@
-import { getCardElement } from '@fsf/lore/hexagram-chart';
+import { getCardElement, quoteCardName } from '@fsf/lore/hexagram-chart';
 import { getHexagramText } from '@fsf/lore/hexagram-texts';
 import { getHexagram, type Hexagram } from '@fsf/lore/hexagrams';
 import { ELEMENT_NAMES } from '@fsf/lore/names';
@@ -29,10 +29,10 @@ function compareCards(
 ): string {
   const [first, second] = [getItemAt(cards, firstIndex), getItemAt(cards, secondIndex)];
   const formatElement = (card: Hexagram) =>
-    `${ELEMENT_NAMES[getCardElement(card)]} of ${card.name}`;
+    `${ELEMENT_NAMES[getCardElement(card)]} of ${quoteCardName(card)}`;
   const [firstElement, secondElement] = [formatElement(first), formatElement(second)];
   const comparisons: Record<ElementRelation, string> = {
-    same: `${first.name} and ${second.name} share a root in ${ELEMENT_NAMES[getCardElement(first)]}: ${firstSubject} and ${secondSubject} are closer than they seem.`,
+    same: `${quoteCardName(first)} and ${quoteCardName(second)} share a root in ${ELEMENT_NAMES[getCardElement(first)]}: ${firstSubject} and ${secondSubject} are closer than they seem.`,
     generates: `The ${firstElement} feeds the ${secondElement}, a sign that ${firstSubject} is what sustains ${secondSubject}.`,
     generatedBy: `The ${secondElement} feeds the ${firstElement}, a sign that ${firstSubject} draws its strength from ${secondSubject}.`,
     controls: `The ${firstElement} checks the ${secondElement}, so see that ${firstSubject} does not crowd out ${secondSubject}.`,
@@ -58,7 +58,7 @@ function describeSingleCard(card: Hexagram): string {
       : `${inner.image} below stands for ${inner.quality} in you, and ${outer.image} above for ${outer.quality} in the world that you face.`,
     nuclear === card
       ? 'Its four middle lines make the same figure again, so nothing is hidden behind it.'
-      : `Its four middle lines hide a second figure, ${nuclear.name}, which shows what is ripening underneath. ${getHexagramText(nuclear.number).image}`,
+      : `Its four middle lines hide a second figure, ${quoteCardName(nuclear)}, which shows what is ripening underneath. ${getHexagramText(nuclear.number).image}`,
   ].join(' ');
 }
 
@@ -69,12 +69,12 @@ export function favorsActing({ counsel }: Hexagram): boolean {
 function describeChoice(yang: Hexagram, yin: Hexagram): string {
   if (favorsActing(yang)) {
     return favorsActing(yin)
-      ? `${yang.name} supports acting, and even on the quiet side ${yin.name} will not sit still. The cards lean towards doing something, though the choice stays yours.`
-      : `${yang.name} is at ease on the side of acting, and ${yin.name} on the side of letting be. Neither road is a mistake, so take the one whose cost you would sooner pay.`;
+      ? `${quoteCardName(yang)} supports acting, and even on the quiet side ${quoteCardName(yin)} will not sit still. The cards lean towards doing something, though the choice stays yours.`
+      : `${quoteCardName(yang)} is at ease on the side of acting, and ${quoteCardName(yin)} on the side of letting be. Neither road is a mistake, so take the one whose cost you would sooner pay.`;
   }
   return favorsActing(yin)
-    ? `${yang.name} holds back where you would act, and ${yin.name} stirs where you would rest. When the cards cross like this, look for a third course: a small step that can be undone.`
-    : `${yang.name} hesitates even on the side of acting, and ${yin.name} is content to let things be. The cards lean towards leaving it for now, though the choice stays yours.`;
+    ? `${quoteCardName(yang)} holds back where you would act, and ${quoteCardName(yin)} stirs where you would rest. When the cards cross like this, look for a third course: a small step that can be undone.`
+    : `${quoteCardName(yang)} hesitates even on the side of acting, and ${quoteCardName(yin)} is content to let things be. The cards lean towards leaving it for now, though the choice stays yours.`;
 }
 
 /** Relates the cards of a spread to each other. */

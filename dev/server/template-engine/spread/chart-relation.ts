@@ -4,6 +4,7 @@ import {
   describeKuaTrigram,
   findKuaTrigram,
   getCardElement,
+  quoteCardName,
 } from '@fsf/lore/hexagram-chart';
 import type { Hexagram } from '@fsf/lore/hexagrams';
 import { ELEMENT_NAMES } from '@fsf/lore/names';
@@ -11,7 +12,7 @@ import type { DerivedChart } from '@fsf/metaphysics';
 
 function describeMissingElement(card: Hexagram): string {
   const element = getCardElement(card);
-  return `Your chart has no ${ELEMENT_NAMES[element]} of its own, and ${card.name} lends you some: look there for ${ELEMENT_LORE[element].quality}.`;
+  return `Your chart has no ${ELEMENT_NAMES[element]} of its own, and ${quoteCardName(card)} lends you some: look there for ${ELEMENT_LORE[element].quality}.`;
 }
 
 /** Relates `keyCard` to the year element, and the other cards to the Kua and the missing elements. */

@@ -1,10 +1,13 @@
 import type { Section } from '@fsf/contract/sections';
+import { findProfessionalFields } from '@fsf/lore/care/professional-advice';
+import { quoteCardName } from '@fsf/lore/hexagram-chart';
 import { getHexagramText } from '@fsf/lore/hexagram-texts';
 import { getHexagram, type Hexagram } from '@fsf/lore/hexagrams';
 import type { SpreadPosition, SpreadTheme } from '@fsf/lore/spread-positions';
 import { getSpread, getSpreadSections, type Spread, type SpreadId } from '@fsf/lore/spreads';
 import { getItemAt, type DerivedChart } from '@fsf/metaphysics';
 import type { EngineInputs } from '@fsf/server/services';
+import { COUNSEL_ORDER, COUNSEL_VERBS } from './card-groups';
 import { describeCardPattern, favorsActing } from './card-pattern';
 import { describeChartRelation } from './chart-relation';
 import { getClosingAction } from './closing-actions';
@@ -14,15 +17,27 @@ import { SHORT_SPREAD_OPENINGS } from './short-spread-openings';
 
 const OPENINGS = { ...SHORT_SPREAD_OPENINGS, ...LONG_SPREAD_OPENINGS };
 
-/** The index of the position that the seeker can act on. Its card gives the closing action. */
 // prettier-ignore
-const KEY_POSITION_INDEXES: Record<Exclude<SpreadId, 'choice'>, number> = {
-  love: 1, career: 2, wealth: 0, answer: 0, wellbeing: 2, home: 2, change: 0, couple: 4, life: 4, year: 0,
+const KEY_POSITION_INDEXES: Record<Exclude<SpreadId, 'choice' | 'life'>, number> = {
+  love: 1, career: 2, wealth: 0, answer: 0, wellbeing: 2, home: 2, change: 0, couple: 4, year: 0,
 };
 
-function getKeyCard(spreadId: SpreadId, cards: Hexagram[]): Hexagram {
-  if (spreadId === 'choice') return getItemAt(cards, favorsActing(getItemAt(cards, 0)) ? 0 : 1);
-  return getItemAt(cards, KEY_POSITION_INDEXES[spreadId]);
+/** The index of the position that the seeker can act on. Its card gives the closing action. */
+function getKeyIndex(spreadId: SpreadId, cards: Hexagram[]): number {
+  if (spreadId === 'choice') return favorsActing(getItemAt(cards, 0)) ? 0 : 1;
+  if (spreadId !== 'life') return KEY_POSITION_INDEXES[spreadId];
+  // No part of life outranks another, so the card with the most pressing counsel leads.
+  const ranks = cards.map(({ counsel }) => COUNSEL_ORDER.indexOf(counsel));
+  return ranks.indexOf(Math.min(...ranks));
+}
+
+/** A medical, legal or financial question gets a referral, and no verdict. */
+function answerQuestion(question: string, card: Hexagram, position: SpreadPosition): string {
+  const [field] = findProfessionalFields(question);
+  return (
+    field?.notice ??
+    `The nearest thing to an answer is ${quoteCardName(card)}, which shows ${position.subject}. It would have you ${COUNSEL_VERBS[card.counsel]}.`
+  );
 }
 
 function describePosition(
@@ -50,15 +65,18 @@ export function composeSpread(
 ): Section[] {
   const spread = getSpread(spreadId);
   const cards = cardNumbers.map(getHexagram);
-  const keyCard = getKeyCard(spreadId, cards);
+  const keyIndex = getKeyIndex(spreadId, cards);
+  const keyCard = getItemAt(cards, keyIndex);
+  const keyPosition = getItemAt(spread.positions, keyIndex);
+  const pattern = describeCardPattern(spreadId, cards);
   const questionTheme = getQuestionTheme(question);
   const texts = [
     ...spread.positions.map((position, index) =>
       describePosition(spread, position, getItemAt(cards, index), questionTheme),
     ),
-    describeCardPattern(spreadId, cards),
+    question ? `${pattern}\n\n${answerQuestion(question, keyCard, keyPosition)}` : pattern,
     describeChartRelation(chart, cards, keyCard),
-    getClosingAction(spread.theme, keyCard),
+    getClosingAction(spreadId === 'life' ? keyPosition.theme : spread.theme, keyCard),
   ];
   return getSpreadSections(spread).map((section, index) => ({
     ...section,

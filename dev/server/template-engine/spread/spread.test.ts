@@ -20,7 +20,7 @@ test.each(SPREADS)('$id fills every section with permitted text over 100 draws',
     expect(sections).toEqual(
       getSpreadSections(spread).map((section) => ({
         ...section,
-        text: expect.stringMatching(/^[A-Z].+\.$/s),
+        text: expect.stringMatching(/^“?[A-Z].+\.$/s),
       })),
     );
     expect(findBannedTerms(sections.map(({ text }) => text).join(' '))).toEqual([]);
@@ -52,20 +52,42 @@ test('a one-card spread takes its theme from the question', () => {
 
 test('a single card reveals its nuclear hexagram: 64 lies inside 63', () => {
   expect(getSectionText('pattern', { spreadId: 'answer', cardNumbers: [63] })).toContain(
-    'a second figure, Not Yet',
+    'a second figure, “Not Yet”',
   );
 });
 
 test('two cards are compared by the elements of their lower trigrams', () => {
   expect(getSectionText('pattern', { spreadId: 'love', cardNumbers: [1, 29, 30] })).toContain(
-    'The Water of Deep Water checks the Fire of Radiance',
+    'The Water of “Deep Water” checks the Fire of “Radiance”',
   );
 });
 
 test('the cards are related to the year element, a missing element and the Kua', () => {
   const text = getSectionText('chart', { spreadId: 'love', cardNumbers: [2, 57, 5] });
 
-  expect(text).toContain('Gentleness is rooted in Wood, which feeds your Fire');
-  expect(text).toContain('no Earth of its own, and Receiving lends you some');
-  expect(text).toContain('Water, the trigram of your Kua 1, appears in Waiting');
+  expect(text).toContain('“Gentleness” is a Wood card, fuel for your Fire');
+  expect(text).toContain('no Earth of its own, and “Receiving” lends you some');
+  expect(text).toContain('“Waiting” make Water, the sign of your Kua 1');
+});
+
+test('a question is answered from the card that the seeker can act on', () => {
+  const text = getSectionText('pattern', {
+    spreadId: 'career',
+    cardNumbers: [1, 2, 5, 3],
+    question: 'Is it time to ask for more?',
+  });
+
+  expect(text).toContain(
+    '“Waiting”, which shows the move you are weighing. It would have you give it time.',
+  );
+});
+
+test('a medical question gets a referral in place of an answer', () => {
+  const text = getSectionText('pattern', {
+    spreadId: 'wellbeing',
+    cardNumbers: [2, 3, 1],
+    question: 'Should I stop my medication?',
+  });
+
+  expect(text).toMatch(/a doctor’s word comes before mine\.$/);
 });

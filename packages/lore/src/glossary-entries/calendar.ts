@@ -21,12 +21,12 @@ export const CALENDAR_ENTRIES = {
   solarTerm: {
     title: 'Solar term',
     characters: '节气',
-    text: 'One of 24 steps of about fifteen days that divide the Sun’s year, with names such as Rain Water and Frost’s Descent. Every second one begins a new month for birth charts, flying stars and the almanac.',
+    text: 'One of 24 steps of about fifteen days that divide the Sun’s year, with names such as Rain Water and Frost Falls. Every second one begins a new month for birth charts, flying stars and the almanac.',
   },
   almanac: {
     title: 'Almanac',
     characters: '通胜',
-    text: 'The Tong Shu, the traditional household calendar. For each day it prints the pillar, the day officer and lists of what the day suits and what to avoid. It is the same for everyone, and its editions differ in detail.',
+    text: 'The Tong Sheng or Tong Shu, the traditional household calendar. For each day it prints the pillar, the day officer and lists of what the day suits and what to avoid. It is the same for everyone, and its editions differ in detail.',
   },
   dayOfficer: {
     title: 'Day officer',
