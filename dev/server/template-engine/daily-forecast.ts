@@ -42,7 +42,7 @@ function pickTheme({ day }: SeekerFacts, round: number): DailyTheme {
   if (day.dayRating.rating === 'caution') return getCyclicItem(CLASH_THEMES, round);
   if (!isTermStart) return getCyclicItem(OFFICER_THEMES[officer], round);
   const [headline, text] = TERM_THEMES[term];
-  return [headline, `The solar term ${SOLAR_TERM_LORE[term].name} begins. ${text}`];
+  return [headline, `The calendar turns to the solar term ${SOLAR_TERM_LORE[term].name}. ${text}`];
 }
 
 /** An observation about the seeker, the almanac's reason, and one small act. */

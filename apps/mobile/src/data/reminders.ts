@@ -1,5 +1,5 @@
-import { OFFICER_LORE } from '@fsf/lore/almanac';
-import { DAY_RATING_NAMES } from '@fsf/lore/day-reasons';
+import { DAY_RATING_PHRASES, getDayHeadline } from '@fsf/lore/day-reasons';
+import { addArticle, formatPillar } from '@fsf/lore/names';
 import { addDays, getDayFacts, type YearSign } from '@fsf/metaphysics';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -20,10 +20,11 @@ const SCHEDULED_DAY_COUNT = 60;
 
 function createDailyReminders(chart: YearSign, today: string, time: string): Reminder[] {
   return Array.from({ length: SCHEDULED_DAY_COUNT }, (_reminder, dayOffset) => {
-    const { date, almanac, dayRating, aura } = getDayFacts(chart, addDays(today, dayOffset));
+    const day = getDayFacts(chart, addDays(today, dayOffset));
+    const { date, almanac, dayRating, aura } = day;
     return {
-      title: OFFICER_LORE[almanac.officer].headline,
-      body: `${DAY_RATING_NAMES[dayRating.rating]}. Your aura is ${aura.color}, and your card is waiting.`,
+      title: getDayHeadline(day),
+      body: `It is ${addArticle(formatPillar(almanac.pillar))} day, ${DAY_RATING_PHRASES[dayRating.rating]}. Your aura is ${aura.color}.`,
       // Without an offset, this parses in the device's time zone.
       date: new Date(`${date}T${time}:00`),
       route: '/',

@@ -9,6 +9,7 @@ import {
   getSectorsOfConcern,
   type Sector,
 } from '@fsf/metaphysics';
+import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
@@ -21,6 +22,7 @@ import { NavBar } from '../../ui/nav-bar';
 import { Screen } from '../../ui/screen';
 import { TermButton } from '../../ui/term-button';
 import { AfflictionList } from './affliction-list';
+import { ChangeoverLink } from './changeover-link';
 import { LuckiestSectorPanel } from './luckiest-sector-panel';
 import { MonthlyStars } from './monthly-stars';
 import { SectorList } from './sector-list';
@@ -33,7 +35,8 @@ export function FlyingStarsScreen() {
   const today = useToday();
   const currentYear = getChineseYear(today);
   const scrollView = useRef<ScrollView>(null);
-  const [year, setYear] = useState(currentYear);
+  const isLinkToNextYear = Number(useLocalSearchParams().year) === currentYear + 1;
+  const [year, setYear] = useState(isLinkToNextYear ? currentYear + 1 : currentYear);
   const [openSector, setOpenSector] = useState<Sector>();
   const stars = getAnnualStars(year);
   const luckiestSectors = getLuckiestSectors(kua, year);
@@ -73,6 +76,7 @@ export function FlyingStarsScreen() {
           onPress={showNextYear}
         />
       )}
+      {year === currentYear + 1 && <ChangeoverLink />}
       <SectorList title="Lucky for you" sectors={luckiestSectors} onSelect={setOpenSector} />
       <SectorList
         title="Sectors of concern"

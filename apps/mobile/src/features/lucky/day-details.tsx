@@ -1,9 +1,10 @@
-import { formatAlmanacDate, formatAvoids, formatSuits, OFFICER_LORE } from '@fsf/lore/almanac';
+import { formatAlmanacDate, formatAvoids, formatSuits } from '@fsf/lore/almanac';
 import { formatWeekdayAndDay } from '@fsf/lore/dates';
 import {
   DAY_RATING_NAMES,
   explainDayRating,
   formatGoodHours,
+  getDayHeadline,
   summarizeDay,
 } from '@fsf/lore/day-reasons';
 import type { DayFacts } from '@fsf/metaphysics';
@@ -33,7 +34,7 @@ function createDayEvent(facts: DayFacts): CalendarEvent {
   return {
     id: `day-${date}`,
     date,
-    title: OFFICER_LORE[almanac.officer].headline,
+    title: getDayHeadline(facts),
     notes: [
       summarizeDay(facts),
       `Good for: ${formatSuits(almanac)}`,

@@ -6,6 +6,7 @@ import { isIndoorRoom } from '@fsf/metaphysics/home';
 import { planChangeover } from '@fsf/metaphysics/home/advice';
 import { useRouter } from 'expo-router';
 
+import { getSavedDateHref } from '../../data/saved-dates';
 import { useSeeker } from '../../data/seeker';
 import { useToday } from '../../data/today';
 import { Button } from '../../ui/button';
@@ -46,10 +47,10 @@ export function ChangeoverScreen() {
           <Stack gap="sm">
             <Text variant="heading">{formatFullDay(day.date)}</Text>
             <Button
-              label="See it in the calendar"
+              label="See its hours, and keep it"
               variant="outline"
               icon={CalendarIcon}
-              onPress={() => router.push({ pathname: '/lucky', params: { date: day.date } })}
+              onPress={() => router.push(getSavedDateHref({ ...day, personIds: plan.residentIds }))}
             />
           </Stack>
         ) : (

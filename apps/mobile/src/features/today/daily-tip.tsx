@@ -1,13 +1,16 @@
 import type { DailyReading } from '@fsf/contract/readings';
 import { timestampSchema } from '@fsf/contract/text';
+import { explainTip } from '@fsf/lore/daily-reasons';
 
 import { useCachedValue } from '../../data/cached-value';
 import { useClient } from '../../data/client-context';
+import { useSeeker } from '../../data/seeker';
 import { IconButton } from '../../ui/icon-button';
 import { CheckIcon } from '../../ui/icons';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { WhyLink } from '../../ui/why-link';
 
 /** Holds the `createdAt` of the reading whose tip was ticked off. */
 const COMPLETED_TIP_KEY = 'completedTip';
@@ -15,6 +18,7 @@ const COMPLETED_TIP_KEY = 'completedTip';
 export function DailyTip({ reading }: { reading: DailyReading }) {
   const { cache, device } = useClient();
   const isCompleted = useCachedValue(COMPLETED_TIP_KEY, timestampSchema) === reading.createdAt;
+  const explanation = explainTip(reading.tip, useSeeker().chart, reading.date);
 
   function toggleCompleted() {
     device.haptics.playEffect(isCompleted ? 'selection' : 'success');
@@ -24,9 +28,12 @@ export function DailyTip({ reading }: { reading: DailyReading }) {
   return (
     <Row gap="md">
       <Stack flex gap="xs">
-        <Text variant="label" role="heading" aria-level={2}>
-          {reading.tipTitle}
-        </Text>
+        <Row wrap gap="md" style={{ zIndex: 1 }}>
+          <Text variant="label" role="heading" aria-level={2}>
+            {reading.tipTitle}
+          </Text>
+          {explanation && <WhyLink explanation={explanation} />}
+        </Row>
         <Text color={isCompleted ? 'secondary' : 'ink'}>{reading.tip}</Text>
       </Stack>
       <IconButton

@@ -1,9 +1,11 @@
-import { describeDayRating, explainDayRating } from '@fsf/lore/day-reasons';
-import type { DayFacts } from '@fsf/metaphysics';
+import { explainForecast } from '@fsf/lore/daily-reasons';
+import { describeDayRating } from '@fsf/lore/day-reasons';
+import { getBirthPillars, type DayFacts } from '@fsf/metaphysics';
 import { useMutation } from '@tanstack/react-query';
 
 import { useEnsureConsent } from '../../data/consents';
 import type { DailyReadingState } from '../../data/daily-reading';
+import { useSeeker } from '../../data/seeker';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Reading } from '../../ui/reading';
@@ -12,7 +14,7 @@ import { Skeleton } from '../../ui/skeleton';
 type Props = { day: DayFacts; state: DailyReadingState; onRetry: () => void };
 
 export function Forecast({ day, state, onRetry }: Props) {
-  const why = explainDayRating(day);
+  const why = explainForecast(day, getBirthPillars(useSeeker().profile).day.stem);
   if (state.status === 'done') return <Reading why={why}>{state.reading.forecast}</Reading>;
   if (state.status === 'loading') return <Skeleton lineCount={4} label="Writing your reading" />;
 
@@ -26,7 +28,7 @@ export function Forecast({ day, state, onRetry }: Props) {
     ),
     failed: <Notice kind="failed" title="Today’s reading didn’t arrive" onRetry={onRetry} />,
     limitReached: (
-      <Notice text="Your chart has changed several times today. A new reading comes tomorrow." />
+      <Notice text="Today’s reading has been rewritten several times. A new one comes tomorrow." />
     ),
     wrongClock: (
       <Notice

@@ -1,8 +1,8 @@
-import { OFFICER_LORE } from '@fsf/lore/almanac';
 import { formatLunarDate, formatWeekdayAndDay } from '@fsf/lore/dates';
+import { getDayHeadline } from '@fsf/lore/day-reasons';
 import { getDayFacts } from '@fsf/metaphysics';
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { useClient } from '../../data/client-context';
@@ -32,18 +32,22 @@ export function TodayScreen() {
   const today = useToday();
   const router = useRouter();
   const { state, refetch } = useDailyReading(today);
-  const refresh = useMutation({
-    mutationFn: () => Promise.allSettled([sync.synchronize(), refetch()]),
-  });
+  const [isRefreshing, setIsRefreshing] = useState(false);
 
   const day = getDayFacts(chart, today);
   const reading = state.status === 'done' ? state.reading : undefined;
 
+  // RefreshControl cancels its spinner unless the state changes in the same tick as the pull.
+  function refreshToday() {
+    setIsRefreshing(true);
+    void Promise.allSettled([sync.synchronize(), refetch()]).then(() => setIsRefreshing(false));
+  }
+
   return (
     <Screen
       background={<DayHorizon key={today} day={day} />}
-      isRefreshing={refresh.isPending}
-      onRefresh={refresh.mutate}
+      isRefreshing={isRefreshing}
+      onRefresh={refreshToday}
       header={
         <Row gap="none" style={styles.header}>
           <Stack flex>
@@ -58,8 +62,8 @@ export function TodayScreen() {
             <IconButton
               icon={RefreshCwIcon}
               label="Refresh"
-              isDisabled={refresh.isPending}
-              onPress={refresh.mutate}
+              isDisabled={isRefreshing}
+              onPress={refreshToday}
             />
           )}
           <IconButton
@@ -70,10 +74,7 @@ export function TodayScreen() {
         </Row>
       }
     >
-      <DayHeading
-        day={day}
-        headline={reading?.headline ?? OFFICER_LORE[day.almanac.officer].headline}
-      />
+      <DayHeading day={day} headline={reading?.headline ?? getDayHeadline(day)} />
       <Forecast day={day} state={state} onRetry={() => void refetch()} />
       <SyncProgress />
       <AuraPanel day={day} chart={chart} />
