@@ -22,7 +22,7 @@ test('a couple chooses a Saturday wedding, keeps it and exports it', async ({ pa
   await getField(page, 'Name').fill('Jun');
   await fillDate(page, 'Birth date', '1983-06-15');
   await pressButton(page, 'Save');
-  await page.getByRole('checkbox', { name: 'Jun' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Jun' })).toBeChecked();
   await page.getByRole('checkbox', { name: 'Sat' }).click();
   await pressButton(page, 'Find dates');
 

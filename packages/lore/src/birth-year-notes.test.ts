@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getBirthYearNotes } from './birth-year-notes';
+import { findFestivalNote, getBirthYearNotes } from './birth-year-notes';
 
 // Lunar New Year fell on 27 January 1990 and on 19 February 1996.
 test.each([
@@ -16,4 +16,8 @@ test.each([
 
 test('the festival note gives the festival date and the chart animal', () => {
   expect(getBirthYearNotes('1996-02-12')[0]?.text).toMatch(/19 February 1996.*you are a Rat/);
+});
+
+test('the festival note can be about a saved person', () => {
+  expect(findFestivalNote('1996-02-12', 'Jun')?.title).toBe('You may know Jun as a Pig');
 });

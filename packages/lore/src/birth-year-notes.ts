@@ -10,16 +10,27 @@ const CUSP_NOTE: ExplanationPoint = {
   term: 'liChun',
 };
 
-function findFestivalNote(birthDate: CalendarDay): ExplanationPoint | undefined {
+/** The note is about the seeker, or about the person called `name`. */
+export function findFestivalNote(
+  birthDate: CalendarDay,
+  name?: string,
+): ExplanationPoint | undefined {
   const festival = findFestivalAnimal(birthDate);
   if (!festival) return undefined;
 
+  const festivalAnimal = addArticle(ANIMAL_NAMES[festival.animal]);
   const chartAnimal = addArticle(ANIMAL_NAMES[getYearSign(birthDate).zodiac]);
-  return {
-    title: `You may know yourself as ${addArticle(ANIMAL_NAMES[festival.animal])}`,
-    text: `Festival calendars changed the animal at Lunar New Year, on ${formatDay(festival.lunarNewYear)}. Feng shui changes it on 4 February. You were born between the two, so here you are ${chartAnimal}.`,
-    term: 'lunarNewYear',
-  };
+  const rule = `Festival calendars changed the animal at Lunar New Year, on ${formatDay(festival.lunarNewYear)}. Feng shui changes it on 4 February.`;
+  const note = name
+    ? {
+        title: `You may know ${name} as ${festivalAnimal}`,
+        text: `${rule} ${name} was born between the two, and so is ${chartAnimal} here.`,
+      }
+    : {
+        title: `You may know yourself as ${festivalAnimal}`,
+        text: `${rule} You were born between the two, so here you are ${chartAnimal}.`,
+      };
+  return { ...note, term: 'lunarNewYear' };
 }
 
 /** Notes for a birth near the turn of the year. Most birth dates have none. */

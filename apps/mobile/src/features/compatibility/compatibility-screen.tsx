@@ -1,4 +1,5 @@
 import type { Person } from '@fsf/contract/profile';
+import { findFestivalNote } from '@fsf/lore/birth-year-notes';
 import { composeCompatibilitySections, describeScore } from '@fsf/lore/compatibility';
 import { describePairNotes } from '@fsf/lore/pair-notes';
 import { getCompatibility, getPairNotes, getYearSign } from '@fsf/metaphysics';
@@ -15,6 +16,7 @@ import { ExplanationPoints } from '../../ui/explanation-points';
 import { IconButton } from '../../ui/icon-button';
 import { PencilIcon, TrashIcon } from '../../ui/icons';
 import { NavBar } from '../../ui/nav-bar';
+import { Notice } from '../../ui/notice';
 import { Reading } from '../../ui/reading';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -61,13 +63,14 @@ export function CompatibilityScreen() {
         isOpen={isConfirming}
         isDestructive
         title={`Delete ${person.name}?`}
-        message="Their birth details and this result are removed from all your devices."
+        message="Their birth details and this result are removed from all your devices. Your home plans and kept dates stay, without them."
         confirmLabel="Delete"
         isBusy={deletePerson.isPending}
         onConfirm={() =>
           deletePerson.mutate(id, {
             onSuccess: goBack,
             onError: (error) => showToast(getErrorMessage(error), 'error'),
+            onSettled: () => setIsConfirming(false),
           })
         }
         onCancel={() => setIsConfirming(false)}
@@ -80,6 +83,7 @@ function CompatibilityResult({ person }: { person: Person }) {
   const { chart, profile } = useSeeker();
   const sign = getYearSign(person.birthDate);
   const compatibility = getCompatibility(chart, sign);
+  const festivalNote = findFestivalNote(person.birthDate, person.name);
 
   return (
     <>
@@ -92,6 +96,7 @@ function CompatibilityResult({ person }: { person: Person }) {
       <Text variant="heading" align="center">
         {describeScore(compatibility)}
       </Text>
+      {festivalNote && <Notice title={festivalNote.title} text={festivalNote.text} />}
       <ScoreBreakdown compatibility={compatibility} />
       {composeCompatibilitySections(compatibility, person.name).map(({ key, title, text }) => (
         <Section key={key} title={title}>

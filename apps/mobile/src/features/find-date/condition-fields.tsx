@@ -1,9 +1,9 @@
 import { DATE_ACTIVITY_NAMES } from '@fsf/lore/date-search';
 import { ACTIVITY_RULES, DATE_ACTIVITIES } from '@fsf/metaphysics';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useBirthPeople } from '../../data/birth-people';
+import { useOpenPersonForm } from '../../data/person-form';
 import { Button } from '../../ui/button';
 import { ChoiceChips } from '../../ui/choice-chips';
 import { PlusIcon } from '../../ui/icons';
@@ -29,6 +29,9 @@ type Props = {
 export function ConditionFields({ conditions, onChange, children }: Props) {
   const people = useBirthPeople();
   const homes = useMeasuredHomes();
+  const openPersonForm = useOpenPersonForm((personId) =>
+    onChange({ ...conditions, personIds: [...conditions.personIds, personId] }),
+  );
   const toOption = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
 
   return (
@@ -50,7 +53,7 @@ export function ConditionFields({ conditions, onChange, children }: Props) {
           label="Add a person"
           variant="text"
           icon={PlusIcon}
-          onPress={() => router.push('/people/new')}
+          onPress={openPersonForm}
           style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }}
         />
       </Stack>

@@ -3,9 +3,9 @@ import { FURNITURE_NAMES } from '@fsf/lore/plan-names';
 import { getKuaGroup } from '@fsf/metaphysics';
 import { PLAN_LIMITS, type FloorPlan } from '@fsf/metaphysics/home';
 import { addResident, removeResident } from '@fsf/metaphysics/home/editing';
-import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 
+import { useOpenPersonForm } from '../../../data/person-form';
 import { Button } from '../../../ui/button';
 import { ChoiceChips } from '../../../ui/choice-chips';
 import { PlusIcon } from '../../../ui/icons';
@@ -43,36 +43,17 @@ export function HouseholdScreen() {
   const { step } = useLocalSearchParams<{ step?: string }>();
   const { homeId, plan, residents, savePlan } = useHomePlan();
   const people = usePeople();
-  const peopleBeforeAdding = useRef<HouseholdMember[]>(undefined);
   const partners = listOppositeGroupPartners(plan, residents);
   const pieces = (['bed', 'desk'] as const).flatMap((kind) =>
     plan.furniture.filter((piece) => piece.kind === kind),
   );
 
-  const addPerson = useCallback(
-    (personId: string) => {
-      if (plan.residentIds.length < PLAN_LIMITS.residents) savePlan(addResident(plan, personId));
-      else showToast(`A home holds up to ${PLAN_LIMITS.residents} people.`, 'error');
-    },
-    [plan, savePlan],
-  );
-
-  // A person who was created from this screen joins the household on return.
-  useFocusEffect(
-    useCallback(() => {
-      const knownPeople = peopleBeforeAdding.current;
-      const newPerson =
-        knownPeople && people.find((person) => !knownPeople.some(({ id }) => id === person.id));
-      if (!newPerson) return;
-      peopleBeforeAdding.current = undefined;
-      addPerson(newPerson.id);
-    }, [people, addPerson]),
-  );
-
-  function openPersonForm() {
-    peopleBeforeAdding.current = people;
-    router.push('/people/new');
+  function addPerson(personId: string) {
+    if (plan.residentIds.length < PLAN_LIMITS.residents) savePlan(addResident(plan, personId));
+    else showToast(`A home holds up to ${PLAN_LIMITS.residents} people.`, 'error');
   }
+
+  const openPersonForm = useOpenPersonForm(addPerson);
 
   function openPlan() {
     router.dismissTo(`/planner/${homeId}`);
