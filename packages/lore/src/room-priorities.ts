@@ -1,4 +1,5 @@
 import type { RoomPriority } from '@fsf/metaphysics';
+import { MANSION_LORE } from './directions';
 import { ELEMENT_LORE } from './elements';
 import { ELEMENT_NAMES, formatList, formatSector } from './names';
 import { STAR_LORE } from './stars';

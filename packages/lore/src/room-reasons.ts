@@ -6,6 +6,7 @@ import {
   type RoomPriority,
   type RoomSector,
 } from '@fsf/metaphysics';
+import { MANSION_LORE } from './directions';
 import type { Explanation, ExplanationPoint } from './explanation';
 import { ELEMENT_NAMES, formatSector } from './names';
 import { STAR_LORE } from './stars';
@@ -43,9 +44,9 @@ function explainPriority(priority: RoomPriority): ExplanationPoint {
     case 'face_direction':
       return {
         rating: 'good',
-        title: 'Your best direction',
-        text: `For your Kua number, Sheng Qi lies to the ${formatSector(priority.direction)}.`,
-        term: 'shengQi',
+        title: 'One of your good directions',
+        text: `For your Kua number, ${MANSION_LORE[priority.mansion].name} lies to the ${formatSector(priority.direction)}.`,
+        term: priority.mansion,
       };
     case 'cover_at_night':
       return {

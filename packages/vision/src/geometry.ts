@@ -20,7 +20,7 @@ export function getMean(values: readonly number[]): number {
 
 /** The nearest-rank quantile, or 0 if `values` is empty. */
 export function getQuantile(values: ArrayLike<number>, fraction: number): number {
-  return Float32Array.from(values).sort()[Math.floor((values.length - 1) * fraction)] ?? 0;
+  return new Float32Array(values).sort()[Math.floor((values.length - 1) * fraction)] ?? 0;
 }
 
 export function getCentroid(points: readonly Point[]): Point {
@@ -28,7 +28,8 @@ export function getCentroid(points: readonly Point[]): Point {
 }
 
 export function getDistance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
+  // Math.hypot is several times slower, and the line tracer calls this in its inner loop.
+  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
 
 export function getVector(from: Point, to: Point): Point {

@@ -22,52 +22,56 @@ export async function decodePhoto(jpeg: Uint8Array): Promise<Raster> {
   return { width: info.width, height: info.height, data };
 }
 
+function interpolate(from: number, to: number, fraction: number): number {
+  return from + (to - from) * fraction;
+}
+
 /**
  * Resamples `source` to a square of `size` pixels. `transform` maps output to source coordinates.
  * Each output pixel averages a grid of bilinear samples, so downscaling does not alias. Pixels
  * outside the source are black.
  */
 export function warpRaster(source: Raster, transform: Affine, size: number): Raster<Float32Array> {
+  const { width, height, data } = source;
   const { origin, xAxis, yAxis } = transform;
   const scale = Math.max(Math.hypot(xAxis.x, xAxis.y), Math.hypot(yAxis.x, yAxis.y));
   const sampleCount = Math.min(MAX_SAMPLES_PER_AXIS, Math.ceil(scale / 2));
-  const weight = 1 / sampleCount ** 2;
-  const data = new Float32Array(size * size * 3);
+  const step = 1 / sampleCount;
+  const output = new Float32Array(size * size * 3);
 
-  for (let row = 0; row < size * sampleCount; row++) {
-    const v = (row + 0.5) / sampleCount;
-    for (let column = 0; column < size * sampleCount; column++) {
-      const u = (column + 0.5) / sampleCount;
+  for (let v = step / 2; v < size; v += step) {
+    for (let u = step / 2; u < size; u += step) {
       const x = origin.x + u * xAxis.x + v * yAxis.x - 0.5;
       const y = origin.y + u * xAxis.y + v * yAxis.y - 0.5;
-      if (x >= 0 && y >= 0 && x < source.width - 1 && y < source.height - 1) {
-        addSample(source, x, y, weight, data, (Math.floor(v) * size + Math.floor(u)) * 3);
+      if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) continue;
+
+      // `| 0` floors to a 32-bit integer, which keeps the index arithmetic out of floating point.
+      const rightShare = x - (x | 0);
+      const lowerShare = y - (y | 0);
+      const sourceOffset = ((y | 0) * width + (x | 0)) * 3;
+      const outputOffset = ((v | 0) * size + (u | 0)) * 3;
+      for (let channel = 0; channel < 3; channel++) {
+        const upper = sourceOffset + channel;
+        const lower = upper + width * 3;
+        const value = interpolate(
+          interpolate(data[upper] ?? 0, data[upper + 3] ?? 0, rightShare),
+          interpolate(data[lower] ?? 0, data[lower + 3] ?? 0, rightShare),
+          lowerShare,
+        );
+        output[outputOffset + channel] =
+          (output[outputOffset + channel] ?? 0) + value * step * step;
       }
     }
   }
-  return { width: size, height: size, data };
+  return { width: size, height: size, data: output };
 }
 
-function addSample(
-  { width, data }: Raster,
-  x: number,
-  y: number,
-  weight: number,
-  output: Float32Array,
-  outputOffset: number,
-): void {
-  const column = Math.floor(x);
-  const row = Math.floor(y);
-  const right = x - column;
-  const down = y - row;
-  for (let channel = 0; channel < 3; channel++) {
-    const above = (row * width + column) * 3 + channel;
-    const below = above + width * 3;
-    const top = (data[above] ?? 0) * (1 - right) + (data[above + 3] ?? 0) * right;
-    const bottom = (data[below] ?? 0) * (1 - right) + (data[below + 3] ?? 0) * right;
-    const offset = outputOffset + channel;
-    output[offset] = (output[offset] ?? 0) + weight * (top * (1 - down) + bottom * down);
+/** Maps 0 to `min` and 255 to `max`, in place. */
+export function normalizeValues(values: Float32Array, min: number, max: number): Float32Array {
+  for (let index = 0; index < values.length; index++) {
+    values[index] = interpolate(min, max, (values[index] ?? 0) / 255);
   }
+  return values;
 }
 
 /** Scales the whole of `source` to a square, without keeping its aspect ratio. */

@@ -4,6 +4,7 @@ import { images } from '../db/schema';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { callService } from '../outside-service';
+import { hasJpegSignature } from './normalize-jpeg';
 
 const NOT_FOUND_MESSAGE = 'That photo is no longer stored. Please choose it again.';
 
@@ -36,7 +37,11 @@ export async function readImage(
   userId: string,
   imageId: string,
 ): Promise<Buffer> {
-  const jpeg = await callService(settings, 'images', () => imageStore.getImage(userId, imageId));
+  const jpeg = await callService(settings, 'images', async () => {
+    const bytes = await imageStore.getImage(userId, imageId);
+    if (bytes && !hasJpegSignature(bytes)) throw new Error('The stored image is not a JPEG');
+    return bytes;
+  });
   if (!jpeg) throw new ApiError('not_found', NOT_FOUND_MESSAGE);
   return jpeg;
 }

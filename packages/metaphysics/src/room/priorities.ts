@@ -2,24 +2,28 @@ import { getElementBalance, type DerivedChart } from '../chart';
 import { getItemAt } from '../cycle';
 import { getElementRelation } from '../elements';
 import { getLuckiestSectors, getSectorsOfConcern, STAR_ELEMENTS } from '../flying-stars';
-import { getBestDirection } from '../kua';
+import { getKuaDirections, MANSIONS } from '../kua';
 import type { Furnishing, PhotoRoomType, RoomChart, RoomPriority } from './room';
 
 const PRIORITY_COUNT = 3;
 
 type Room = Omit<RoomChart, 'priorities'>;
 type PriorityOfRule<Rule extends RoomPriority['rule']> = Extract<RoomPriority, { rule: Rule }>;
+type MainFurnishing = Pick<PriorityOfRule<'face_direction'>, 'furnishing' | 'mansion'>;
 
 /** The piece whose direction matters most. The room type implies it, even if it is out of view. */
-const MAIN_FURNISHINGS: Partial<
-  Record<PhotoRoomType, PriorityOfRule<'face_direction'>['furnishing']>
-> = {
-  bedroom: 'bed',
-  living_room: 'sofa',
-  kitchen: 'stove',
-  dining_room: 'table',
-  office: 'desk',
+const MAIN_FURNISHINGS: Partial<Record<PhotoRoomType, MainFurnishing>> = {
+  bedroom: { furnishing: 'bed', mansion: 'tianYi' },
+  living_room: { furnishing: 'sofa', mansion: 'yanNian' },
+  kitchen: { furnishing: 'stove', mansion: 'tianYi' },
+  dining_room: { furnishing: 'table', mansion: 'tianYi' },
+  office: { furnishing: 'desk', mansion: 'shengQi' },
 };
+
+function getDirectionPriority({ kua }: DerivedChart, main: MainFurnishing): RoomPriority {
+  const { direction } = getItemAt(getKuaDirections(kua), MANSIONS.indexOf(main.mansion));
+  return { rule: 'face_direction', ...main, direction };
+}
 
 /** Rules about what is in the room. None fires on an absence, since the detector misses things. */
 function getFormPriorities({ roomType, contents }: Room): RoomPriority[] {
@@ -81,12 +85,7 @@ export function getRoomPriorities(chart: DerivedChart, room: Room): RoomPriority
   if (room.contents.clutter === 'crowded') priorities.push({ rule: 'clear_clutter', sector });
   if (isStarInView) priorities.push(starPriority);
   priorities.push(...getFormPriorities(room));
-  if (mainFurnishing)
-    priorities.push({
-      rule: 'face_direction',
-      furnishing: mainFurnishing,
-      direction: getBestDirection(chart.kua),
-    });
+  if (mainFurnishing) priorities.push(getDirectionPriority(chart, mainFurnishing));
   priorities.push(getElementPriority(chart, room), { rule: 'use_lucky_sector', sector, star });
   if (!isStarInView) priorities.push(starPriority);
   return priorities.slice(0, PRIORITY_COUNT);

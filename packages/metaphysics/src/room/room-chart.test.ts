@@ -64,7 +64,7 @@ describe('the view', () => {
 describe('the priorities', () => {
   test('of a plain bedroom come from the chart and the year', () => {
     expect(createRoomChart({}).priorities).toEqual([
-      { rule: 'face_direction', furnishing: 'bed', direction: 'SE' },
+      { rule: 'face_direction', furnishing: 'bed', direction: 'E', mansion: 'tianYi' },
       { rule: 'add_element', element: 'water', sector: 'N' },
       { rule: 'use_lucky_sector', sector: 'SE', star: 9 },
     ]);

@@ -1,6 +1,7 @@
 import type { Direction, Sector } from '../directions';
 import type { Element } from '../elements';
 import type { Star } from '../flying-stars';
+import type { Mansion } from '../kua';
 import type { Rating } from '../rating';
 
 export const PHOTO_ROOM_TYPES = [
@@ -77,6 +78,7 @@ export type RoomPriority =
       rule: 'face_direction';
       furnishing: 'bed' | 'sofa' | 'table' | 'desk' | 'stove';
       direction: Direction;
+      mansion: Mansion;
     }
   | { rule: 'cover_at_night'; furnishing: 'screen' | 'mirror' }
   | { rule: 'see_door'; furnishing: 'bed' | 'sofa' | 'desk' }

@@ -7,7 +7,7 @@ import {
   type Point,
 } from '../geometry';
 import type { Models } from '../models';
-import { warpRaster, type Raster } from '../raster';
+import { normalizeValues, warpRaster, type Raster } from '../raster';
 import { detectHandRegion, getCropTransform, type Region } from './hand-region';
 
 const CROP_SIZE = 224;
@@ -37,7 +37,7 @@ export interface Hand {
 
 function runLandmarkPass(models: Models, photo: Raster, region: Region, isMirrored = false): Hand {
   const transform = getCropTransform(region, CROP_SIZE, isMirrored);
-  const input = warpRaster(photo, transform, CROP_SIZE).data.map((value) => value / 255);
+  const input = normalizeValues(warpRaster(photo, transform, CROP_SIZE).data, 0, 1);
   const [coordinates = [], [presence = 0] = [], [handedness = 0] = []] =
     models.findLandmarks(input);
   const landmarks = Array.from({ length: LANDMARK_COUNT }, (_, index) =>

@@ -1,6 +1,6 @@
 import { getUnitVector, type Affine, type Point } from '../geometry';
 import type { Models } from '../models';
-import { warpRaster, type Raster } from '../raster';
+import { normalizeValues, warpRaster, type Raster } from '../raster';
 
 const DETECTOR_SIZE = 256;
 const VALUES_PER_ANCHOR = 19;
@@ -63,7 +63,7 @@ export function detectHandRegion(
     side: Math.max(photo.width, photo.height) * padding,
   };
   const transform = getCropTransform(frame, DETECTOR_SIZE);
-  const input = warpRaster(photo, transform, DETECTOR_SIZE).data.map((value) => value / 127.5 - 1);
+  const input = normalizeValues(warpRaster(photo, transform, DETECTOR_SIZE).data, -1, 1);
   const [rows = []] = models.detectHand(input);
 
   const logits = ANCHORS.map((_, index) => rows[index * VALUES_PER_ANCHOR] ?? -Infinity);

@@ -38,11 +38,11 @@ export type PalmAnalysis =
   | { status: 'no_subject'; reason?: QualityFault | PoseFault | 'lines_unclear' };
 
 /**
- * A palm needs two of its three main lines. A glove folds where the hand bends, along the heart and
- * life lines, so those two suffice only if both are distinct.
+ * A palm needs a distinct head line and one other main line. A glove folds where the hand bends,
+ * along the heart and life lines, so those two alone suffice only if both are distinct.
  */
 function hasMainLines({ heart, head, life }: Record<LineName, TracedLine>): boolean {
-  return head.depth >= VISIBLE_DEPTH
+  return head.depth >= DISTINCT_DEPTH
     ? Math.max(heart.depth, life.depth) >= VISIBLE_DEPTH
     : Math.min(heart.depth, life.depth) >= DISTINCT_DEPTH;
 }

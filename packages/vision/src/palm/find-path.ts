@@ -4,13 +4,19 @@ import type { CreaseMap } from './crease-map';
 
 /** The largest change of offset in one step: about 40° from the corridor's direction. */
 const MAX_SLOPE = 5;
+const SLOPE_COUNT = 2 * MAX_SLOPE + 1;
+/** Beyond the half-width of any corridor. */
+const MAX_OFFSET = 64;
+const STATE_COUNT = (2 * MAX_OFFSET + 1) * SLOPE_COUNT;
 const MAX_BEND = 2;
 const BEND_PENALTY = 0.15;
 const SLOPE_PENALTY = 0.02;
 const OFFSET_PENALTY = 0.4;
 /** Each step must earn this much, so that a path ends where its crease does. */
 const STEP_COST = 0.8;
-const SAMPLE_POSITIONS = [1 / 6, 1 / 2, 5 / 6];
+/** A path this far behind the best one is abandoned. */
+const BEAM_WIDTH = 12;
+const SAMPLES_PER_STEP = 3;
 
 export interface PathStep {
   from: Point;
@@ -31,10 +37,14 @@ interface Node {
 }
 
 /** The best path to each offset and slope of one station. */
-type Layer = Map<number, Node>;
+type Layer = (Node | undefined)[];
 
-function getStateKey(offset: number, slope: number): number {
-  return offset * 100 + slope;
+function createLayer(): Layer {
+  return new Array<Node | undefined>(STATE_COUNT).fill(undefined);
+}
+
+function getStateIndex(offset: number, slope: number): number {
+  return (offset + MAX_OFFSET) * SLOPE_COUNT + slope + MAX_SLOPE;
 }
 
 function getStationPoint({ center, normal }: Station, offset: number): Point {
@@ -45,17 +55,18 @@ function measureDepth(getDepth: CreaseMap, from: Point, to: Point): number {
   const tangent = getUnitVector(from, to);
   const normal = { x: -tangent.y, y: tangent.x };
   let sum = 0;
-  for (const t of SAMPLE_POSITIONS) {
+  for (let t = 0.5 / SAMPLES_PER_STEP; t < 1; t += 1 / SAMPLES_PER_STEP) {
     sum += getDepth({ x: from.x + (to.x - from.x) * t, y: from.y + (to.y - from.y) * t }, normal);
   }
-  return sum / SAMPLE_POSITIONS.length;
+  return sum / SAMPLES_PER_STEP;
 }
 
 function findPredecessor(layer: Layer, offset: number, slope: number, canStart: boolean) {
   let previous: Node | undefined;
   let score = canStart ? 0 : -Infinity;
   for (let bend = -MAX_BEND; bend <= MAX_BEND; bend++) {
-    const node = layer.get(getStateKey(offset, slope - bend));
+    if (Math.abs(slope - bend) > MAX_SLOPE) continue;
+    const node = layer[getStateIndex(offset, slope - bend)];
     const candidateScore = node ? node.score - BEND_PENALTY * bend * bend : -Infinity;
     if (candidateScore > score) {
       previous = node;
@@ -72,19 +83,20 @@ function extendLayer(
   getDepth: CreaseMap,
   canStart: boolean,
 ): Layer {
-  const nextLayer: Layer = new Map();
+  const nextLayer = createLayer();
+  const bestScore = layer.reduce((best, node) => Math.max(best, node?.score ?? best), -Infinity);
   for (let offset = -target.halfWidth; offset <= target.halfWidth; offset++) {
     const to = getStationPoint(target, offset);
     const cost = STEP_COST + OFFSET_PENALTY * (offset / target.halfWidth) ** 2;
     for (let slope = -MAX_SLOPE; slope <= MAX_SLOPE; slope++) {
       const { previous, score } = findPredecessor(layer, offset - slope, slope, canStart);
-      if (score === -Infinity) continue;
+      if (score <= bestScore - BEAM_WIDTH) continue;
       const from = getStationPoint(origin, offset - slope);
       const depth = measureDepth(getDepth, from, to);
       // The logarithm favors a long faint crease over a short deep fold.
       const gain = Math.log1p(depth) - cost - SLOPE_PENALTY * slope * slope;
       const step = { from, to, depth, isCore: target.isCore };
-      nextLayer.set(getStateKey(offset, slope), { step, score: score + gain, previous });
+      nextLayer[getStateIndex(offset, slope)] = { step, score: score + gain, previous };
     }
   }
   return nextLayer;
@@ -97,7 +109,7 @@ function extendLayer(
 export function findPath(stations: readonly Station[], getDepth: CreaseMap): Path {
   const firstCoreIndex = stations.findIndex(({ isCore }) => isCore);
   const lastCoreIndex = stations.findLastIndex(({ isCore }) => isCore);
-  let layer: Layer = new Map();
+  let layer = createLayer();
   let best: Node | undefined;
 
   for (const [index, target] of stations.entries()) {
@@ -105,8 +117,8 @@ export function findPath(stations: readonly Station[], getDepth: CreaseMap): Pat
     if (!origin) continue;
     layer = extendLayer(layer, origin, target, getDepth, index <= firstCoreIndex);
     if (index < lastCoreIndex) continue;
-    for (const node of layer.values()) {
-      if (!best || node.score > best.score) best = node;
+    for (const node of layer) {
+      if (node && (!best || node.score > best.score)) best = node;
     }
   }
   if (!best) throw new RangeError('stations must hold at least two stations');

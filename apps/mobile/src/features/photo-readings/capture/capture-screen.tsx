@@ -1,4 +1,3 @@
-import { SUBSCRIPTION_PRODUCT_ID } from '@fsf/contract/entitlements';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -59,8 +58,7 @@ export function CaptureScreen({ kind, title, guide, validateFields, children }: 
           else picker.reset();
         },
         onError: (error) => {
-          if (hasErrorCode(error, 'purchase_required'))
-            router.push(`/paywall?productId=${SUBSCRIPTION_PRODUCT_ID}`);
+          if (hasErrorCode(error, 'purchase_required')) router.push(`/paywall?allowance=${kind}`);
           else if (!hasErrorCode(error, 'palm_consent_required', 'ai_consent_required'))
             showToast('That didn’t go through. Your photo is still here.', 'error');
         },

@@ -1,4 +1,3 @@
-import { SUBSCRIPTION_PRODUCT_ID } from '@fsf/contract/entitlements';
 import type { ReadingOfKind } from '@fsf/contract/readings';
 import { router } from 'expo-router';
 
@@ -58,7 +57,7 @@ function ReadingState({ id, reading, retry }: StateProps) {
       {
         onError: (error) => {
           if (hasErrorCode(error, 'purchase_required'))
-            router.push(`/paywall?productId=${SUBSCRIPTION_PRODUCT_ID}`);
+            router.push(`/paywall?allowance=${reading.kind}`);
         },
       },
     );
