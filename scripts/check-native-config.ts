@@ -33,6 +33,7 @@ async function checkIosProject(appDirectory: string): Promise<void> {
   assert.deepEqual(reasonKeys.sort(), [
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
     'NSUserTrackingUsageDescription',
@@ -88,6 +89,13 @@ try {
   await checkIosProject(path.join(projectDirectory, 'ios/FengShuiFortune'));
   await checkAndroidManifest(
     path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
+  );
+  assert.match(
+    await readFile(
+      path.join(projectDirectory, 'android/app/src/main/res/values/strings.xml'),
+      'utf8',
+    ),
+    /"ExpoLocalization_supportsRTL"[^>]*>false</,
   );
   console.log('The native projects declare exactly the expected permissions.');
 } finally {

@@ -11,6 +11,8 @@ const PERMISSION_REASONS = {
   photoSaving: 'A card or plan that you share can be saved to your photos.',
   location:
     'The compass needs this to find which way a door or room faces. Your location is never stored or sent.',
+  // Never shown. expo-location links Core Motion, and App Store Connect rejects it without a reason.
+  motion: 'The compass’s software can read motion activity. This app never asks for it or uses it.',
 };
 
 /** Reminders are local notifications, but expo-notifications always adds the push entitlement. */
@@ -41,7 +43,7 @@ function createAppConfig({ projectRoot, name, scheme, applicationId, plugins = [
     },
     android: {
       package: applicationId,
-      // A restored backup would give two phones one sync device id.
+      // The server holds the backup, and the keystore entry would not survive a restore.
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: resolveAsset('adaptive-icon.png'),
@@ -86,9 +88,11 @@ function createAppConfig({ projectRoot, name, scheme, applicationId, plugins = [
           locationWhenInUsePermission: PERMISSION_REASONS.location,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: PERMISSION_REASONS.motion,
         },
       ],
+      // A right-to-left system language would mirror the compass grids, swapping east and west.
+      ['expo-localization', { supportsRTL: false }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: SEAL_COLOR }],
       ...plugins,
