@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { requestForegroundPermissionsAsync, watchHeadingAsync } from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { printToFileAsync } from 'expo-print';
+import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
@@ -31,6 +32,15 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
 }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => {
+  const items = new Map<string, string>();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+    getItemAsync: async (key: string) => items.get(key) ?? null,
+    setItemAsync: jest.fn(async (key: string, value: string) => void items.set(key, value)),
+    deleteItemAsync: async (key: string) => void items.delete(key),
+  };
+});
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(async () => ({})) }));
 jest.mock('react-native-haptic-feedback', () => ({}));
@@ -52,6 +62,28 @@ test('a remounted app reuses the open database', async () => {
   await device.openDatabase(jest.fn());
 
   expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
+describe('session storage', () => {
+  const { sessionStorage } = createPhoneDevice();
+
+  beforeEach(() => sessionStorage.write('token'));
+
+  test('reads what was written', async () => {
+    expect(await sessionStorage.read()).toBe('token');
+  });
+
+  test('reads null once cleared', async () => {
+    await sessionStorage.clear();
+
+    expect(await sessionStorage.read()).toBeNull();
+  });
+
+  test('is never restored to another phone', () => {
+    expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', 'token', {
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
+  });
 });
 
 describe('compass', () => {
