@@ -24,6 +24,7 @@ export function Input({
 }: InputProps) {
   const { colors } = useTheme();
   const inputStyle = useInputStyle(isInvalid);
+  const isNumeric = inputProps.inputMode === 'numeric' || inputProps.inputMode === 'decimal';
   const scaledStyle = useScaledTextStyle([
     inputStyle,
     styles.text,
@@ -41,6 +42,8 @@ export function Input({
       onChangeText={onChange}
       placeholderTextColor={colors.secondary}
       cursorColor={colors.ink}
+      // iOS number pads have no return key. This adds a Done bar above them.
+      enterKeyHint={isNumeric ? 'done' : undefined}
       {...inputProps}
       style={scaledStyle}
     />

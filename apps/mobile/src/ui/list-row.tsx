@@ -33,8 +33,8 @@ export function ListRow({ title, subtitle, leading, trailing, onPress, hasDivide
         </Text>
         {subtitle ? <Text variant="note">{subtitle}</Text> : null}
         {isLargeText && <Stack align="flex-start">{trailing}</Stack>}
-      </Stack>{' '}
-      {!isLargeText && trailing}{' '}
+      </Stack>
+      {!isLargeText && trailing}
       {trailing === undefined && onPress && (
         <Icon icon={ChevronRightIcon} color="outline" size={18} />
       )}

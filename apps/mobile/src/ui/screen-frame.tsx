@@ -66,14 +66,17 @@ export function ScreenFrame({
         )}
         {children}
         {footer && (
-          <View
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
             style={[
               styles.footer,
               { borderColor: hasContentBelow ? colors.hairline : colors.page },
             ]}
+            contentContainerStyle={[CONTENT_COLUMN, styles.footerContent]}
           >
-            <View style={[CONTENT_COLUMN, styles.footerContent]}>{footer}</View>
-          </View>
+            {footer}
+          </ScrollView>
         )}
         {dock && (
           <SheetSurface style={styles.dock}>
@@ -95,7 +98,8 @@ export function ScreenFrame({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { borderBottomWidth: 1 },
-  footer: { borderTopWidth: 1 },
+  // With large text, a footer that holds a notice could otherwise cover the whole screen.
+  footer: { maxHeight: '55%', flexGrow: 0, flexShrink: 0, borderTopWidth: 1 },
   footerContent: { gap: SPACING.sm, paddingVertical: SPACING.md },
   dock: { maxHeight: '45%', flexShrink: 0 },
   dockFooter: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },

@@ -10,10 +10,12 @@ import { useRecord } from '../../data/records';
 import { useToday } from '../../data/today';
 import { HomePlanContext, type HomePlan } from './home-plan';
 import { usePeople } from './use-people';
+import { useStackOptions } from '../../ui/use-stack-options';
 
 /** Loads and analyses one home for all of its screens. */
 export function HomeLayout() {
   const { homeId } = useLocalSearchParams<{ homeId: string }>();
+  const stackOptions = useStackOptions();
   const people = usePeople();
   const chineseYear = getChineseYear(useToday());
   const { mutate: saveChange, isError: hasSaveFailed } = useSaveHomePlan();
@@ -51,7 +53,7 @@ export function HomeLayout() {
   if (!homePlan) return <Redirect href={{ pathname: '/planner/new', params: { homeId } }} />;
   return (
     <HomePlanContext value={homePlan}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={stackOptions} />
     </HomePlanContext>
   );
 }

@@ -7,9 +7,10 @@ import {
   removeItem,
 } from '@fsf/metaphysics/home/editing';
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../ui/button';
+import { useFontScale } from '../../../ui/font-scale';
 import { IconButton } from '../../../ui/icon-button';
 import { RedoIcon, UndoIcon } from '../../../ui/icons';
 import { NavBar } from '../../../ui/nav-bar';
@@ -36,7 +37,7 @@ const INSPECTOR_HEIGHT = 144;
 export function EditorScreen() {
   const { homeId, plan } = useHomePlan();
   const { applyEdit, undo, redo } = useHistory();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const goBack = useGoBack(`/planner/${homeId}`);
   const canvasRef = useRef<EditorCanvasHandle>(null);
   const [selectedId, setSelectedId] = useState<string>();

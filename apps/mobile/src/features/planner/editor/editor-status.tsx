@@ -12,8 +12,9 @@ import type { Furniture } from '@fsf/metaphysics/home';
 import { judgePiece, type PlanProblem } from '@fsf/metaphysics/home/advice';
 import type { PlanItem } from '@fsf/metaphysics/home/editing';
 import { memo } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../../../ui/font-scale';
 import { RatingMark } from '../../../ui/rating-mark';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
@@ -35,7 +36,7 @@ type Props = {
 
 /** Its height is constant, because the canvas below must not move while a finger is on it. */
 export function EditorStatus(props: Props) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   return (
     <View role="status" style={{ height: HEIGHT * fontScale }}>
