@@ -48,10 +48,8 @@ export function describeRoomPriority(priority: RoomPriority): {
     }
     case 'face_direction': {
       const { title, act } = FACING_ADVICE[priority.furnishing](formatSector(priority.direction));
-      return {
-        title,
-        text: `That is Sheng Qi, the best of your eight directions. ${act}`,
-      };
+      const { name, keyword } = MANSION_LORE[priority.mansion];
+      return { title, text: `That is ${name}, your direction of ${keyword.toLowerCase()}. ${act}` };
     }
     case 'cover_at_night':
       return {

@@ -2,7 +2,8 @@ import sharp from 'sharp';
 import type { Affine } from './geometry';
 
 const WORKING_SIDE = 1024;
-const MAX_SAMPLES_PER_AXIS = 4;
+/** In source pixels. */
+const MAX_SAMPLE_SPACING = 2.5;
 
 /** Interleaved RGB, 0 to 255. */
 export interface Raster<Data = Uint8Array | Float32Array> {
@@ -28,14 +29,14 @@ function interpolate(from: number, to: number, fraction: number): number {
 
 /**
  * Resamples `source` to a square of `size` pixels. `transform` maps output to source coordinates.
- * Each output pixel averages a grid of bilinear samples, so downscaling does not alias. Pixels
+ * Each output pixel averages a grid of bilinear samples, which limits aliasing. Pixels
  * outside the source are black.
  */
 export function warpRaster(source: Raster, transform: Affine, size: number): Raster<Float32Array> {
   const { width, height, data } = source;
   const { origin, xAxis, yAxis } = transform;
   const scale = Math.max(Math.hypot(xAxis.x, xAxis.y), Math.hypot(yAxis.x, yAxis.y));
-  const sampleCount = Math.min(MAX_SAMPLES_PER_AXIS, Math.ceil(scale / 2));
+  const sampleCount = Math.ceil(scale / MAX_SAMPLE_SPACING);
   const step = 1 / sampleCount;
   const output = new Float32Array(size * size * 3);
 

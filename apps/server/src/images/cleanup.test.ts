@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { drawPalm } from '../../../../packages/vision/test/drawn-palm';
 import { drawChair, drawRoom } from '../../../../packages/vision/test/drawn-room';
 import {
@@ -69,12 +69,15 @@ test('a photo is deleted with its reading', async () => {
   expect(await isPhotoStored(seeker, imageRef)).toBe(false);
 });
 
-test('a photo that shows no subject is deleted at once', async () => {
+test('a photo that shows no subject can be sent again, and expires like an unused one', async () => {
   const seeker = await server.createSeeker();
   const imageRef = await uploadPhoto(seeker, await drawChair());
-
   await seeker.requestReading({ kind: 'palm', imageRef, inputs: {} });
 
+  const { body } = await seeker.requestReading({ kind: 'palm', imageRef });
+  await sweepAfterHours(seeker, 25);
+
+  expect(body.status).toBe('no_subject');
   expect(await isPhotoStored(seeker, imageRef)).toBe(false);
 });
 
@@ -108,18 +111,39 @@ test('withdrawing consent deletes palm photos, traits and readings, and keeps ro
   expect(await countHandTraits(seeker)).toBe(0);
 });
 
-test('withdrawing consent during a palm reading leaves nothing of the hand', async () => {
+test('withdrawing consent deletes a palm photo that was never read', async () => {
   const seeker = await server.createSeeker();
   const imageRef = await uploadPhoto(seeker, palmJpeg);
-  const { generate } = services.engine;
-  vi.spyOn(services.engine, 'generate').mockImplementation(async (...args) => {
-    await withdrawPalmConsent(seeker);
-    return generate(...args);
+
+  await withdrawPalmConsent(seeker);
+
+  expect(await isPhotoStored(seeker, imageRef)).toBe(false);
+});
+
+describe('withdrawing consent during a palm reading', () => {
+  async function withdrawDuringReading() {
+    const seeker = await server.createSeeker();
+    const imageRef = await uploadPhoto(seeker, palmJpeg);
+    const { generate } = services.engine;
+    vi.spyOn(services.engine, 'generate').mockImplementation(async (...args) => {
+      await withdrawPalmConsent(seeker);
+      return generate(...args);
+    });
+    await seeker.requestReading({ kind: 'palm', imageRef, inputs: {} });
+    return { seeker, imageRef };
+  }
+
+  test('leaves nothing of the hand', async () => {
+    const { seeker, imageRef } = await withdrawDuringReading();
+
+    expect(await seeker.pullRecords('reading')).toEqual([]);
+    expect(await isPhotoStored(seeker, imageRef)).toBe(false);
+    expect(await countHandTraits(seeker)).toBe(0);
   });
 
-  await seeker.requestReading({ kind: 'palm', imageRef, inputs: {} });
+  test('leaves the free reading unspent', async () => {
+    const { seeker } = await withdrawDuringReading();
 
-  expect(await seeker.pullRecords('reading')).toEqual([]);
-  expect(await isPhotoStored(seeker, imageRef)).toBe(false);
-  expect(await countHandTraits(seeker)).toBe(0);
+    expect((await seeker.getEntitlements()).freeRemaining.palm).toBe(1);
+  });
 });

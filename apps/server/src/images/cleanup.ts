@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, notExists, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { handTraits, images, records } from '../db/schema';
 import type { Dependencies } from '../dependencies';
@@ -6,6 +6,8 @@ import { callService } from '../outside-service';
 import { writeRecords } from '../records/record-store';
 
 const DELETIONS_PER_RUN = 500;
+
+export const unusedImageExpiry = sql`now() + interval '1 day'`;
 
 function selectReadings(tx: Transaction, userId: string, condition: SQL) {
   return tx
@@ -15,11 +17,11 @@ function selectReadings(tx: Transaction, userId: string, condition: SQL) {
 }
 
 /** Expires the images and deletes the hand traits that no reading of the account uses any more. */
-export async function releasePhotoData(tx: Transaction, userId: string): Promise<void> {
+export async function releasePhotoData(tx: Transaction, userId: string, expiresAt = sql`now()`): Promise<void> {
   const usesImage = sql`${records.data}->>'imageRef' = ${images.id}::text`;
   await tx
     .update(images)
-    .set({ expiresAt: sql`now()` })
+    .set({ expiresAt })
     .where(
       and(
         eq(images.userId, userId),
@@ -43,6 +45,11 @@ export async function deletePalmData(tx: Transaction, userId: string): Promise<v
     palmReadings.map(({ id }) => ({ kind: 'reading', id, data: null })),
   );
   await releasePhotoData(tx, userId);
+  // Any upload without a reading may show a hand.
+  await tx
+    .update(images)
+    .set({ expiresAt: sql`now()` })
+    .where(and(eq(images.userId, userId), isNotNull(images.expiresAt)));
 }
 
 /**

@@ -106,16 +106,23 @@ test('an account with too many unused photos cannot upload another', async () =>
   expect((await seeker.uploadImage(roomJpeg)).body).toMatchObject({ code: 'limit_reached' });
 });
 
-test('a photo that lands after its account was deleted is erased', async () => {
-  const seeker = await server.createSeeker();
-  const { putImage } = imageStore;
-  const putSpy = vi.spyOn(imageStore, 'putImage').mockImplementation(async (...args) => {
-    await seeker.request('DELETE', '/account');
-    await putImage(...args);
-  });
+test.each([
+  ['confirms', () => Promise.resolve()],
+  ['fails to confirm', () => Promise.reject(new Error('socket hang up'))],
+])(
+  'a photo that lands after its account was deleted is erased if the store %s it',
+  async (_outcome, sendResponse) => {
+    const seeker = await server.createSeeker();
+    const { putImage } = imageStore;
+    const putSpy = vi.spyOn(imageStore, 'putImage').mockImplementation(async (...args) => {
+      await seeker.request('DELETE', '/account');
+      await putImage(...args);
+      await sendResponse();
+    });
 
-  expect((await seeker.uploadImage(roomJpeg)).status).toBe(410);
+    expect((await seeker.uploadImage(roomJpeg)).status).toBe(410);
 
-  const [userId, imageId] = putSpy.mock.calls[0];
-  expect(await imageStore.getImage(userId, imageId)).toBeUndefined();
-});
+    const [userId, imageId] = putSpy.mock.calls[0];
+    expect(await imageStore.getImage(userId, imageId)).toBeUndefined();
+  },
+);

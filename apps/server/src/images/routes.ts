@@ -7,7 +7,7 @@ import {
   MAX_UNUSED_IMAGES,
   uploadResponseSchema,
 } from '@fsf/contract/images';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { runAccountTransaction } from '../db/account-transaction';
@@ -16,6 +16,7 @@ import type { App, Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { callService } from '../outside-service';
 import { eraseAgain } from '../privacy/account-deletion';
+import { unusedImageExpiry } from './cleanup';
 import { assertImageExists, readImage } from './image-access';
 import { normalizeJpeg } from './normalize-jpeg';
 
@@ -51,14 +52,18 @@ async function storeImage(
     if (unusedCount >= MAX_UNUSED_IMAGES) {
       throw new ApiError('limit_reached', 'You’ve sent too many photos today. Try again tomorrow.');
     }
-    await tx.insert(images).values({ id, userId, expiresAt: sql`now() + interval '1 day'` });
+    await tx.insert(images).values({ id, userId, expiresAt: unusedImageExpiry });
   });
-  await callService(settings, 'images', () => imageStore.putImage(userId, id, jpeg));
+  // A call that fails may still have written the file, so the account is checked either way.
+  const [putResult] = await Promise.allSettled([
+    callService(settings, 'images', () => imageStore.putImage(userId, id, jpeg)),
+  ]);
 
   if ((await db.$count(accounts, eq(accounts.id, userId))) === 0) {
     await eraseAgain(dependencies, userId);
     throw new ApiError('account_deleted');
   }
+  if (putResult.status === 'rejected') throw putResult.reason;
   return id;
 }
 

@@ -38,13 +38,12 @@ export type PalmAnalysis =
   | { status: 'no_subject'; reason?: QualityFault | PoseFault | 'lines_unclear' };
 
 /**
- * A palm needs a distinct head line and one other main line. A glove folds where the hand bends,
- * along the heart and life lines, so those two alone suffice only if both are distinct.
+ * A palm needs two of its three main lines, and a distinct head or life line. The heart line is no
+ * proof of bare skin, because a glove also folds where the knuckles bend.
  */
 function hasMainLines({ heart, head, life }: Record<LineName, TracedLine>): boolean {
-  return head.depth >= DISTINCT_DEPTH
-    ? Math.max(heart.depth, life.depth) >= VISIBLE_DEPTH
-    : Math.min(heart.depth, life.depth) >= DISTINCT_DEPTH;
+  const visibleCount = [heart, head, life].filter(({ depth }) => depth >= VISIBLE_DEPTH).length;
+  return visibleCount >= 2 && Math.max(head.depth, life.depth) >= DISTINCT_DEPTH;
 }
 
 export function analyzePalm(models: Models, photo: Raster): PalmAnalysis {

@@ -15,7 +15,7 @@ export interface Corridor {
 // prettier-ignore
 export const CORRIDORS: Record<LineName, Corridor> = {
   heart: {
-    spine: [{ x: 226, y: 104 }, { x: 170, y: 94 }, { x: 125, y: 78 }, { x: 80, y: 46 }],
+    spine: [{ x: 226, y: 104 }, { x: 170, y: 94 }, { x: 130, y: 80 }, { x: 88, y: 52 }],
     halfWidth: { start: 26, end: 26 },
     core: { start: 0.12, end: 0.5 },
   },

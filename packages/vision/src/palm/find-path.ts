@@ -2,20 +2,20 @@ import { getUnitVector, type Point } from '../geometry';
 import type { Station } from './corridors';
 import type { CreaseMap } from './crease-map';
 
-/** The largest change of offset in one step: about 40° from the corridor's direction. */
-const MAX_SLOPE = 5;
+/** The largest change of offset in one step: about 35° from the corridor's direction. */
+const MAX_SLOPE = 4;
 const SLOPE_COUNT = 2 * MAX_SLOPE + 1;
 /** Beyond the half-width of any corridor. */
 const MAX_OFFSET = 64;
 const STATE_COUNT = (2 * MAX_OFFSET + 1) * SLOPE_COUNT;
 const MAX_BEND = 2;
-const BEND_PENALTY = 0.15;
+const BEND_PENALTY = 0.2;
 const SLOPE_PENALTY = 0.02;
 const OFFSET_PENALTY = 0.4;
 /** Each step must earn this much, so that a path ends where its crease does. */
 const STEP_COST = 0.8;
 /** A path this far behind the best one is abandoned. */
-const BEAM_WIDTH = 12;
+const BEAM_WIDTH = 8;
 const SAMPLES_PER_STEP = 3;
 
 export interface PathStep {

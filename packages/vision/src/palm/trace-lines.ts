@@ -18,7 +18,7 @@ const CREASE_RADIUS = 4;
 /** Left of this column the head and life lines are often one crease. */
 const SHARED_START_X = 84;
 /** A tail shallower than this share of the line's core is a wrinkle that continues it. */
-const MIN_TAIL_DEPTH_RATIO = 0.25;
+const MIN_TAIL_DEPTH_RATIO = 0.2;
 
 export interface TracedLine {
   /** In template coordinates. */
@@ -81,11 +81,12 @@ function uncrossStarts(head: Point[], life: Point[]): { head: Point[]; life: Poi
   };
 }
 
-/** The prefix of `tail` with the greatest total depth in excess of `minDepth`. */
-function trimTail(tail: readonly PathStep[], minDepth: number): PathStep[] {
-  let total = 0;
-  const totals = [0, ...tail.map(({ depth }) => (total += Math.min(depth - minDepth, minDepth)))];
-  return tail.slice(0, totals.indexOf(Math.max(...totals)));
+/** Cuts `tail` at its first gap of two steps that are shallower than `minDepth`. */
+function trimTail(tail: PathStep[], minDepth: number): PathStep[] {
+  const gapIndex = tail.findIndex((_, index) =>
+    tail.slice(index, index + 2).every(({ depth }) => depth < minDepth),
+  );
+  return gapIndex === -1 ? tail : tail.slice(0, gapIndex);
 }
 
 function finishLine({ steps }: Path): TracedLine {
@@ -112,8 +113,9 @@ function finishLine({ steps }: Path): TracedLine {
 /** The best candidate for every line, however faint. */
 export function traceLines(getDepth: CreaseMap): Record<LineName, TracedLine> {
   const heart = findLine('heart', getDepth);
-  const { head, life } = findHeadAndLife(maskPath(getDepth, heart));
-  const fate = findLine('fate', maskPath(maskPath(getDepth, life), head));
+  const getDepthWithoutHeart = maskPath(getDepth, heart);
+  const { head, life } = findHeadAndLife(getDepthWithoutHeart);
+  const fate = findLine('fate', maskPath(maskPath(getDepthWithoutHeart, life), head));
   const headLine = finishLine(head);
   const lifeLine = finishLine(life);
   const uncrossed = uncrossStarts(headLine.points, lifeLine.points);

@@ -4,7 +4,7 @@ import type { Queryable } from '../../db/database';
 import { records } from '../../db/schema';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
-import { releasePhotoData } from '../../images/cleanup';
+import { releasePhotoData, unusedImageExpiry } from '../../images/cleanup';
 import { readImage, retainImage } from '../../images/image-access';
 import { writeRecords } from '../../records/record-store';
 import { AnalyzerBusyError } from '@fsf/vision/photo-analyzer';
@@ -33,14 +33,8 @@ export function planPhotoReading(
       const result = await readPhoto(jpeg).catch((error: unknown) => {
         throw error instanceof AnalyzerBusyError ? new ApiError('busy') : error;
       });
-      return {
-        ...result,
-        async onSave(tx) {
-          await result.onSave?.(tx);
-          // Also for a finished reading, which may have been deleted while it was pending.
-          await releasePhotoData(tx, userId);
-        },
-      };
+      if (result.status === 'done') return result;
+      return { ...result, onSave: (tx) => releasePhotoData(tx, userId, unusedImageExpiry) };
     },
   };
 }
