@@ -72,18 +72,21 @@ export function drawStructure(
     opening,
     segment: getOpeningSegment(opening, getRoom(layout, opening.roomId)),
   }));
-  const getGaps = (wall: Rect, side: Side) =>
-    openings
-      .filter(
-        ({ opening, segment }) =>
-          EDGE_AXIS[opening.side] === EDGE_AXIS[side] &&
-          isIntersecting(thickenSegment(wall, side, 1), segment),
-      )
-      .map(({ segment }) => segment);
-  const getGapsAndSharedParts = (wall: Rect, side: Side) => [
-    ...getGaps(wall, side),
-    ...indoorRooms.filter((room) => isIntersecting(room, projectEdge(wall, side, 1))),
-  ];
+  const segments = openings.map(({ segment }) => segment);
+
+  function getGaps(wall: Rect): Rect[] {
+    return segments.filter((segment) =>
+      wall.height === 0
+        ? segment.height === 0 && segment.y === wall.y
+        : segment.width === 0 && segment.x === wall.x,
+    );
+  }
+
+  function getGapsAndSharedParts(wall: Rect, side: Side): Rect[] {
+    const farSide = projectEdge(wall, side, 1);
+    return [...getGaps(wall), ...indoorRooms.filter((room) => isIntersecting(room, farSide))];
+  }
+
   const doorPath = openings
     .filter(({ opening }) => hasDoorLeaf(opening))
     .map(({ opening, segment }) => formatDoorPath(opening, segment))
