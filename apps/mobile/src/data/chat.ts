@@ -1,5 +1,4 @@
 import { chatResponseSchema } from '@fsf/contract/chat';
-import { GENERATION_TIMEOUT_MS } from '@fsf/contract/limits';
 import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '../services';
@@ -7,10 +6,12 @@ import { hasErrorCode } from './api-error';
 import { useClient } from './client-context';
 import { useEnsureConsent } from './consents';
 import { refreshEntitlements } from './entitlements';
-
-const REQUEST_TIMEOUT_MS = GENERATION_TIMEOUT_MS + 5000;
-const POLL_INTERVAL_MS = 2000;
-const MAX_POLL_COUNT = 25;
+import {
+  GENERATION_REQUEST_TIMEOUT_MS,
+  MAX_POLL_COUNT,
+  POLL_INTERVAL_MS,
+  isGenerationFailure,
+} from './generation';
 
 /** `id` is the idempotency key, so sending the same message again is charged once. */
 export type OutgoingMessage = { id: string; text: string };
@@ -28,7 +29,7 @@ export function useSendChatMessage() {
       body: { text },
       idempotencyKey: id,
       schema: chatResponseSchema,
-      timeoutMs: REQUEST_TIMEOUT_MS,
+      timeoutMs: GENERATION_REQUEST_TIMEOUT_MS,
     });
   }
 
@@ -51,7 +52,7 @@ export function useSendChatMessage() {
       hasErrorCode(error, 'request_pending') && pollCount < MAX_POLL_COUNT,
     retryDelay: POLL_INTERVAL_MS,
     onError: (error) => {
-      if (hasErrorCode(error, 'generation_failed', 'timeout', 'invalid_response')) {
+      if (isGenerationFailure(error)) {
         monitoring.captureError(error, { task: 'reading', kind: 'chat' });
       }
     },

@@ -12,11 +12,14 @@ import type { Api } from './api';
 import { ApiError, createTransportError, hasErrorCode } from './api-error';
 import { useClient } from './client-context';
 import { refreshEntitlements } from './entitlements';
+import {
+  GENERATION_REQUEST_TIMEOUT_MS,
+  MAX_POLL_COUNT,
+  POLL_INTERVAL_MS,
+  isGenerationFailure,
+} from './generation';
 import { useIsWithinTimeWindow } from './time-window';
 
-const REQUEST_TIMEOUT_MS = GENERATION_TIMEOUT_MS + 5000;
-const POLL_INTERVAL_MS = 2000;
-const MAX_POLL_COUNT = 25;
 /** No lease is this long, so a later end means that the device clock is behind. */
 const MAX_LEASE_MS = 3 * GENERATION_TIMEOUT_MS;
 
@@ -34,7 +37,7 @@ async function fetchReading(
       body,
       idempotencyKey,
       schema: readingResponseSchema,
-      timeoutMs: REQUEST_TIMEOUT_MS,
+      timeoutMs: GENERATION_REQUEST_TIMEOUT_MS,
     });
     if (response.status === 'failed') {
       throw new ApiError(
@@ -64,7 +67,7 @@ export function useRequestReading() {
       if (outcome.status === 'done') await sync.storeServerRows([outcome.record]);
       return outcome;
     } catch (error) {
-      if (hasErrorCode(error, 'generation_failed', 'timeout', 'invalid_response')) {
+      if (isGenerationFailure(error)) {
         monitoring.captureError(error, { task: 'reading', kind: request.kind });
         // The server may hold a failed or pending record, which History offers to retry.
         sync.requestSync();
