@@ -5,6 +5,7 @@ import type { ZodType } from 'zod';
 import { ApiError, createTransportError } from './api-error';
 import type { Session } from './session';
 import { getLocalDate } from './local-date';
+import { createTransport, type Transport } from './transport';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
@@ -16,12 +17,6 @@ interface RequestOptions<Result> {
   idempotencyKey?: string;
   timeoutMs?: number;
 }
-
-/** Sends one request. It resolves for every HTTP status and rejects with an `ApiError` otherwise. */
-export type Transport = (
-  url: string,
-  headers: Record<string, string>,
-) => Promise<{ status: number; body: unknown }>;
 
 export type Api = ReturnType<typeof createApi>;
 
@@ -63,26 +58,18 @@ export function createApi(
 
 function createJsonTransport(options: RequestOptions<unknown>): Transport {
   const { method, body, idempotencyKey, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
-  return async (url, headers) => {
-    // ofetch's own timeout stops at the response headers; a signal also covers a slow body.
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
-    try {
-      const response = await ofetch.raw<unknown>(url, {
-        method,
-        body,
-        headers: { ...headers, ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }) },
-        signal: controller.signal,
-        retry: 0,
-        ignoreResponseError: true,
-      });
-      return { status: response.status, body: response._data };
-    } catch {
-      throw createTransportError(controller.signal.aborted ? 'timeout' : 'unreachable');
-    } finally {
-      clearTimeout(timer);
-    }
-  };
+  // ofetch's own timeout stops at the response headers; a signal also covers a slow body.
+  return createTransport(timeoutMs, async (url, headers, signal) => {
+    const response = await ofetch.raw<unknown>(url, {
+      method,
+      body,
+      headers: { ...headers, ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }) },
+      signal,
+      retry: 0,
+      ignoreResponseError: true,
+    });
+    return { status: response.status, body: response._data };
+  });
 }
 
 function parseBody<Result>(schema: ZodType<Result>, body: unknown): Result {

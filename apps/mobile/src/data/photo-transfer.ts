@@ -2,27 +2,11 @@ import { IMAGE_FIELD_NAME, uploadResponseSchema } from '@fsf/contract/images';
 import * as z from 'zod';
 
 import type { Photos } from '../device/photos';
-import type { Api, Transport } from './api';
-import { createTransportError } from './api-error';
+import type { Api } from './api';
+import { createTransport } from './transport';
 
 /** Enough for a megabyte on a slow mobile connection. */
 const TRANSFER_TIMEOUT_MS = 90_000;
-
-type Transfer = (...args: [...Parameters<Transport>, signal: AbortSignal]) => ReturnType<Transport>;
-
-function createTransport(transfer: Transfer): Transport {
-  return async (url, headers) => {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), TRANSFER_TIMEOUT_MS);
-    try {
-      return await transfer(url, headers, controller.signal);
-    } catch {
-      throw createTransportError(controller.signal.aborted ? 'timeout' : 'unreachable');
-    } finally {
-      clearTimeout(timer);
-    }
-  };
-}
 
 /** Resolves to the photo's `imageRef`. */
 export async function uploadPhoto(
@@ -31,7 +15,7 @@ export async function uploadPhoto(
   uri: string,
   onProgress: (fraction: number) => void,
 ): Promise<string> {
-  const transport = createTransport(async (url, headers, signal) => {
+  const transport = createTransport(TRANSFER_TIMEOUT_MS, async (url, headers, signal) => {
     const upload = { uri, url, headers, signal, onProgress, fieldName: IMAGE_FIELD_NAME };
     const { status, body } = await photos.uploadPhoto(upload);
     return { status, body: JSON.parse(body) as unknown };
@@ -41,7 +25,7 @@ export async function uploadPhoto(
 }
 
 export function downloadPhoto(api: Api, imageRef: string): Promise<ArrayBuffer> {
-  const transport = createTransport(async (url, headers, signal) => {
+  const transport = createTransport(TRANSFER_TIMEOUT_MS, async (url, headers, signal) => {
     const response = await fetch(url, { headers, signal });
     const body: unknown = await (response.ok ? response.arrayBuffer() : response.json());
     return { status: response.status, body };
