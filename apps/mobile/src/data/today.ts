@@ -29,4 +29,3 @@ function subscribeToDate(onChange: () => void): () => void {
 export function useToday(): string {
   return useSyncExternalStore(subscribeToDate, () => getLocalDate());
 }
-export { getLocalDate };
