@@ -1,23 +1,12 @@
-import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { RADII, useTheme, type ColorName } from '../../ui/theme';
+import type { ColorName } from '../../ui/theme';
+import { TintedDisc } from '../../ui/tinted-disc';
 
 type Props = { value: number; color: ColorName; size: number };
 
 export function NumberDisc({ value, color, size }: Props) {
-  const { getTint } = useTheme();
-
   return (
-    <Stack
-      align="center"
-      justify="center"
-      style={{
-        width: size,
-        height: size,
-        borderRadius: RADII.round,
-        backgroundColor: getTint(color),
-      }}
-    >
+    <TintedDisc color={color} size={size}>
       {/* Newsreader's numerals sit high in their line box. */}
       <Text
         variant="numeral"
@@ -28,6 +17,6 @@ export function NumberDisc({ value, color, size }: Props) {
       >
         {value}
       </Text>
-    </Stack>
+    </TintedDisc>
   );
 }

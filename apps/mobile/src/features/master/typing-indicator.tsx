@@ -1,10 +1,8 @@
-import { useEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 
 import { Row } from '../../ui/row';
 import { RADII, useTheme } from '../../ui/theme';
-import { HAS_NATIVE_DRIVER } from '../../ui/use-entrance';
-import { useReducedMotion } from '../../ui/use-reduced-motion';
+import { useLoopProgress } from '../../ui/use-loop-progress';
 import { MasterTurn } from './master-turn';
 
 const CYCLE_MS = 1200;
@@ -17,23 +15,7 @@ const DOT_OPACITIES = [
 
 export function TypingIndicator() {
   const { colors } = useTheme();
-  const isReducedMotion = useReducedMotion();
-  const [progress] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    if (isReducedMotion) return;
-    const animation = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 3,
-        duration: CYCLE_MS,
-        easing: Easing.linear,
-        isInteraction: false,
-        useNativeDriver: HAS_NATIVE_DRIVER,
-      }),
-    );
-    animation.start();
-    return () => animation.stop();
-  }, [progress, isReducedMotion]);
+  const progress = useLoopProgress(CYCLE_MS);
 
   return (
     <MasterTurn>
@@ -51,7 +33,7 @@ export function TypingIndicator() {
               styles.dot,
               {
                 backgroundColor: colors.secondary,
-                opacity: progress.interpolate({ inputRange: [0, 1, 2, 3], outputRange }),
+                opacity: progress.interpolate({ inputRange: [0, 1 / 3, 2 / 3, 1], outputRange }),
               },
             ]}
           />

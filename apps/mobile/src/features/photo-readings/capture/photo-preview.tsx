@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import type { PickedPhoto } from '../../../device/photos';
 import { RADII, SEAL_COLORS } from '../../../ui/theme';
-import { HAS_NATIVE_DRIVER } from '../../../ui/use-entrance';
+import { useLoopProgress } from '../../../ui/use-loop-progress';
 import { useReducedMotion } from '../../../ui/use-reduced-motion';
 
 const SWEEP_DURATION_MS = 3200;
@@ -31,19 +31,7 @@ export function PhotoPreview({ photo: { uri, aspectRatio }, maxHeight, isBeingRe
 }
 
 function ScanLine({ distance }: { distance: number }) {
-  const [progress] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    const animation = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: SWEEP_DURATION_MS,
-        easing: Easing.linear,
-        useNativeDriver: HAS_NATIVE_DRIVER,
-      }),
-    );
-    animation.start();
-    return () => animation.stop();
-  }, [progress]);
+  const progress = useLoopProgress(SWEEP_DURATION_MS);
 
   const translateY = progress.interpolate({
     inputRange: [0, 0.5, 1],
