@@ -51,11 +51,11 @@ export function mapSectors<Value>(getValue: (sector: Sector) => Value): Record<S
  * bottom center. `'N'` gives the traditional chart with south at the top.
  */
 export function getSectorGrid(bottom: Direction): Sector[] {
-  const turn = (stepCount: number) => rotateDirection(bottom, stepCount);
+  const getCell = (stepCount: number) => rotateDirection(bottom, stepCount);
   // prettier-ignore
   return [
-    turn(3), turn(4), turn(5),
-    turn(2), 'C',     turn(6),
-    turn(1), bottom,  turn(7),
+    getCell(3), getCell(4), getCell(5),
+    getCell(2), 'C',        getCell(6),
+    getCell(1), bottom,     getCell(7),
   ];
 }

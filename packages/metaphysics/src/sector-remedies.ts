@@ -20,7 +20,7 @@ export interface SectorRemedies {
 }
 
 /** An added element must not control a lucky star, nor strengthen any other star. */
-function suitsStar(element: Element, star: Star): boolean {
+function isCompatibleWithStar(element: Element, star: Star): boolean {
   const relation = getElementRelation(element, STAR_ELEMENTS[star]);
   if (rateStar(star) === 'good') return relation !== 'controls';
   return relation !== 'same' && relation !== 'generates';
@@ -28,7 +28,7 @@ function suitsStar(element: Element, star: Star): boolean {
 
 function getElementCures(chart: DerivedChart, sectorElement: Element, star: Star): SectorRemedy[] {
   const element = getRelatedElement(sectorElement, 'generates');
-  if (!suitsStar(element, star)) return [];
+  if (!isCompatibleWithStar(element, star)) return [];
   if (getElementRelation(sectorElement, chart.yearElement) === 'controls') {
     return [{ rule: 'bridgeControl', element }];
   }
@@ -43,7 +43,7 @@ function getElementEnhancer(
   star: Star,
 ): SectorRemedy {
   const [element] = [sectorElement, getRelatedElement(sectorElement, 'generatedBy')]
-    .filter((candidate) => suitsStar(candidate, star))
+    .filter((candidate) => isCompatibleWithStar(candidate, star))
     .sort((first, second) => elementScores[first] - elementScores[second]);
   if (!element) return { rule: 'keepClear' };
   return { rule: elementScores[element] === 0 ? 'supplyMissing' : 'supportSector', element };

@@ -35,7 +35,7 @@ test('every 37th day from 1900 to 2100 agrees with tyme4ts', () => {
   const sample = listAlmanacDays(ALMANAC_RANGE.from, ALMANAC_RANGE.to).filter(
     (_, index) => index % 37 === 0,
   );
-  const keepShownEntries = (entries: object[]) =>
+  const filterSupportedEntries = (entries: object[]) =>
     Object.values(ACTIVITY_SOURCE_NAMES).filter((name) => entries.map(String).includes(name));
 
   for (const actual of sample) {
@@ -59,8 +59,8 @@ test('every 37th day from 1900 to 2100 agrees with tyme4ts', () => {
       mansion: cycleDay.getTwentyEightStar().getName(),
       lunar: { month: lunarMonth.getMonth(), day: lunarDay.getDay(), leap: lunarMonth.isLeap() },
       term: solarDay.getTermDay().getDayIndex() === 0 ? solarDay.getTerm().getName() : null,
-      suits: keepShownEntries(cycleDay.getRecommends()),
-      avoids: keepShownEntries(cycleDay.getAvoids()),
+      suits: filterSupportedEntries(cycleDay.getRecommends()),
+      avoids: filterSupportedEntries(cycleDay.getAvoids()),
       isYellowPath: cycleDay.getTwelveStar().getEcliptic().getName() === '黄道',
     });
   }

@@ -29,7 +29,7 @@ function applyChange(query: DateQuery, change: QueryChange): DateQuery {
   }
 }
 
-function keepEffectiveChanges(query: DateQuery, changes: QueryChange[]): Relaxation[] {
+function filterEffectiveChanges(query: DateQuery, changes: QueryChange[]): Relaxation[] {
   return changes
     .map((change) => ({ ...change, dateCount: findDates(applyChange(query, change)).length }))
     .filter(({ dateCount }) => dateCount > 0);
@@ -45,12 +45,12 @@ export function listRelaxations(query: DateQuery): Relaxation[] {
     personIndex,
   }));
   return [
-    ...keepEffectiveChanges(query, [
+    ...filterEffectiveChanges(query, [
       { rule: 'weekdays' },
       { rule: 'ghostMonth' },
       { rule: 'home' },
     ]),
-    ...keepEffectiveChanges(query, extensions).slice(0, 1),
-    ...keepEffectiveChanges(query, query.people.length > 1 ? omissions : []),
+    ...filterEffectiveChanges(query, extensions).slice(0, 1),
+    ...filterEffectiveChanges(query, query.people.length > 1 ? omissions : []),
   ];
 }

@@ -42,7 +42,7 @@ const HIDDEN_STEM_FRACTIONS = [[1], [0.7, 0.3], [0.6, 0.3, 0.1]];
 const SUPPORTING_RELATIONS: readonly ElementRelation[] = ['generatedBy', 'same'];
 const DRAINING_RELATIONS: readonly ElementRelation[] = ['generates', 'controls', 'controlledBy'];
 
-function weighHiddenStems(branch: Branch, branchWeight: number) {
+function getHiddenStemWeights(branch: Branch, branchWeight: number) {
   const stems = HIDDEN_STEMS[branch];
   const fractions = getItemAt(HIDDEN_STEM_FRACTIONS, stems.length - 1);
   return stems.map((stem, index) => ({
@@ -68,7 +68,7 @@ function toPercents(weights: Record<Element, number>): Record<Element, number> {
 function getElementPercents(pillars: Pillars): Record<Element, number> {
   const entries = listPillars(pillars).flatMap(({ position, pillar }) => [
     { element: getStemElement(pillar.stem), weight: WEIGHTS[position].stem },
-    ...weighHiddenStems(pillar.branch, WEIGHTS[position].branch),
+    ...getHiddenStemWeights(pillar.branch, WEIGHTS[position].branch),
   ]);
   return toPercents(sumByElement(entries));
 }

@@ -5,7 +5,7 @@ const SECONDS_PER_DEGREE = SECONDS_PER_DAY / 360;
 /** 2000-01-01 12:00 UTC. */
 const J2000_INSTANT = 946_728_000;
 
-function sinDegrees(degrees: number): number {
+function getSineOfDegrees(degrees: number): number {
   return Math.sin((degrees * Math.PI) / 180);
 }
 
@@ -13,10 +13,12 @@ function sinDegrees(degrees: number): number {
 function getEquationOfTime(instant: number): number {
   const daysSinceJ2000 = (instant - J2000_INSTANT) / SECONDS_PER_DAY;
   const meanAnomaly = 357.528 + 0.9856003 * daysSinceJ2000;
-  const equationOfCenter = 1.915 * sinDegrees(meanAnomaly) + 0.02 * sinDegrees(2 * meanAnomaly);
+  const equationOfCenter =
+    1.915 * getSineOfDegrees(meanAnomaly) + 0.02 * getSineOfDegrees(2 * meanAnomaly);
   const eclipticLongitude = 280.46 + 0.9856474 * daysSinceJ2000 + equationOfCenter;
   const obliquityEffect =
-    2.466 * sinDegrees(2 * eclipticLongitude) - 0.053 * sinDegrees(4 * eclipticLongitude);
+    2.466 * getSineOfDegrees(2 * eclipticLongitude) -
+    0.053 * getSineOfDegrees(4 * eclipticLongitude);
   return (obliquityEffect - equationOfCenter) * SECONDS_PER_DEGREE;
 }
 

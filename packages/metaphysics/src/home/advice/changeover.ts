@@ -5,7 +5,7 @@ import { getAnnualStarSector } from '../../flying-stars';
 import type { HomeAnalysis } from './analysis';
 import { locateSector, type SectorLocation } from './sector-location';
 
-/** The annual stars that have an object which follows them round the home, most pressing first. */
+/** The annual stars whose cure or enhancer moves to their new sector, by priority. */
 export const CURED_STARS = [5, 2, 3, 7, 9, 8] as const;
 export type CuredStar = (typeof CURED_STARS)[number];
 

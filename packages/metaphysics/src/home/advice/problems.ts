@@ -30,10 +30,10 @@ export function findPlanProblems({ plan, contexts }: HomeAnalysis): PlanProblem[
         areas: [getIntersection(room, other)],
       })),
   );
-  const sealedRooms = [...contexts.values()]
+  const doorProblems = [...contexts.values()]
     .filter(({ doorways }) => doorways.length === 0)
     .map(({ room }): PlanProblem => ({ rule: 'no_door', roomId: room.id, areas: [room] }));
-  const misfits = [...contexts.values()].flatMap((context) =>
+  const fitProblems = [...contexts.values()].flatMap((context) =>
     context.furniture.flatMap((piece): PlanProblem[] => {
       const fitProblem = findClearanceProblem(piece, context);
       // The piece that is blocked reports the same fault as `no_access`.
@@ -50,7 +50,7 @@ export function findPlanProblems({ plan, contexts }: HomeAnalysis): PlanProblem[
       ];
     }),
   );
-  const problems = [...overlaps, ...sealedRooms, ...misfits];
+  const problems = [...overlaps, ...doorProblems, ...fitProblems];
   if (plan.rooms.length > 0 && !plan.openings.some(({ kind }) => kind === 'front_door')) {
     problems.push({ rule: 'no_front_door', areas: [] });
   }

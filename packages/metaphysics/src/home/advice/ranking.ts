@@ -17,7 +17,7 @@ export interface Candidate {
   piece: Furniture;
   center: Point;
   faultCounts: Record<Severity, number>;
-  /** A desk that touches no wall strands the floor around it. */
+  /** True if the piece touches no wall, which wastes the floor around it. */
   isFreestanding: boolean;
 }
 
@@ -78,7 +78,7 @@ function getPriorityIds(
   return priorityResidentId ? [priorityResidentId] : [];
 }
 
-/** Serves whoever has priority, then as many users as possible, then the user who fares worst. */
+/** In order: cautions for `priorityIds`, all cautions, the worst rank and the sum of ranks. */
 function getHeadingCosts(
   userRatings: readonly UserRating[],
   priorityIds: readonly string[],

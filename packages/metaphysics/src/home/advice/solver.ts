@@ -43,7 +43,7 @@ function canReceivePiece({ room, furniture, doorways }: RoomContext, piece: Furn
 }
 
 /** The piece's own room, and the free room that the natal stars favour most (the largest on a tie). */
-function chooseRooms(
+function selectCandidateRooms(
   piece: Furniture,
   { contexts, orientation, chineseYear }: HomeAnalysis,
 ): RoomContext[] {
@@ -111,7 +111,7 @@ export function solvePiece(analysis: HomeAnalysis, current: Furniture): Solution
   const { contexts, orientation, skewedOrientations, plan } = analysis;
 
   // Fit and form do not depend on the compass, so the three orientations share these results.
-  const groups = chooseRooms(current, analysis).flatMap((context) =>
+  const groups = selectCandidateRooms(current, analysis).flatMap((context) =>
     listCandidateGroups(current, context, orientation),
   );
   const walkabilityCache = new Map<Furniture, boolean>();

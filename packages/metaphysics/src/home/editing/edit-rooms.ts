@@ -35,7 +35,7 @@ const { maxCoordinate, minRoomSize, maxRoomSize } = PLAN_LIMITS;
 
 /** The free position beside an existing room that keeps the plan most compact. */
 function findFreePosition(rooms: readonly Room[], size: Size): Point {
-  const getSpread = (position: Point) => {
+  const getExtentCost = (position: Point) => {
     const { width, height } = getBounds([...rooms, { ...position, ...size }]);
     return width + height + Math.max(width, height);
   };
@@ -48,7 +48,7 @@ function findFreePosition(rooms: readonly Room[], size: Size): Point {
     ])
     .filter(({ x, y }) => Math.max(Math.abs(x), Math.abs(y)) <= maxCoordinate - maxRoomSize)
     .filter((candidate) => !rooms.some((room) => isIntersecting(room, { ...candidate, ...size })))
-    .sort((first, second) => getSpread(first) - getSpread(second));
+    .sort((first, second) => getExtentCost(first) - getExtentCost(second));
   return position;
 }
 
@@ -93,14 +93,16 @@ export function moveRoom(plan: FloorPlan, room: Room, delta: Point, snapDistance
     return clamp(room[axis] + shift, -maxCoordinate, maxCoordinate - maxRoomSize) - room[axis];
   };
   const shift = { x: getShift('x'), y: getShift('y') };
-  const translate = <Shape extends Point>(shape: Shape) => ({
+  const translateShape = <Shape extends Point>(shape: Shape) => ({
     ...shape,
     x: shape.x + shift.x,
     y: shape.y + shift.y,
   });
   return {
-    ...replaceRoom(plan, translate(room)),
-    furniture: plan.furniture.map((piece) => (piece.roomId === room.id ? translate(piece) : piece)),
+    ...replaceRoom(plan, translateShape(room)),
+    furniture: plan.furniture.map((piece) =>
+      piece.roomId === room.id ? translateShape(piece) : piece,
+    ),
   };
 }
 

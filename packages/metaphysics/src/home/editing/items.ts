@@ -49,11 +49,11 @@ export function getItemRect(layout: Layout, item: PlanItem): Rect {
 
 /** Removing a room also removes its openings and furniture. */
 export function removeItem(plan: FloorPlan, itemId: string): FloorPlan {
-  const isKept = ({ id, roomId }: Opening | Furniture) => id !== itemId && roomId !== itemId;
+  const isRetained = ({ id, roomId }: Opening | Furniture) => id !== itemId && roomId !== itemId;
   return {
     ...plan,
     rooms: plan.rooms.filter(({ id }) => id !== itemId),
-    openings: plan.openings.filter(isKept),
-    furniture: plan.furniture.filter(isKept),
+    openings: plan.openings.filter(isRetained),
+    furniture: plan.furniture.filter(isRetained),
   };
 }
