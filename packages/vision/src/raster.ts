@@ -23,7 +23,7 @@ export async function decodePhoto(jpeg: Uint8Array): Promise<Raster> {
   return { width: info.width, height: info.height, data };
 }
 
-function interpolate(from: number, to: number, fraction: number): number {
+function interpolateValue(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
@@ -54,9 +54,9 @@ export function warpRaster(source: Raster, transform: Affine, size: number): Ras
       for (let channel = 0; channel < 3; channel++) {
         const upper = sourceOffset + channel;
         const lower = upper + width * 3;
-        const value = interpolate(
-          interpolate(data[upper] ?? 0, data[upper + 3] ?? 0, rightShare),
-          interpolate(data[lower] ?? 0, data[lower + 3] ?? 0, rightShare),
+        const value = interpolateValue(
+          interpolateValue(data[upper] ?? 0, data[upper + 3] ?? 0, rightShare),
+          interpolateValue(data[lower] ?? 0, data[lower + 3] ?? 0, rightShare),
           lowerShare,
         );
         output[outputOffset + channel] =
@@ -70,7 +70,7 @@ export function warpRaster(source: Raster, transform: Affine, size: number): Ras
 /** Maps 0 to `min` and 255 to `max`, in place. */
 export function normalizeValues(values: Float32Array, min: number, max: number): Float32Array {
   for (let index = 0; index < values.length; index++) {
-    values[index] = interpolate(min, max, (values[index] ?? 0) / 255);
+    values[index] = interpolateValue(min, max, (values[index] ?? 0) / 255);
   }
   return values;
 }

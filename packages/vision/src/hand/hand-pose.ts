@@ -19,7 +19,7 @@ const EVEN_PROPORTION_RADIUS = 0.04;
 export type PoseFault = 'back_of_hand' | 'hand_not_open' | 'too_far';
 export type HandShape = 'wood' | 'fire' | 'earth' | 'metal' | 'water';
 
-function getReach({ landmarks }: Hand, landmarkIndex: number): number {
+function getWristDistance({ landmarks }: Hand, landmarkIndex: number): number {
   return getDistance(getPoint(landmarks, LANDMARK.wrist), getPoint(landmarks, landmarkIndex));
 }
 
@@ -40,7 +40,8 @@ export function getPalmSide(hand: Hand): 'left' | 'right' {
 export function findPoseFault(hand: Hand): PoseFault | undefined {
   const areFingersStraight = KNUCKLES.every(
     (knuckle) =>
-      getReach(hand, knuckle + JOINTS_PER_FINGER - 1) / getReach(hand, knuckle) >= MIN_FINGER_REACH,
+      getWristDistance(hand, knuckle + JOINTS_PER_FINGER - 1) / getWristDistance(hand, knuckle) >=
+      MIN_FINGER_REACH,
   );
   if (!areFingersStraight) return 'hand_not_open';
 
@@ -48,7 +49,7 @@ export function findPoseFault(hand: Hand): PoseFault | undefined {
   const palmSideScore = getPalmSide(hand) === 'right' ? hand.handedness : 1 - hand.handedness;
   if (palmSideScore < MIN_PALM_SIDE_SCORE) return 'back_of_hand';
 
-  const palmLength = getReach(hand, LANDMARK.middle);
+  const palmLength = getWristDistance(hand, LANDMARK.middle);
   const areaRatio = Math.abs(getSignedPalmArea(hand)) / palmLength ** 2;
   if (areaRatio < FLAT_AREA_RATIO.min || areaRatio > FLAT_AREA_RATIO.max) return 'hand_not_open';
   return palmLength < MIN_PALM_LENGTH_PIXELS ? 'too_far' : undefined;
@@ -57,7 +58,7 @@ export function findPoseFault(hand: Hand): PoseFault | undefined {
 /** A suggestion only: tilting the hand moves both ratios as much as changing hands does. */
 export function suggestHandShape(hand: Hand): HandShape {
   const { landmarks } = hand;
-  const palmLength = getReach(hand, LANDMARK.middle);
+  const palmLength = getWristDistance(hand, LANDMARK.middle);
   const palmWidth = getDistance(
     getPoint(landmarks, LANDMARK.index),
     getPoint(landmarks, LANDMARK.little),

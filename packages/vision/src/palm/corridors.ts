@@ -49,11 +49,11 @@ export interface Station {
 }
 
 export function getBezierPoint([p0, p1, p2, p3]: Corridor['spine'], t: number): Point {
-  function interpolate(axis: keyof Point): number {
+  function interpolateCoordinate(axis: keyof Point): number {
     const s = 1 - t;
     return s ** 3 * p0[axis] + 3 * s * t * (s * p1[axis] + t * p2[axis]) + t ** 3 * p3[axis];
   }
-  return { x: interpolate('x'), y: interpolate('y') };
+  return { x: interpolateCoordinate('x'), y: interpolateCoordinate('y') };
 }
 
 export function getStations({ spine, halfWidth, core }: Corridor): Station[] {

@@ -58,7 +58,7 @@ function findHeadAndLife(getDepth: CreaseMap): { head: Path; life: Path } {
 }
 
 /** The head line starts above the life line. Where the two paths cross, their starts are swapped. */
-function uncrossStarts(head: Point[], life: Point[]): { head: Point[]; life: Point[] } {
+function swapCrossedStarts(head: Point[], life: Point[]): { head: Point[]; life: Point[] } {
   const findNearestIndex = (point: Point) => {
     const distances = life.map((lifePoint) => getDistance(point, lifePoint));
     return distances.indexOf(Math.min(...distances));
@@ -89,7 +89,7 @@ function trimTail(tail: PathStep[], minDepth: number): PathStep[] {
   return gapIndex === -1 ? tail : tail.slice(0, gapIndex);
 }
 
-function finishLine({ steps }: Path): TracedLine {
+function createTracedLine({ steps }: Path): TracedLine {
   const coreIndex = steps.findIndex(({ isCore }) => isCore);
   const core = steps.filter(({ isCore }) => isCore);
   const depth = getQuantile(
@@ -116,13 +116,13 @@ export function traceLines(getDepth: CreaseMap): Record<LineName, TracedLine> {
   const getDepthWithoutHeart = maskPath(getDepth, heart);
   const { head, life } = findHeadAndLife(getDepthWithoutHeart);
   const fate = findLine('fate', maskPath(maskPath(getDepthWithoutHeart, life), head));
-  const headLine = finishLine(head);
-  const lifeLine = finishLine(life);
-  const uncrossed = uncrossStarts(headLine.points, lifeLine.points);
+  const headLine = createTracedLine(head);
+  const lifeLine = createTracedLine(life);
+  const uncrossed = swapCrossedStarts(headLine.points, lifeLine.points);
   return {
-    heart: finishLine(heart),
+    heart: createTracedLine(heart),
     head: { ...headLine, points: uncrossed.head },
     life: { ...lifeLine, points: uncrossed.life },
-    fate: finishLine(fate),
+    fate: createTracedLine(fate),
   };
 }

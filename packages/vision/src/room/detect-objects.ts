@@ -32,8 +32,7 @@ export function getArea({ width, height }: Box): number {
   return width * height;
 }
 
-/** Intersection over union. */
-function getOverlap(first: Box, second: Box): number {
+function getIntersectionOverUnion(first: Box, second: Box): number {
   const width =
     Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
   const height =
@@ -99,7 +98,7 @@ export function mergeDetections(detections: readonly Detection[]): Detection[] {
   for (const detection of detections) {
     const isDuplicate = objects.some(
       ({ label, box }) =>
-        getOverlap(box, detection.box) >
+        getIntersectionOverUnion(box, detection.box) >
         (label === detection.label ? MAX_OVERLAP.sameLabel : MAX_OVERLAP.otherLabel),
     );
     if (!isDuplicate) objects.push(detection);
