@@ -43,12 +43,17 @@ test.each([
   expect((await guest.get(missingPath, headers)).body.code).toBe('not_found');
 });
 
-test('the security headers allow WebAssembly, extra origins and sign-in pop-ups', async () => {
+test('the script policy allows WebAssembly and the extra origins', async () => {
   const { headers } = await guest.get('/');
 
   expect(headers.get('content-security-policy')).toContain(
     "script-src 'self' https://billing.example 'wasm-unsafe-eval';",
   );
+});
+
+test('the cross-origin policies allow sign-in pop-ups', async () => {
+  const { headers } = await guest.get('/');
+
   expect(headers.get('cross-origin-opener-policy')).toBe('same-origin-allow-popups');
   expect(headers.has('cross-origin-embedder-policy')).toBe(false);
 });

@@ -31,7 +31,7 @@ test('no name, note, e-mail address or account id reaches the engine from any ki
 });
 
 describe('export', () => {
-  test('holds every kind of record, the photos and the purchases, and no secret', async () => {
+  test('holds every kind of record, the photos and the purchases', async () => {
     const seeker = await createSeeker();
     await populateAccount(seeker, 'Exported');
 
@@ -47,7 +47,15 @@ describe('export', () => {
     expect(new Set(body.records.map(({ kind }) => kind))).toEqual(
       new Set(Object.keys(RECORD_SCHEMAS)),
     );
-    expect(JSON.stringify(body)).not.toContain('$argon2');
+  });
+
+  test('leaves out the password hash', async () => {
+    const seeker = await createSeeker();
+
+    const json = JSON.stringify((await seeker.get('/account/export')).body);
+
+    expect(json).toContain(seeker.email);
+    expect(json).not.toContain('$argon2');
   });
 
   test('fails clearly, rather than leave out photos, when the image store is down', async () => {
@@ -88,16 +96,23 @@ describe('deletion', () => {
     expect(await findTraces()).toEqual([]);
   });
 
-  test('answers 410 to the account’s other devices, and leaves other accounts alone', async () => {
-    const [phone, stranger] = await Promise.all([createSeeker(), createSeeker()]);
+  test('answers 410 to the account’s other devices', async () => {
+    const phone = await createSeeker();
     const tablet = await createSeeker({ email: phone.email });
-    const { body: image } = await stranger.uploadImage(PHOTO);
 
     await phone.request('DELETE', '/account', undefined, { 'content-type': 'application/json' });
 
     const { status, headers } = await tablet.get('/entitlements');
     expect([status, headers.get('cache-control')]).toEqual([410, 'no-store']);
-    expect((await stranger.get(`/images/${image.id}`)).status).toBe(200);
+  });
+
+  test('leaves the data of other accounts in place', async () => {
+    const [seeker, otherSeeker] = await Promise.all([createSeeker(), createSeeker()]);
+    const { body: image } = await otherSeeker.uploadImage(PHOTO);
+
+    expect((await seeker.request('DELETE', '/account')).status).toBe(204);
+
+    expect((await otherSeeker.get(`/images/${image.id}`)).status).toBe(200);
   });
 
   test('finishes by itself after an outage of the image store and the store', async () => {
