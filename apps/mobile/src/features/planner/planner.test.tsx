@@ -159,10 +159,15 @@ describe('compass', () => {
     return { remove };
   }
 
-  test('three readings are averaged across north, and the sensor stops', async () => {
-    const { remove } = await takeReadings([359, 2, 5]);
+  test('three readings are averaged across north', async () => {
+    await takeReadings([359, 2, 5]);
 
     expect(screen.getByLabelText('Degrees')).toHaveDisplayValue('2');
+  });
+
+  test('the sensor stops after the third reading', async () => {
+    const { remove } = await takeReadings([90, 90, 90]);
+
     expect(remove).toHaveBeenCalledTimes(1);
   });
 
