@@ -53,6 +53,11 @@ export const RECORD_SCHEMAS = {
 export type RecordKind = keyof typeof RECORD_SCHEMAS;
 export type RecordData<Kind extends RecordKind> = z.infer<(typeof RECORD_SCHEMAS)[Kind]>;
 
+/** Null `data` deletes the record. */
+export type RecordWrite = {
+  [Kind in RecordKind]: { kind: Kind; id: string; data: RecordData<Kind> | null };
+}[RecordKind];
+
 export function isRecordKind(kind: string): kind is RecordKind {
   return Object.hasOwn(RECORD_SCHEMAS, kind);
 }

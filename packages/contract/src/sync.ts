@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { SYNC_LIMITS } from './limits';
-import { identifierSchema } from './text';
+import { isStorableText } from './text';
 
 // `kind`, `id` and `data` are validated per row, so that one invalid row does not fail the batch.
 const syncRowSchema = z.object({
@@ -18,9 +18,9 @@ const syncChangeSchema = syncRowSchema.extend({
 export type SyncChange = z.infer<typeof syncChangeSchema>;
 
 export const syncRequestSchema = z.object({
-  deviceId: identifierSchema,
+  deviceId: z.string().min(1).max(128).refine(isStorableText),
   /** The epoch of the previous response. Absent on the first pull. */
-  epoch: z.string().max(64).optional(),
+  epoch: z.string().max(64).nullish(),
   cursor: z.int().nonnegative(),
   changes: z.array(syncChangeSchema).max(SYNC_LIMITS.changesPerRequest),
 });

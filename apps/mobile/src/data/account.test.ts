@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { createHomeRow } from '../../../server/test/sample-data';
 import { startSuiteServer } from '../../../server/test/suite-server';
+import { relaunchAfterEachStep } from '../../test/killed-client';
 import {
   disconnectNetwork,
   launchClient,
@@ -106,4 +107,26 @@ test('a device wipes itself when it learns that the account was deleted', async 
   await expect(otherClient.sync.synchronize()).rejects.toMatchObject({ code: 'account_deleted' });
 
   expect(await listNonEmptyTables(otherClient)).toEqual([]);
+});
+
+test('a sign-out killed at any step either has not begun or is finished by the next launch', async () => {
+  const outcomes = [];
+  for await (const { client } of relaunchAfterEachStep(server, signOut)) {
+    await Promise.allSettled([client.sync.synchronize()]);
+    const hasData = (await listNonEmptyTables(client)).length > 0;
+    outcomes.push({ isSignedIn: client.session.account !== null, hasData });
+  }
+
+  const [firstOutcome, ...laterOutcomes] = outcomes;
+  expect(firstOutcome).toEqual({ isSignedIn: true, hasData: true });
+  expect(laterOutcomes).toEqual(laterOutcomes.map(() => ({ isSignedIn: false, hasData: false })));
+});
+
+test('a deletion killed at any step leaves nothing on the device once it connects', async () => {
+  for await (const { client } of relaunchAfterEachStep(server, deleteAccount)) {
+    await Promise.allSettled([client.sync.synchronize()]);
+
+    expect(await listNonEmptyTables(client)).toEqual([]);
+    expect(await client.device.sessionStorage.read()).toBeNull();
+  }
 });

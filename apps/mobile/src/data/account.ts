@@ -9,12 +9,15 @@ import { countUnsentEdits, deleteOwnerAndRecords, findOwnerId, setOwner } from '
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
-/** Resumes the session that the last launch stored, if any. */
+/** Replaces the stored session from the start of a sign-out or deletion until the wipe is done. */
+const WIPE_PENDING = 'wipePending';
+
+/** Resumes the session that the last launch stored, or finishes the wipe that it began. */
 export async function restoreSession(client: Client): Promise<void> {
-  const account = parseCachedValue(
-    await client.device.sessionStorage.read(),
-    sessionResponseSchema,
-  );
+  const storedSession = await client.device.sessionStorage.read();
+  if (storedSession === WIPE_PENDING) return endSession(client, null);
+
+  const account = parseCachedValue(storedSession, sessionResponseSchema);
   if (account) await startSession(client, account);
 }
 
@@ -48,6 +51,7 @@ export async function flushEdits({ database, sync }: Client): Promise<number> {
 }
 
 export async function signOut(client: Client): Promise<void> {
+  await client.device.sessionStorage.write(WIPE_PENDING);
   // Offline, the token cannot be revoked. It is erased here and expires on the server.
   await Promise.allSettled([
     client.api.request('/auth/sign-out', { method: 'POST', timeoutMs: SIGN_OUT_TIMEOUT_MS }),
@@ -63,8 +67,10 @@ export async function deleteAccount(client: Client): Promise<void> {
 /** An expired session keeps the local data, so that unsent edits survive until the next sign-in. */
 export async function endSession(client: Client, endReason: Session['endReason']): Promise<void> {
   Object.assign(client.session, { account: null, profile: null, endReason } satisfies Session);
-  // The token is erased last: if the app is killed here, the next launch still finds whose data it is.
-  if (endReason !== 'expired') await wipeLocalData(client);
+  if (endReason !== 'expired') {
+    await client.device.sessionStorage.write(WIPE_PENDING);
+    await wipeLocalData(client);
+  }
   await client.device.sessionStorage.clear();
 }
 

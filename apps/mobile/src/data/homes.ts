@@ -1,5 +1,5 @@
 import { getFloorPlanId } from '@fsf/contract/floor-plan';
-import type { RecordData } from '@fsf/contract/records';
+import type { RecordData, RecordWrite } from '@fsf/contract/records';
 import { getDoorDirection, type FloorPlan } from '@fsf/metaphysics/home';
 import { useMutation } from '@tanstack/react-query';
 
@@ -7,17 +7,18 @@ import { useClient } from './client-context';
 
 /** A mutation that takes a home's id and deletes it with its floor plan and to-do records. */
 export function useDeleteHome() {
-  const { listRecords, deleteRecord } = useClient().records;
+  const { listRecords, writeRecords } = useClient().records;
 
   return useMutation({
     mutationFn: async (homeId: string) => {
       const { records: tasks } = await listRecords('homeTask');
-      for (const task of tasks.filter(({ data }) => data.homeId === homeId)) {
-        await deleteRecord('homeTask', task.id);
-      }
-      // The home goes last, so that an interrupted deletion can be repeated.
-      await deleteRecord('floorPlan', getFloorPlanId(homeId));
-      await deleteRecord('home', homeId);
+      await writeRecords([
+        ...tasks
+          .filter(({ data }) => data.homeId === homeId)
+          .map(({ id }): RecordWrite => ({ kind: 'homeTask', id, data: null })),
+        { kind: 'floorPlan', id: getFloorPlanId(homeId), data: null },
+        { kind: 'home', id: homeId, data: null },
+      ]);
     },
   });
 }
@@ -30,22 +31,20 @@ interface HomeChange {
 
 /** A mutation that writes a plan, and keeps its home's door direction, which Bagua reads, in step. */
 export function useSaveHomePlan() {
-  const { findRecord, saveRecord } = useClient().records;
+  const { findRecord, writeRecords } = useClient().records;
 
   return useMutation({
     // Mutations that share a scope run in order, so an older edit never overwrites a newer one.
     scope: { id: 'floorPlan' },
     mutationFn: async ({ homeId, home, plan }: HomeChange) => {
-      await saveRecord('floorPlan', getFloorPlanId(homeId), {
-        ...plan,
-        homeId,
-        createdAt: home.createdAt,
-      });
+      const data = { ...plan, homeId, createdAt: home.createdAt };
+      const writes: RecordWrite[] = [{ kind: 'floorPlan', id: getFloorPlanId(homeId), data }];
       const doorDirection = getDoorDirection(plan);
       const storedHome = await findRecord('home', homeId);
       if (storedHome?.name !== home.name || storedHome.doorDirection !== doorDirection) {
-        await saveRecord('home', homeId, { ...home, doorDirection });
+        writes.push({ kind: 'home', id: homeId, data: { ...home, doorDirection } });
       }
+      await writeRecords(writes);
     },
   });
 }

@@ -10,30 +10,37 @@ import { useSeeker } from './seeker';
 /** Saves a person, and their compatibility with the seeker as a History entry. */
 export function useSavePerson() {
   const { chart } = useSeeker();
-  const { saveRecord } = useRecordWriter();
+  const { writeRecords } = useRecordWriter();
   return useMutation({
-    mutationFn: async ({ id, person }: { id: string; person: Person }) => {
+    mutationFn: ({ id, person }: { id: string; person: Person }) => {
       const compatibility = getCompatibility(chart, getYearSign(person.birthDate));
-      await saveRecord('person', id, person);
-      await saveRecord('reading', getCompatibilityId(id), {
-        kind: 'compat',
-        status: 'done',
-        personId: id,
-        personName: person.name,
-        score: compatibility.score,
-        sections: composeCompatibilitySections(compatibility, person.name),
-        createdAt: new Date().toISOString(),
-      });
+      return writeRecords([
+        { kind: 'person', id, data: person },
+        {
+          kind: 'reading',
+          id: getCompatibilityId(id),
+          data: {
+            kind: 'compat',
+            status: 'done',
+            personId: id,
+            personName: person.name,
+            score: compatibility.score,
+            sections: composeCompatibilitySections(compatibility, person.name),
+            createdAt: new Date().toISOString(),
+          },
+        },
+      ]);
     },
   });
 }
 
 export function useDeletePerson() {
-  const { deleteRecord } = useRecordWriter();
+  const { writeRecords } = useRecordWriter();
   return useMutation({
-    mutationFn: async (id: string) => {
-      await deleteRecord('reading', getCompatibilityId(id));
-      await deleteRecord('person', id);
-    },
+    mutationFn: (id: string) =>
+      writeRecords([
+        { kind: 'reading', id: getCompatibilityId(id), data: null },
+        { kind: 'person', id, data: null },
+      ]),
   });
 }

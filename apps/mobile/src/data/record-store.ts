@@ -1,4 +1,9 @@
-import { RECORD_SCHEMAS, type RecordData, type RecordKind } from '@fsf/contract/records';
+import {
+  RECORD_SCHEMAS,
+  type RecordData,
+  type RecordKind,
+  type RecordWrite,
+} from '@fsf/contract/records';
 
 import type { SqlDatabase, SqlValue } from '../device/device';
 import type { Database } from './database';
@@ -67,29 +72,36 @@ export function createRecordStore(database: Database, onEdit: (kind: RecordKind)
     return row ? parseRecordData(kind, row.data) : null;
   }
 
-  async function saveRecord<Kind extends RecordKind>(
-    kind: Kind,
-    id: string,
-    data: RecordData<Kind>,
-  ) {
-    const validData = RECORD_SCHEMAS[kind].parse(data);
+  /** Commits all of `writes` or none, so an app that is killed never leaves half an edit. */
+  async function writeRecords(writes: RecordWrite[]): Promise<void> {
     await database.runTransaction(async (transaction) => {
-      const [row] = await transaction.getAllAsync<{ data: string }>(SELECT_RECORD, [kind, id]);
-      const unknownFields = row && getUnknownFields(kind, row.data);
-      await writeEdit(transaction, kind, id, JSON.stringify({ ...unknownFields, ...validData }));
+      for (const write of writes) await writeEdit(transaction, write);
     });
-    await onEdit(kind);
+    for (const kind of new Set(writes.map((write) => write.kind))) await onEdit(kind);
   }
 
-  async function deleteRecord(kind: RecordKind, id: string) {
-    await database.runTransaction((transaction) => writeEdit(transaction, kind, id, null));
-    await onEdit(kind);
+  function saveRecord<Kind extends RecordKind>(kind: Kind, id: string, data: RecordData<Kind>) {
+    // TypeScript cannot match a generic `kind` to its member of the union.
+    return writeRecords([{ kind, id, data } as RecordWrite]);
   }
 
-  return { listRecords, findRecord, saveRecord, deleteRecord };
+  function deleteRecord(kind: RecordKind, id: string) {
+    return writeRecords([{ kind, id, data: null }]);
+  }
+
+  return { listRecords, findRecord, writeRecords, saveRecord, deleteRecord };
 }
 
-async function writeEdit(transaction: SqlDatabase, kind: string, id: string, json: string | null) {
+async function serializeWrite(transaction: SqlDatabase, { kind, id, data }: RecordWrite) {
+  if (data === null) return null;
+  const [row] = await transaction.getAllAsync<{ data: string }>(SELECT_RECORD, [kind, id]);
+  const unknownFields = row && getUnknownFields(kind, row.data);
+  return JSON.stringify({ ...unknownFields, ...RECORD_SCHEMAS[kind].parse(data) });
+}
+
+async function writeEdit(transaction: SqlDatabase, write: RecordWrite) {
+  const { kind, id } = write;
+  const json = await serializeWrite(transaction, write);
   await transaction.runAsync('UPDATE sync_state SET last_edit = last_edit + 1', []);
   const { changes } = await transaction.runAsync(
     'REPLACE INTO records (kind, id, data, edit) SELECT ?, ?, ?, last_edit FROM sync_state',

@@ -44,8 +44,8 @@ export function usePagedRecords<Kind extends RecordKind>(kind: Kind, subkind?: s
   };
 }
 
-/** Both functions resolve once the write is committed and every list shows it. */
+/** Each function resolves once the write is committed and every list shows it. */
 export function useRecordWriter() {
-  const { saveRecord, deleteRecord } = useClient().records;
-  return { saveRecord, deleteRecord };
+  const { saveRecord, deleteRecord, writeRecords } = useClient().records;
+  return { saveRecord, deleteRecord, writeRecords };
 }

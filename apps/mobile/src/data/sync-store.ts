@@ -16,7 +16,7 @@ type OutboxRow = Omit<SyncChange, 'data'> & { data: string | null; byteCount: nu
 
 const SELECT_STATE =
   'SELECT user_id AS userId, device_id AS deviceId, epoch, cursor FROM sync_state';
-const MAX_DATA_BYTES = SYNC_LIMITS.bytesPerRequest / 2;
+const RANDOM_DEVICE_ID = 'lower(hex(randomblob(16)))';
 
 export async function findOwnerId(database: Database): Promise<string | undefined> {
   const [state] = await database.query<SyncStateRow>(SELECT_STATE);
@@ -29,9 +29,21 @@ export async function countUnsentEdits(database: Database): Promise<number> {
 
 export async function setOwner(database: Database, userId: string): Promise<void> {
   await database.query(
-    'INSERT INTO sync_state (user_id, device_id) VALUES (?, lower(hex(randomblob(16))))',
+    `INSERT INTO sync_state (user_id, device_id) VALUES (?, ${RANDOM_DEVICE_ID})`,
     [userId],
   );
+}
+
+/**
+ * A database restored from a phone backup repeats edit numbers, which the server would ignore
+ * under the same device id. Resolves to false while the outbox still needs that id for replays.
+ */
+export async function rotateDeviceId(database: Database): Promise<boolean> {
+  const updatedRows = await database.query(
+    `UPDATE sync_state SET device_id = ${RANDOM_DEVICE_ID}
+     WHERE NOT EXISTS (SELECT 1 FROM records WHERE edit IS NOT NULL) RETURNING device_id`,
+  );
+  return updatedRows.length > 0;
 }
 
 export function deleteOwnerAndRecords(database: Database): Promise<void> {
@@ -52,7 +64,7 @@ export function createSyncRequest(database: Database): Promise<SyncRequest | und
       [SYNC_LIMITS.changesPerRequest],
     );
     const changes = outbox
-      .filter((row) => row.byteCount <= MAX_DATA_BYTES)
+      .filter((row) => row.byteCount <= SYNC_LIMITS.bytesPerPage)
       .map(({ kind, id, edit, data }) => ({
         kind,
         id,
@@ -61,7 +73,7 @@ export function createSyncRequest(database: Database): Promise<SyncRequest | und
       }));
     return {
       deviceId: state.deviceId,
-      epoch: state.epoch ?? undefined,
+      epoch: state.epoch,
       cursor: state.cursor,
       changes,
     };
@@ -82,7 +94,7 @@ export function applySyncResponse(
     const wasWipedMeanwhile = updatedCount === 0;
     if (wasWipedMeanwhile) return;
 
-    const wasServerRestored = request.epoch !== undefined && request.epoch !== response.epoch;
+    const wasServerRestored = request.epoch && request.epoch !== response.epoch;
     if (wasServerRestored) {
       await queueWritableRows(transaction);
       return;

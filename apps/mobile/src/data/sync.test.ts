@@ -6,6 +6,7 @@ import { createApiClient } from '../../../server/test/api-client';
 import { dumpDatabase, restoreDatabase } from '../../../server/test/database-dump';
 import { createHomeRow, createProfileRow, SPREAD_REQUEST } from '../../../server/test/sample-data';
 import { startServerForTest, startSuiteServer } from '../../../server/test/suite-server';
+import { relaunchAfterEachStep } from '../../test/killed-client';
 import {
   disconnectNetwork,
   launchClient,
@@ -13,6 +14,7 @@ import {
   listHomeNames,
 } from '../../test/test-client';
 import { flushEdits } from './account';
+import type { Client } from './client-context';
 
 const server = await startSuiteServer();
 
@@ -65,4 +67,41 @@ test('a device that had synced past a restored backup keeps what it holds and sy
   expect(await createApiClient(restoredServer.url, seeker.token).pullRecords('home')).toEqual([
     laterHome,
   ]);
+});
+
+test('a phone restored from its own backup loses no later edit', async () => {
+  const { client, seeker } = await launchSignedInClient(server);
+  const [oldHome, newHome] = [
+    createHomeRow('After the backup'),
+    createHomeRow('After the restore'),
+  ];
+  await client.records.saveRecord('home', oldHome.id, oldHome.data);
+  await client.sync.synchronize();
+  await client.database.query("DELETE FROM records WHERE kind = 'home'");
+  await client.database.query('UPDATE sync_state SET last_edit = 0, cursor = 1');
+
+  const restoredClient = await launchClient(server.url, client.device);
+  await restoredClient.sync.synchronize();
+  await restoredClient.records.saveRecord('home', newHome.id, newHome.data);
+  await restoredClient.sync.synchronize();
+
+  expect(await seeker.pullRecords('home')).toEqual([oldHome, newHome]);
+});
+
+test('an edit of two records, killed at any step, reaches the server whole or not at all', async () => {
+  const homes = [createHomeRow('Flat'), createHomeRow('Loft')];
+  async function saveHomes({ records, sync }: Client) {
+    await records.writeRecords(homes);
+    await sync.synchronize();
+  }
+
+  const homeCounts = new Set();
+  for await (const { client, seeker } of relaunchAfterEachStep(server, saveHomes)) {
+    const localCount = (await listHomeNames(client)).length;
+    await client.sync.synchronize();
+
+    expect(await seeker.pullRecords('home')).toHaveLength(localCount);
+    homeCounts.add(localCount);
+  }
+  expect([...homeCounts]).toEqual([0, 2]);
 });

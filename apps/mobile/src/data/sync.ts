@@ -10,6 +10,7 @@ import {
   applySyncResponse,
   countUnsentEdits,
   createSyncRequest,
+  rotateDeviceId,
   writeServerRows,
 } from './sync-store';
 
@@ -44,9 +45,11 @@ export function createSync({ database, api, monitoring, onRecordsChanged }: Sync
   const state = proxy(createInitialState());
   const mutex = new Mutex();
   let queuedRun: Promise<void> | undefined;
+  let hasRotatedDeviceId = false;
 
   /** Resolves to whether another exchange is needed. */
   async function exchangePage(): Promise<boolean> {
+    hasRotatedDeviceId ||= await rotateDeviceId(database);
     const request = await createSyncRequest(database);
     if (!request) return false;
 
