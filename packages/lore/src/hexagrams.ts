@@ -1,9 +1,4 @@
-import {
-  getHexagram as getHexagramFigure,
-  getItemAt,
-  type Line,
-  type Trigram,
-} from '@fsf/metaphysics';
+import { getHexagramFigure, getItemAt, type Line, type Trigram } from '@fsf/metaphysics';
 import { TRIGRAM_LORE } from './trigrams';
 
 /** The broad course that a hexagram advises. Spreads compare cards by it. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { hexagrams, trigrams } from '../test/fixtures/hexagrams.json';
-import { getHexagram, HEXAGRAMS, TRIGRAM_FACTS, TRIGRAMS } from '.';
+import { getHexagramFigure, HEXAGRAM_FIGURES, TRIGRAM_FACTS, TRIGRAMS } from '.';
 
 test('the eight trigrams agree with the reference', () => {
   expect(trigrams).toMatchObject(
@@ -10,12 +10,12 @@ test('the eight trigrams agree with the reference', () => {
 
 test('the 64 hexagrams agree with the reference', () => {
   expect(hexagrams).toMatchObject(
-    HEXAGRAMS.map((hexagram) => ({ ...hexagram, lines: hexagram.lines.join('') })),
+    HEXAGRAM_FIGURES.map((hexagram) => ({ ...hexagram, lines: hexagram.lines.join('') })),
   );
 });
 
 test('lines run bottom to top: 110111 is hexagram 10, not 44', () => {
-  expect(getHexagram(10)).toEqual({
+  expect(getHexagramFigure(10)).toEqual({
     number: 10,
     upper: 'qian',
     lower: 'dui',

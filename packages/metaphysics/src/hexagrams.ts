@@ -27,7 +27,7 @@ export const TRIGRAM_FACTS: Record<Trigram, TrigramFacts> = {
   kun: { lines: [0, 0, 0], element: 'earth', direction: 'SW' },
 };
 
-export interface Hexagram {
+export interface HexagramFigure {
   /** 1 to 64, in King Wen order. */
   number: number;
   upper: Trigram;
@@ -48,7 +48,7 @@ const KING_WEN_NUMBERS: Record<Trigram, readonly number[]> = {
   kun: [12, 45, 35, 16, 20, 8, 23, 2],
 };
 
-export const HEXAGRAMS: readonly Hexagram[] = TRIGRAMS.flatMap((lower) =>
+export const HEXAGRAM_FIGURES: readonly HexagramFigure[] = TRIGRAMS.flatMap((lower) =>
   TRIGRAMS.map((upper, upperIndex) => ({
     number: getItemAt(KING_WEN_NUMBERS[lower], upperIndex),
     upper,
@@ -57,6 +57,6 @@ export const HEXAGRAMS: readonly Hexagram[] = TRIGRAMS.flatMap((lower) =>
   })),
 ).sort((first, second) => first.number - second.number);
 
-export function getHexagram(number: number): Hexagram {
-  return getItemAt(HEXAGRAMS, number - 1);
+export function getHexagramFigure(number: number): HexagramFigure {
+  return getItemAt(HEXAGRAM_FIGURES, number - 1);
 }

@@ -4,7 +4,12 @@ import { getHexagram, type Hexagram } from '@fsf/lore/hexagrams';
 import { ELEMENT_NAMES } from '@fsf/lore/names';
 import type { SpreadId } from '@fsf/lore/spreads';
 import { TRIGRAM_LORE } from '@fsf/lore/trigrams';
-import { getElementRelation, getItemAt, HEXAGRAMS, type ElementRelation } from '@fsf/metaphysics';
+import {
+  getElementRelation,
+  getItemAt,
+  HEXAGRAM_FIGURES,
+  type ElementRelation,
+} from '@fsf/metaphysics';
 import { describeCounsels, describeSharedTrigram } from './card-groups';
 
 type ComparedPosition = [index: number, subject: string];
@@ -45,7 +50,7 @@ function compareCards(
 function getNuclearHexagram({ lines }: Hexagram): Hexagram {
   const nuclearLines = [...lines.slice(1, 4), ...lines.slice(2, 5)].join('');
   return getHexagram(
-    HEXAGRAMS.findIndex((candidate) => candidate.lines.join('') === nuclearLines) + 1,
+    HEXAGRAM_FIGURES.findIndex((candidate) => candidate.lines.join('') === nuclearLines) + 1,
   );
 }
 
