@@ -1,6 +1,7 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 
+import { ClientContext } from '../../data/client-context';
 import { useServices } from '../../services';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -10,7 +11,15 @@ import { Stack } from '../../ui/stack';
 
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
   const { monitoring } = useServices();
+  // The root layout's boundary is outside the provider.
+  const client = use(ClientContext);
   useEffect(() => monitoring.captureError(error, { task: 'render' }), [error, monitoring]);
+
+  function retryScreen() {
+    // A suspense query would throw its cached error again.
+    void client?.queryClient.resetQueries({ predicate: ({ state }) => state.status === 'error' });
+    void retry();
+  }
 
   return (
     <Screen>
@@ -20,7 +29,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
           title="This screen didn’t open"
           text="Everything that you saved is still here."
           action="Try again"
-          onPress={() => void retry()}
+          onPress={retryScreen}
         />
         {router.canGoBack() && <Button label="Go back" variant="text" onPress={router.back} />}
       </Stack>
