@@ -99,6 +99,12 @@ test('solar time keeps the civil date in a zone across the date line', () => {
   );
 });
 
+test('a null longitude means clock time, not Greenwich', () => {
+  const birth = { date: '1990-02-03', time: '20:00', zone: 'America/Los_Angeles' };
+
+  expect(fourPillars({ ...birth, longitude: null }).hour?.branch).toBe('dog');
+});
+
 test('without a zone, a birth near Li Chun has two possible years', () => {
   const { year, other } = fourPillars({ date: '1990-02-03', time: '20:00' });
 

@@ -20,7 +20,7 @@ interface BirthMoment {
   /** IANA time zone. If unknown, UTC is assumed. */
   zone?: string;
   /** Degrees east. With it, day and hour follow true solar time; without it, the clock. */
-  longitude?: number;
+  longitude?: number | null;
 }
 
 interface YearAndMonth {
@@ -76,7 +76,7 @@ export function fourPillars(birth: BirthMoment): FourPillars {
   const offsetSeconds = zone === undefined ? 0 : getOffsetAtClockTime(zone, clockSeconds);
   const instant = clockSeconds - offsetSeconds;
   const localSeconds =
-    longitude === undefined
+    longitude === undefined || longitude === null
       ? clockSeconds
       : clockSeconds + getSolarCorrection(instant, offsetSeconds, longitude);
 
