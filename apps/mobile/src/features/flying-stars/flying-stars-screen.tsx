@@ -24,7 +24,7 @@ import { TermButton } from '../../ui/term-button';
 import { AfflictionList } from './affliction-list';
 import { ChangeoverLink } from './changeover-link';
 import { LuckiestSectorPanel } from './luckiest-sector-panel';
-import { MonthlyStars } from './monthly-stars';
+import { MonthlyStarsSection } from './monthly-stars-section';
 import { SectorList } from './sector-list';
 import { StarGrid } from './star-grid';
 import { StarSheet } from './star-sheet';
@@ -84,7 +84,7 @@ export function FlyingStarsScreen() {
         onSelect={setOpenSector}
       />
       <AfflictionList year={year} />
-      {year === currentYear && <MonthlyStars kua={kua} today={today} />}
+      {year === currentYear && <MonthlyStarsSection kua={kua} today={today} />}
       {openSector && (
         <StarSheet
           kua={kua}

@@ -4,14 +4,10 @@ import type { ReactNode } from 'react';
 import type { HistoryEntry } from '../../data/history-entries';
 import { usePictureSharing } from '../../data/picture-sharing';
 import { useReport } from '../../data/reports';
-import { Divider } from '../../ui/divider';
 import { NavBar } from '../../ui/nav-bar';
-import { ReportButton } from '../../ui/report-button';
-import { Row } from '../../ui/row';
+import { ReadingFooter } from '../../ui/reading-footer';
 import { Screen } from '../../ui/screen';
 import { ShareButton } from '../../ui/share-button';
-import { Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
 import { getEntryDate } from './entry-date';
 
 type Props = {
@@ -40,14 +36,11 @@ export function ReadingFrame({ title, entry, picture, isAiWritten, children }: P
       }
     >
       {children}
-      <Divider />
-      <Row>
-        <Stack flex>
-          <Text variant="note">{`Saved to History on ${formatDay(date)}`}</Text>
-          {isAiWritten && <Text variant="note">AI-written, for entertainment</Text>}
-        </Stack>
-        <ReportButton {...report} />
-      </Row>
+      <ReadingFooter
+        note={`Saved to History on ${formatDay(date)}`}
+        isAiWritten={isAiWritten}
+        report={report}
+      />
     </Screen>
   );
 }

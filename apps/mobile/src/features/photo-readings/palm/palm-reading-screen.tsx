@@ -14,7 +14,8 @@ import { Notice } from '../../../ui/notice';
 import { Reading } from '../../../ui/reading';
 import { ReadingSections } from '../../../ui/reading-sections';
 import { Segmented } from '../../../ui/segmented';
-import { getSection, ReadingFrame } from '../result/reading-frame';
+import { getSection } from '../result/get-section';
+import { PhotoReadingFrame } from '../result/photo-reading-frame';
 import { UnfinishedReading } from '../result/unfinished-reading';
 import { useCorrection, type Correction } from '../result/use-correction';
 import { PalmPhoto, type PalmLayer, type PalmSelection } from './palm-photo';
@@ -87,7 +88,7 @@ function PalmReading({ id, reading, facts, correction }: Props) {
   );
 
   return (
-    <ReadingFrame
+    <PhotoReadingFrame
       id={id}
       reading={reading}
       title="Palm"
@@ -129,6 +130,6 @@ function PalmReading({ id, reading, facts, correction }: Props) {
           onClose={() => setIsShapeSheetOpen(false)}
         />
       )}
-    </ReadingFrame>
+    </PhotoReadingFrame>
   );
 }

@@ -16,7 +16,7 @@ import { Reading } from '../../../ui/reading';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { getSection } from '../result/reading-frame';
+import { getSection } from '../result/get-section';
 import { LINE_COLORS } from './palm-marks';
 
 type Props = {

@@ -9,7 +9,7 @@ import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
-import { getSection } from '../result/reading-frame';
+import { getSection } from '../result/get-section';
 
 export function RoomPriorities({ sections }: { sections: readonly Section[] }) {
   return (

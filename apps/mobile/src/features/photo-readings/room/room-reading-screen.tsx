@@ -18,7 +18,8 @@ import { Reading } from '../../../ui/reading';
 import { Section } from '../../../ui/section';
 import { Sheet } from '../../../ui/sheet';
 import { WhyLink } from '../../../ui/why-link';
-import { getSection, ReadingFrame } from '../result/reading-frame';
+import { getSection } from '../result/get-section';
+import { PhotoReadingFrame } from '../result/photo-reading-frame';
 import { UnfinishedReading } from '../result/unfinished-reading';
 import { useCorrection, type Correction } from '../result/use-correction';
 import { ContentsSheet } from './contents-sheet';
@@ -62,7 +63,7 @@ function RoomReading({ id, reading, facts, correction }: Props) {
   }
 
   return (
-    <ReadingFrame
+    <PhotoReadingFrame
       id={id}
       reading={reading}
       title="Room"
@@ -111,6 +112,6 @@ function RoomReading({ id, reading, facts, correction }: Props) {
           onClose={() => setIsCorrecting(false)}
         />
       )}
-    </ReadingFrame>
+    </PhotoReadingFrame>
   );
 }

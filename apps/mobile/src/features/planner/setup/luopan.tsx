@@ -19,7 +19,7 @@ import { Text } from '../../../ui/text';
 import { SEAL_COLORS, useTheme } from '../../../ui/theme';
 
 const VIEW_BOX = '-124 -124 248 248';
-const RADII = { rim: 114, mountains: 106, directions: 78, center: 54 };
+const RING_RADII = { rim: 114, mountains: 106, directions: 78, center: 54 };
 
 function formatSpokes(angles: readonly number[], innerRadius: number, outerRadius: number): string {
   return angles
@@ -30,7 +30,7 @@ function formatSpokes(angles: readonly number[], innerRadius: number, outerRadiu
 }
 
 function formatMountainPath({ from, to }: Mountain): string {
-  const { mountains: outer, directions: inner } = RADII;
+  const { mountains: outer, directions: inner } = RING_RADII;
   return `M${formatPolarPoint(outer, from)}A${outer} ${outer} 0 0 1 ${formatPolarPoint(outer, to)}L${formatPolarPoint(inner, to)}A${inner} ${inner} 0 0 0 ${formatPolarPoint(inner, from)}z`;
 }
 
@@ -40,30 +40,30 @@ const Dial = memo(function Dial({ facingMountain }: { facingMountain: Mountain |
   const dividers = [
     formatSpokes(
       createRange(0, 71).map((index) => index * 5),
-      RADII.mountains + 3,
-      RADII.rim,
+      RING_RADII.mountains + 3,
+      RING_RADII.rim,
     ),
     formatSpokes(
       MOUNTAINS.map(({ from }) => from),
-      RADII.directions,
-      RADII.mountains,
+      RING_RADII.directions,
+      RING_RADII.mountains,
     ),
     formatSpokes(
       DIRECTIONS.map((direction) => getDirectionBearing(direction) + 22.5),
-      RADII.center,
-      RADII.directions,
+      RING_RADII.center,
+      RING_RADII.directions,
     ),
   ].join('');
 
   return (
     <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-      {Object.values(RADII).map((radius) => (
+      {Object.values(RING_RADII).map((radius) => (
         <Circle
           key={radius}
           r={radius}
           fill={colors.card}
           stroke={colors.outline}
-          strokeWidth={radius === RADII.rim ? 1.4 : 0.6}
+          strokeWidth={radius === RING_RADII.rim ? 1.4 : 0.6}
         />
       ))}
       <Path d={dividers} stroke={colors.outline} strokeWidth={0.6} />

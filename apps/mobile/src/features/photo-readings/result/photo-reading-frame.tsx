@@ -1,5 +1,4 @@
 import type { ReadingOfKind } from '@fsf/contract/readings';
-import type { Section } from '@fsf/contract/sections';
 import { formatDay } from '@fsf/lore/dates';
 import type { ReactNode } from 'react';
 
@@ -7,20 +6,13 @@ import { getLocalDate } from '../../../data/local-date';
 import { usePhotoUri } from '../../../data/photo-cache';
 import type { PhotoKind } from '../../../data/photo-readings';
 import { useReport } from '../../../data/reports';
-import { Divider } from '../../../ui/divider';
 import { NavBar } from '../../../ui/nav-bar';
 import { Notice } from '../../../ui/notice';
-import { ReportButton } from '../../../ui/report-button';
-import { Row } from '../../../ui/row';
+import { ReadingFooter } from '../../../ui/reading-footer';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-
-export function getSection(sections: readonly Section[], key: string): Section {
-  const section = sections.find((candidate) => candidate.key === key);
-  if (!section) throw new Error(`The reading has no section with key "${key}"`);
-  return section;
-}
+import { getSection } from './get-section';
 
 type Props = {
   id: string;
@@ -35,7 +27,15 @@ type Props = {
 };
 
 /** The heading, photo and closing lines that finished palm and room readings share. */
-export function ReadingFrame({ id, reading, title, caption, renderPhoto, dock, children }: Props) {
+export function PhotoReadingFrame({
+  id,
+  reading,
+  title,
+  caption,
+  renderPhoto,
+  dock,
+  children,
+}: Props) {
   const photo = usePhotoUri(reading.imageRef);
   const report = useReport('reading', id);
   const date = formatDay(getLocalDate(new Date(reading.createdAt)));
@@ -57,14 +57,7 @@ export function ReadingFrame({ id, reading, title, caption, renderPhoto, dock, c
         />
       )}
       {children}
-      <Divider />
-      <Row>
-        <Stack flex>
-          <Text variant="note">Saved to History</Text>
-          <Text variant="note">AI-written, for entertainment</Text>
-        </Stack>
-        <ReportButton {...report} />
-      </Row>
+      <ReadingFooter note="Saved to History" isAiWritten report={report} />
     </Screen>
   );
 }

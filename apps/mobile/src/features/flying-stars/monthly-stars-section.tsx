@@ -11,7 +11,7 @@ import { Text } from '../../ui/text';
 import { StarGrid } from './star-grid';
 import { StarSheet } from './star-sheet';
 
-export function MonthlyStars({ kua, today }: { kua: Kua; today: CalendarDay }) {
+export function MonthlyStarsSection({ kua, today }: { kua: Kua; today: CalendarDay }) {
   const [openSector, setOpenSector] = useState<Sector>();
   const { pillar, from, to, stars } = getMonthlyStars(today);
 
