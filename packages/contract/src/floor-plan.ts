@@ -21,7 +21,7 @@ export const facingDegreesSchema = z
 export const periodYearSchema = z.int(YEAR_MESSAGE).min(1000, YEAR_MESSAGE).max(2100, YEAR_MESSAGE);
 
 const itemIdSchema = z.string().regex(/^[a-z0-9]{1,12}$/);
-const residentIdSchema = z.string().min(1).max(36);
+const residentIdSchema = z.string().regex(/^[\w-]{1,36}$/);
 const sideSchema = z.enum(SIDES);
 const coordinateSchema = z.int().min(-PLAN_LIMITS.maxCoordinate).max(PLAN_LIMITS.maxCoordinate);
 const roomSizeSchema = z.int().min(PLAN_LIMITS.minRoomSize).max(PLAN_LIMITS.maxRoomSize);

@@ -9,13 +9,13 @@ import {
   LUCKY_SETTINGS_ID,
   PROFILE_ID,
   RECORD_SCHEMAS,
+  type RecordWrite,
 } from '@fsf/contract/records';
 import type { SyncChange } from '@fsf/contract/sync';
 import { recordIdSchema } from '@fsf/contract/text';
 import * as z from 'zod';
 import { getLatestDate } from '../http/request-headers';
 import { parseInput } from '../http/validation';
-import type { RecordWrite } from './record-store';
 
 type ChangeVerdict = { write: RecordWrite } | { message: string };
 

@@ -1,7 +1,7 @@
 import { SYNC_LIMITS } from '@fsf/contract/limits';
 import { PROFILE_ID } from '@fsf/contract/records';
 import type { SyncResponse, SyncRow } from '@fsf/contract/sync';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { accounts, records } from '../db/schema';
 import { ApiError } from '../http/api-error';
@@ -15,8 +15,11 @@ export function preparePullRows(db: Database) {
     .from(accounts)
     .where(eq(accounts.id, sql.placeholder('userId')))
     .prepare('find_last_seq');
-  const pageQuery = db
-    .select({ kind: records.kind, id: records.id, data: records.data, seq: records.seq })
+  // The stored size is known without reading the data. Compression makes it an underestimate.
+  const precedingBytes = sql<number>`coalesce(sum(pg_column_size(${records.data})) over (
+    order by ${records.seq} rows between unbounded preceding and 1 preceding), 0)`;
+  const nextRows = db
+    .select({ ...getTableColumns(records), precedingBytes: precedingBytes.as('preceding_bytes') })
     .from(records)
     .where(
       and(
@@ -26,6 +29,12 @@ export function preparePullRows(db: Database) {
     )
     .orderBy(records.seq)
     .limit(SYNC_LIMITS.rowsPerResponse)
+    .as('next_rows');
+  const pageQuery = db
+    .select({ kind: nextRows.kind, id: nextRows.id, data: nextRows.data, seq: nextRows.seq })
+    .from(nextRows)
+    .where(lt(nextRows.precedingBytes, SYNC_LIMITS.bytesPerPage))
+    .orderBy(nextRows.seq)
     .prepare('list_records_after_cursor');
 
   return async function pullRows(userId: string, requestCursor: number): Promise<Page> {

@@ -1,12 +1,13 @@
 import { SYNC_LIMITS } from '@fsf/contract/limits';
-import { isRecordKind } from '@fsf/contract/records';
+import { isRecordKind, type RecordWrite } from '@fsf/contract/records';
 import type { SyncChange, SyncRejection, SyncRow } from '@fsf/contract/sync';
 import { isStorableText } from '@fsf/contract/text';
 import { and, eq, inArray } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../db/database';
 import { accounts, devices, records } from '../db/schema';
 import { validateChange } from './change-validation';
-import { writeRecords, type RecordWrite } from './record-store';
+import { deleteOrphanedHomeRecords, isHomeChange } from './home-records';
+import { writeRecords } from './record-store';
 
 const ACCOUNT_FULL_MESSAGE = 'This account has reached its limit of saved items.';
 
@@ -71,6 +72,7 @@ export async function pushChanges(
   }
 
   await writeRecords(tx, userId, [...writes.values()]);
+  if (changes.some(isHomeChange)) await deleteOrphanedHomeRecords(tx, userId);
   const device = { lastEdit: Math.max(lastEdit, ...changes.map((change) => change.edit)) };
   await tx
     .insert(devices)

@@ -1,15 +1,15 @@
 import type { Profile } from '@fsf/contract/profile';
-import { PROFILE_ID, type RecordData, type RecordKind } from '@fsf/contract/records';
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import {
+  PROFILE_ID,
+  type RecordData,
+  type RecordKind,
+  type RecordWrite,
+} from '@fsf/contract/records';
+import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/database';
 import { accounts, records } from '../db/schema';
 import { ApiError } from '../http/api-error';
-
-/** Null `data` deletes the record. */
-export type RecordWrite = {
-  [Kind in RecordKind]: { kind: Kind; id: string; data: RecordData<Kind> | null };
-}[RecordKind];
 
 const isFinalTombstone = sql`${records.data} is null and ${records.id} ~ ${z.regexes.guid.source}`;
 
@@ -71,6 +71,16 @@ export async function findRecord<Kind extends RecordKind>(
     .from(records)
     .where(and(matchLiveRecords(userId, kind), eq(records.id, id)));
   return rows[0]?.data;
+}
+
+export async function isRecordDeleted(
+  db: Queryable,
+  userId: string,
+  kind: RecordKind,
+  id: string,
+): Promise<boolean> {
+  const isThisRecord = and(eq(records.userId, userId), eq(records.kind, kind), eq(records.id, id));
+  return (await db.$count(records, and(isThisRecord, isNull(records.data)))) > 0;
 }
 
 /** Returns the most recently written first, without tombstones. */

@@ -23,7 +23,7 @@ export async function registerSyncRoutes(app: App, dependencies: Dependencies): 
       },
     },
     async ({ userId, body }) => {
-      if (body.epoch !== undefined && body.epoch !== epoch) {
+      if (body.epoch && body.epoch !== epoch) {
         return { epoch, rows: [], rejected: [], cursor: 0, more: true, latestCursor: 0 };
       }
       const deletesReading = body.changes.some(

@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { SYNC_LIMITS } from '@fsf/contract/limits';
 import type { SyncRequest, SyncResponse } from '@fsf/contract/sync';
 import { describe, expect, test } from 'vitest';
+import { createDeviceRows } from '../../test/populate-account';
 import { CREATED_AT, createHomeRow, createProfileRow } from '../../test/sample-data';
 import { startSuiteServer } from '../../test/suite-server';
 import type { TestSeeker } from '../../test/test-server';
@@ -46,6 +47,29 @@ describe('pulling', () => {
     }
 
     expect(pulledIds.sort()).toEqual(homes.map((home) => home.id).sort());
+  });
+
+  test('a first pull may have a null epoch and any text as its device id', async () => {
+    const request = { deviceId: 'Mei’s phone: 1', epoch: null, cursor: 0 };
+
+    expect((await runSync(await createSeeker(), request)).rows).toMatchObject([
+      { kind: 'profile' },
+    ]);
+  });
+
+  test('long readings come in pages that a slow connection can load', async () => {
+    const seeker = await createSeeker();
+    const readings = Array.from({ length: 400 }, () => {
+      const sections = [{ key: 'advice', title: '', text: randomBytes(3750).toString('base64') }];
+      const data = { kind: 'chat_summary', status: 'done', sections, createdAt: CREATED_AT };
+      return { kind: 'reading', id: randomUUID(), data };
+    });
+    await runAccountTransaction(db, seeker.userId, (tx) =>
+      writeRecords(tx, seeker.userId, readings),
+    );
+
+    expect(JSON.stringify(await runSync(seeker)).length).toBeLessThan(600_000);
+    expect(await seeker.pullRecords('reading')).toHaveLength(400);
   });
 
   test('the first page of a long pull has the profile and the progress', async () => {
@@ -97,6 +121,20 @@ describe('conflicts', () => {
       tombstone,
     ]);
   });
+
+  test.each(['before', 'after'])(
+    'a plan and a task that arrive %s the deletion of their home are deleted with it',
+    async (order) => {
+      const seeker = await createSeeker();
+      const rows = createDeviceRows('Flat').filter(({ data }) => 'homeId' in data);
+      const pushes = [rows, [{ kind: 'home', id: rows[0].data.homeId, data: null }]];
+
+      for (const push of order === 'before' ? pushes : pushes.reverse())
+        await seeker.pushRows(push);
+
+      expect((await runSync(seeker)).rows.map(({ data }) => data)).toEqual([null, null, null]);
+    },
+  );
 
   test('a deleted derived id can be written again', async () => {
     const seeker = await createSeeker();
@@ -162,6 +200,17 @@ describe('rejections', () => {
       expect(rows).not.toContainEqual(invalidRow);
     },
   );
+
+  test('a plan with NUL in a resident’s id is rejected alone', async () => {
+    const seeker = await createSeeker();
+    const plan = createDeviceRows('Flat').find(({ kind }) => kind === 'floorPlan');
+
+    const response = await seeker.pushRows([
+      { ...plan, data: { ...plan.data, residentIds: ['a\0'] } },
+    ]);
+
+    expect(response).toMatchObject({ rejected: [{ kind: 'floorPlan' }] });
+  });
 
   test('the stored version of a rejected row is sent again', async () => {
     const seeker = await createSeeker({ displayName: 'Mei' });
