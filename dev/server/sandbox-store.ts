@@ -65,7 +65,7 @@ export async function registerPurchaseRoutes(
   dependencies: ErasureDependencies & { store: SandboxStore },
 ): Promise<void> {
   const { db, store } = dependencies;
-  const getEntitlementStatus = prepareEntitlementStatus(db);
+  const getEntitlementStatus = prepareEntitlementStatus(dependencies);
   const productSchema = z.object({ productId: z.enum(PRODUCT_IDS) });
 
   async function refreshStatus(request: Pick<FastifyRequest, 'userId' | 'headers'>) {

@@ -7,15 +7,17 @@ import { FREE_ALLOWANCES } from '@fsf/contract/limits';
 import { and, eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { getFreeBucket, isCounted } from '../allowances/allowance-rules';
-import type { Database } from '../db/database';
 import { accounts, allowanceUses, entitlements } from '../db/schema';
 import { ApiError } from '../http/api-error';
 import { findLocalDate, getUtcDate } from '../http/request-headers';
+import type { ErasureDependencies } from '../privacy/account-deletion';
 import { isActive } from './entitlement-check';
+import { refreshEntitlements } from './refresh-entitlements';
 
 const FREE_KINDS = ['chat', 'palm', 'room'] as const;
 
-export function prepareEntitlementStatus(db: Database) {
+export function prepareEntitlementStatus(dependencies: ErasureDependencies) {
+  const { db, monitoring } = dependencies;
   const usedBuckets = db
     .select({ bucket: allowanceUses.bucket })
     .from(allowanceUses)
@@ -31,6 +33,9 @@ export function prepareEntitlementStatus(db: Database) {
       productId: entitlements.productId,
       expiresAt: entitlements.expiresAt,
       active: isActive,
+      hasExpiredSinceStoreRead: sql<
+        boolean | null
+      >`${entitlements.expiresAt} between ${accounts.storeReadAt} and now()`,
       usedBuckets: sql<string[]>`array${usedBuckets}`,
     })
     .from(accounts)
@@ -44,10 +49,15 @@ export function prepareEntitlementStatus(db: Database) {
   }: Pick<FastifyRequest, 'userId' | 'headers'>): Promise<EntitlementsResponse> {
     // A wrong device clock must not hide purchases, so an impossible date falls back to UTC's.
     const date = findLocalDate({ headers }) ?? getUtcDate();
-    const rows = await statusQuery.execute({
-      userId,
-      buckets: FREE_KINDS.map((kind) => getFreeBucket(kind, date)),
-    });
+    const parameters = { userId, buckets: FREE_KINDS.map((kind) => getFreeBucket(kind, date)) };
+    let rows = await statusQuery.execute(parameters);
+    // The webhook of a renewal can be late or lost, which must not lock a paying seeker out.
+    if (rows.some((row) => row.hasExpiredSinceStoreRead)) {
+      await refreshEntitlements(dependencies, userId).catch((error: unknown) =>
+        monitoring.captureError(error, { task: 'check_renewal' }),
+      );
+      rows = await statusQuery.execute(parameters);
+    }
     const [firstRow] = rows;
     if (!firstRow) throw new ApiError('account_deleted');
 

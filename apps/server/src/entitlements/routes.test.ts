@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { SPREAD_IDS } from '@fsf/lore/spreads';
+import { eq } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';
 import { createBarrier, waitForever } from '../../test/barrier';
 import { SPREAD_REQUEST } from '../../test/sample-data';
 import { startServerForTest, startSuiteServer } from '../../test/suite-server';
+import { accounts } from '../db/schema';
 
 const WEBHOOK_SECRET = 'webhook-secret';
 
-const { database, guest, store, createSeeker } = await startSuiteServer({
+const { database, db, guest, store, createSeeker } = await startSuiteServer({
   store: {
     parseWebhook: (authorization, body) =>
       authorization === WEBHOOK_SECRET ? (body as string[]) : undefined,
@@ -24,6 +26,17 @@ function pauseNextStoreRead() {
     barrier.waitForRelease().then(() => []),
   );
   return barrier;
+}
+
+/** A subscriber whose period has ended since the server last read the store. */
+async function createLapsedSubscriber() {
+  const seeker = await createSeeker();
+  await seeker.buyProduct('subscription', new Date('2020-02-01'));
+  await db
+    .update(accounts)
+    .set({ storeReadAt: '2020-01-01' })
+    .where(eq(accounts.id, seeker.userId));
+  return seeker;
 }
 
 describe('entitlements', () => {
@@ -95,6 +108,31 @@ describe('refreshing', () => {
     await slowRefresh;
 
     expect((await seeker.getEntitlements()).entitlements).toMatchObject([{ active: true }]);
+  });
+
+  test('a renewal whose webhook never came is found once the old period has ended', async () => {
+    const seeker = await createLapsedSubscriber();
+
+    await store.recordPurchase(seeker.userId, 'subscription');
+
+    expect((await seeker.getEntitlements()).entitlements).toMatchObject([{ active: true }]);
+  });
+
+  test('the store is asked only once about a subscription that was not renewed', async () => {
+    const seeker = await createLapsedSubscriber();
+    const getPurchases = vi.spyOn(store, 'getPurchases');
+
+    await seeker.getEntitlements();
+    await seeker.getEntitlements();
+
+    expect(getPurchases).toHaveBeenCalledOnce();
+  });
+
+  test('a lapsed subscription is listed although the store is down', async () => {
+    const seeker = await createLapsedSubscriber();
+    vi.spyOn(store, 'getPurchases').mockRejectedValue(new Error('HTTP 503'));
+
+    expect((await seeker.getEntitlements()).entitlements).toMatchObject([{ active: false }]);
   });
 
   test('a customer read during account deletion is deleted again', async () => {

@@ -8,7 +8,7 @@ import { prepareEntitlementStatus } from './entitlement-status';
 import { refreshEntitlements } from './refresh-entitlements';
 
 export function registerEntitlementRoutes(app: App, dependencies: ErasureDependencies): void {
-  const getEntitlementStatus = prepareEntitlementStatus(dependencies.db);
+  const getEntitlementStatus = prepareEntitlementStatus(dependencies);
   const schema = { headers: localDateHeadersSchema, response: { 200: entitlementsResponseSchema } };
 
   app.get(
