@@ -76,7 +76,11 @@ export const readingRequestSchema = z.discriminatedUnion('kind', [
     cardNumbers: cardNumbersSchema.optional(),
     inputs: spreadInputsSchema.default({}),
   }),
-  z.object({ kind: z.literal('palm'), imageRef: imageRefSchema, inputs: palmInputsSchema }),
+  z.object({
+    kind: z.literal('palm'),
+    imageRef: imageRefSchema,
+    inputs: palmInputsSchema.prefault({}),
+  }),
   z.object({ kind: z.literal('room'), imageRef: imageRefSchema, inputs: roomInputsSchema }),
   z.object({ kind: z.literal('chat_summary'), inputs: emptyInputsSchema }),
 ]);

@@ -1,9 +1,9 @@
 import { SUBSCRIPTION_PRODUCT_ID } from '@fsf/contract/entitlements';
 import type { ErrorCode } from '@fsf/contract/errors';
 import { MAX_CORRECTIONS } from '@fsf/contract/images';
-import { DAILY_CEILINGS, FREE_ALLOWANCES } from '@fsf/contract/limits';
+import { DAILY_CEILINGS, FREE_ALLOWANCES, MAX_UNCHARGED_ATTEMPTS } from '@fsf/contract/limits';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import type { Transaction } from '../db/database';
+import { getOnlyRow, type Transaction } from '../db/database';
 import { allowanceUses } from '../db/schema';
 import { hasEntitlement } from '../entitlements/entitlement-check';
 import { ApiError } from '../http/api-error';
@@ -117,10 +117,21 @@ export async function getAvailableBucket(
   claim: AllowanceClaim,
 ): Promise<string> {
   const { bucket, limit, refusal } = await getAllowance(tx, userId, date, claim);
-  const useCount = await tx.$count(
-    allowanceUses,
-    and(eq(allowanceUses.userId, userId), eq(allowanceUses.bucket, bucket), isCounted),
-  );
+  const isRecentFailure = sql`not ${isCounted} and ${allowanceUses.leaseExpiresAt} > now() - interval '1 day'`;
+  const { useCount, failureCount } = await tx
+    .select({
+      useCount: sql`count(*) filter (where ${isCounted})`.mapWith(Number),
+      failureCount:
+        sql`coalesce(sum(${allowanceUses.attempt}) filter (where ${isRecentFailure}), 0)`.mapWith(
+          Number,
+        ),
+    })
+    .from(allowanceUses)
+    .where(and(eq(allowanceUses.userId, userId), eq(allowanceUses.bucket, bucket)))
+    .then(getOnlyRow);
   if (useCount >= limit) throw new ApiError(refusal.code, refusal.message);
+  if (failureCount >= MAX_UNCHARGED_ATTEMPTS) {
+    throw new ApiError('limit_reached', 'Too many tries have failed. Try again tomorrow.');
+  }
   return bucket;
 }

@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 import type { RetakeReason } from '@fsf/contract/images';
 import { GENERATION_TIMEOUT_MS } from '@fsf/contract/limits';
+import type { RecordKind } from '@fsf/contract/records';
 import { and, eq, sql } from 'drizzle-orm';
 import { runAccountTransaction } from '../db/account-transaction';
 import type { Database, Transaction } from '../db/database';
 import { allowanceUses } from '../db/schema';
 import { ApiError } from '../http/api-error';
+import { isRecordDeleted } from '../records/record-store';
 import { getAvailableBucket, isLeased, type AllowanceClaim } from './allowance-rules';
 
 /** Outlasts the engine's deadline by enough to analyze a photo first and to save afterwards. */
@@ -27,6 +29,8 @@ interface LeasedJob {
   /** The idempotency key. Reusing it with another `request` is refused. */
   key: string;
   request: unknown;
+  /** The kind of the record that is stored under the id `key`, if there is one. */
+  recordKind?: RecordKind;
   /** Runs in the reserving transaction, before the allowance is checked. It may throw to refuse. */
   onReserve?: (tx: Transaction, leaseExpiresAt: Date) => Promise<void>;
   /** Runs while no database connection is held. */
@@ -43,6 +47,13 @@ type JobOutcome =
 
 function matchUse({ userId, key }: LeasedJob) {
   return and(eq(allowanceUses.userId, userId), eq(allowanceUses.key, key));
+}
+
+/** A deleted UUID cannot be written again, so its result would be charged and never stored. */
+async function assertRecordNotDeleted(tx: Transaction, { userId, recordKind, key }: LeasedJob) {
+  if (recordKind && (await isRecordDeleted(tx, userId, recordKind, key))) {
+    throw new ApiError('not_found', 'This has been deleted, and it has cost you nothing.');
+  }
 }
 
 async function reserveUse(
@@ -65,6 +76,7 @@ async function reserveUse(
     if (status === 'no_subject') return { status, reason: retakeReason ?? undefined };
   }
 
+  await assertRecordNotDeleted(tx, job);
   await job.onReserve?.(tx, new Date(Date.now() + LEASE_MS));
   const lease = {
     bucket: await getAvailableBucket(tx, userId, date, claim),
@@ -92,6 +104,7 @@ function settleUse(
       .where(and(matchUse(job), eq(allowanceUses.attempt, attempt), isLeased));
     // After the lease, the allowance may have gone to another request, so the result is dropped.
     if (rowCount === 0) return { status: 'failed' };
+    if (status === 'done') await assertRecordNotDeleted(tx, job);
     await save?.(tx);
     return status === 'no_subject' ? { status, reason } : { status };
   });

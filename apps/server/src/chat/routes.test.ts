@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { chatMessageSchema, type ChatResponse } from '@fsf/contract/chat';
 import { createTemplateEngine } from '@fsf/dev-server/template-engine/index';
 import { describe, expect, test, vi } from 'vitest';
+import { createBarrier } from '../../test/barrier';
+import { createDeviceRows } from '../../test/populate-account';
 import { CHAT_REQUEST, createKeyHeader } from '../../test/sample-data';
 import { startSuiteServer } from '../../test/suite-server';
 import type { TestSeeker } from '../../test/test-server';
@@ -21,6 +24,10 @@ async function spendFreeMessages(seeker: TestSeeker) {
 
 async function getFreeMessageCount(seeker: TestSeeker) {
   return (await seeker.getEntitlements()).freeRemaining.chat;
+}
+
+function deleteMessage(seeker: TestSeeker, headers: ReturnType<typeof createKeyHeader>) {
+  return seeker.pushRows([{ kind: 'chatMessage', id: headers['idempotency-key'], data: null }]);
 }
 
 async function pullMessages(seeker: TestSeeker) {
@@ -68,6 +75,62 @@ describe('messages', () => {
 
     expect(await pullMessages(seeker)).toMatchObject([{ status: 'sent' }, { role: 'master' }]);
     expect(await getFreeMessageCount(seeker)).toBe(4);
+  });
+
+  test('resending a message that another device has deleted costs nothing', async () => {
+    const seeker = await createSeeker();
+    const headers = createKeyHeader();
+    await deleteMessage(seeker, headers);
+
+    expect((await sendMessage(seeker, undefined, headers)).status).toBe(404);
+    expect(await getFreeMessageCount(seeker)).toBe(5);
+  });
+
+  test('a message deleted while it is answered costs nothing and leaves no reply', async () => {
+    const barrier = createBarrier();
+    vi.spyOn(engine, 'chat').mockImplementation(() => barrier.waitForRelease().then(() => 'East.'));
+    const seeker = await createSeeker();
+    const headers = createKeyHeader();
+    const response = sendMessage(seeker, undefined, headers);
+    await barrier.reached;
+
+    await deleteMessage(seeker, headers);
+    barrier.release();
+    await response;
+
+    expect(await getFreeMessageCount(seeker)).toBe(5);
+    expect(await pullMessages(seeker)).toEqual([]);
+  });
+
+  test.each(['Another question', CRISIS_TEXT])(
+    'a reused key does not replace an exchange with %j',
+    async (text) => {
+      const seeker = await createSeeker();
+      const headers = createKeyHeader();
+      await sendMessage(seeker, undefined, headers);
+
+      expect((await sendMessage(seeker, text, headers)).status).toBe(409);
+      expect(await pullMessages(seeker)).toMatchObject([CHAT_REQUEST, { role: 'master' }]);
+    },
+  );
+
+  test('the dates allow for a housemate who was saved before 500 other people', async () => {
+    const seeker = await createSeeker();
+    const rows = createDeviceRows('Mei');
+    const housemate = rows.find(({ kind }) => kind === 'person');
+    const plan = rows.find(({ kind }) => kind === 'floorPlan');
+    const residentIds = ['profile', housemate.id];
+    await seeker.pushRows([housemate, { ...plan, data: { ...plan.data, residentIds } }]);
+    for (let batch = 0; batch < 5; batch += 1) {
+      await seeker.pushRows(
+        Array.from({ length: 100 }, () => ({ ...housemate, id: randomUUID() })),
+      );
+    }
+    const chat = vi.spyOn(engine, 'chat');
+
+    await sendMessage(seeker);
+
+    expect(chat.mock.lastCall?.[1].dates.participantCount).toBe(2);
   });
 
   test.each([' \n', 'a'.repeat(1001), 'a\0b'])(

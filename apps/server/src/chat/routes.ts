@@ -28,6 +28,8 @@ const HISTORY_TURN_COUNT = 12;
 /** Uses no engine, so it needs no allowance, consent, profile or valid local date. */
 function answerCrisis({ db }: ChatDependencies, question: Question): Promise<void> {
   return runAccountTransaction(db, question.userId, async (tx) => {
+    const stored = await findRecord(tx, question.userId, 'chatMessage', question.id);
+    if (stored && stored.text !== question.text) throw new ApiError('idempotency_conflict');
     const profile = await findRecord(tx, question.userId, 'profile', PROFILE_ID);
     await saveExchange(tx, question, { text: writeCrisisReply(profile?.country), isCrisis: true });
   });
@@ -60,6 +62,7 @@ async function answerQuestion(dependencies: ChatDependencies, question: Question
     date,
     claim: { kind: 'chat' },
     key: question.id,
+    recordKind: 'chatMessage',
     request: question.text,
     onReserve: (tx) => assertAiConsent(tx, question.userId, engine.providerName),
     async generate() {

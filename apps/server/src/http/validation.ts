@@ -3,10 +3,12 @@ import type * as z from 'zod';
 import { ApiError } from './api-error';
 
 /** Applies only where the schema has no message of its own. */
-const describeIssue: z.core.$ZodErrorMap = ({ path }) =>
-  path?.length
-    ? `“${path.join('.')}” is missing or not valid.`
+const describeIssue: z.core.$ZodErrorMap = (issue) => {
+  if (issue.code === 'unrecognized_keys') return `“${issue.keys[0]}” isn’t a known field.`;
+  return issue.path?.length
+    ? `“${issue.path.join('.')}” is missing or not valid.`
     : 'That isn’t in the expected form.';
+};
 
 /** Parses `input`, and describes the first issue in words that can be shown to the seeker. */
 export function parseInput<Output>(

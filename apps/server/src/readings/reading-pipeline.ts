@@ -1,7 +1,7 @@
-import type { Reading, ReadingResponse } from '@fsf/contract/readings';
+import type { ReadingResponse } from '@fsf/contract/readings';
 import type { ReadingBase, Section } from '@fsf/contract/sections';
 import { runLeasedJob } from '../allowances/leased-job';
-import type { Queryable, Transaction } from '../db/database';
+import type { Transaction } from '../db/database';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { assertAiConsent } from '../privacy/consents';
@@ -16,16 +16,6 @@ export function createDoneResponse(
 ): DoneResponse {
   const resultText = sections.map((section) => section.text).join('\n\n');
   return { status: 'done', resultText, sections, record };
-}
-
-async function getStoredReading(
-  db: Queryable,
-  userId: string,
-  readingId: string,
-): Promise<Reading> {
-  const reading = await findRecord(db, userId, 'reading', readingId);
-  if (!reading) throw new ApiError('not_found', 'This reading has been deleted.');
-  return reading;
 }
 
 /** Checks consent and allowance, generates the reading of `plan`, and keeps its record current. */
@@ -61,6 +51,7 @@ export async function runReadingPlan(
     date,
     claim: plan.claim,
     key: readingId,
+    recordKind: 'reading',
     // A retry from History is rebuilt from the draft, which may hold cards that the server drew.
     request: draft ?? request,
     async onReserve(tx, leaseExpiresAt) {
@@ -69,8 +60,6 @@ export async function runReadingPlan(
       if (!draft) return;
       const pendingUntil = leaseExpiresAt.toISOString();
       await writeReading(tx, draft, { status: 'pending', sections: [], pendingUntil });
-      // The retry of a deleted reading could be charged but not stored, so it is refused here.
-      await getStoredReading(tx, userId, readingId);
     },
     async generate() {
       const result = await plan.generate();
@@ -82,6 +71,7 @@ export async function runReadingPlan(
   });
   if (outcome.status !== 'done') return outcome;
 
-  const data = await getStoredReading(db, userId, readingId);
+  const data = await findRecord(db, userId, 'reading', readingId);
+  if (!data) throw new ApiError('not_found', 'This reading has been deleted.');
   return createDoneResponse(data.sections, { ...recordKey, data });
 }

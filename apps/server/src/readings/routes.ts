@@ -6,7 +6,6 @@ import {
 import { deriveChart } from '@fsf/metaphysics';
 import type { App, Dependencies } from '../dependencies';
 import { generationHeadersSchema, getIdempotencyKey, getLocalDate } from '../http/request-headers';
-import { deleteExpiredImages } from '../images/cleanup';
 import { getProfile } from '../records/record-store';
 import { planChatSummary } from './kinds/chat-summary';
 import { prepareDailyReading } from './kinds/daily';
@@ -55,9 +54,7 @@ export function registerReadingRoutes(app: App, dependencies: Dependencies): voi
       const readingId = getIdempotencyKey(request);
       const context = { userId, readingId, date, profile, chart: deriveChart(profile) };
       const plan = planReading(dependencies, context, body);
-      const response = await runReadingPlan(dependencies, context, body, plan);
-      if (response.status === 'no_subject') await deleteExpiredImages(dependencies, userId);
-      return response;
+      return runReadingPlan(dependencies, context, body, plan);
     },
   );
 }

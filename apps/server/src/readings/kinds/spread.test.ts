@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_UNCHARGED_ATTEMPTS } from '@fsf/contract/limits';
 import type { ReadingOfKind } from '@fsf/contract/readings';
 import { getSpread } from '@fsf/lore/spreads';
+import { eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { pauseEngine, expireLeases } from '../../../test/generation-faults';
 import { createKeyHeader, SPREAD_REQUEST } from '../../../test/sample-data';
 import { startSuiteServer } from '../../../test/suite-server';
+import { allowanceUses } from '../../db/schema';
 
 const { db, services, createSeeker } = await startSuiteServer();
 
@@ -123,16 +126,46 @@ test('a failed reading that was deleted is not generated again', async () => {
   expect(generate).not.toHaveBeenCalled();
 });
 
+test('a question about self-harm gets crisis resources and reaches no engine', async () => {
+  const generate = vi.spyOn(services.engine, 'generate');
+  const seeker = await createBuyer();
+  const inputs = { question: 'Should I kill myself?' };
+
+  const { body } = await seeker.post('/reading', { ...SPREAD_REQUEST, inputs });
+
+  expect(body.message).toContain('findahelpline.com');
+  expect(generate).not.toHaveBeenCalled();
+});
+
+test('attempts that cost the seeker nothing are limited too', async () => {
+  vi.spyOn(services.engine, 'generate').mockRejectedValue(new Error('HTTP 529'));
+  const seeker = await createBuyer();
+  await seeker.requestReading(SPREAD_REQUEST);
+  await db
+    .update(allowanceUses)
+    .set({ attempt: MAX_UNCHARGED_ATTEMPTS - 1 })
+    .where(eq(allowanceUses.userId, seeker.userId));
+
+  expect((await seeker.requestReading(SPREAD_REQUEST)).body.status).toBe('failed');
+  expect((await seeker.requestReading(SPREAD_REQUEST)).status).toBe(429);
+});
+
+const { cardCount } = getSpread('career');
+
 test.each([
-  ['an unknown spread', { spreadId: 'unknown' }],
-  ['too few cards', { cardNumbers: [1] }],
+  ['an unknown spread', { spreadId: 'unknown' }, 'doesn’t exist'],
+  ['too few cards', { cardNumbers: [1] }, `has ${cardCount}`],
   [
     'a repeated card',
-    { cardNumbers: Array.from({ length: getSpread('career').cardCount }, () => 7) },
+    { cardNumbers: Array.from({ length: cardCount }, () => 7) },
+    'different card',
   ],
-  ['an unknown input', { inputs: { name: 'Mei' } }],
-])('a request with %s gets 400', async (_problem, fields) => {
+  ['an unknown input', { inputs: { name: 'Mei' } }, '“name” isn’t'],
+])('a request with %s gets 400 and the reason', async (_problem, fields, expectedText) => {
   const seeker = await createBuyer();
 
-  expect((await seeker.requestReading({ ...SPREAD_REQUEST, ...fields })).status).toBe(400);
+  const { status, body } = await seeker.post('/reading', { ...SPREAD_REQUEST, ...fields });
+
+  expect(status).toBe(400);
+  expect(body.message).toContain(expectedText);
 });

@@ -1,3 +1,4 @@
+import { mentionsSelfHarm, writeCrisisReply } from '@fsf/lore/care/self-harm';
 import { findSpread, getSpreadSections } from '@fsf/lore/spreads';
 import { drawCardNumbers } from '@fsf/metaphysics';
 import type { Dependencies } from '../../dependencies';
@@ -6,11 +7,14 @@ import type { ReadingContext, ReadingPlan, RequestOfKind } from '../reading-plan
 
 export function planSpreadReading(
   { engine }: Pick<Dependencies, 'engine'>,
-  { userId, readingId, date, chart }: ReadingContext,
+  { userId, readingId, date, profile, chart }: ReadingContext,
   request: RequestOfKind<'spread'>,
 ): ReadingPlan {
   const spread = findSpread(request.spreadId);
   if (!spread) throw new ApiError('invalid_request', 'That spread doesn’t exist.');
+  if (mentionsSelfHarm(request.inputs.question ?? '')) {
+    throw new ApiError('invalid_request', writeCrisisReply(profile.country));
+  }
 
   // Seeding the draw with the idempotency key gives a retry the same cards.
   const cardNumbers =
@@ -18,7 +22,7 @@ export function planSpreadReading(
   if (cardNumbers.length !== spread.cardCount || new Set(cardNumbers).size !== spread.cardCount) {
     throw new ApiError(
       'invalid_request',
-      'A spread needs one different card for each of its positions.',
+      `A spread needs a different card for each position, and this one has ${spread.cardCount}.`,
     );
   }
 
