@@ -16,7 +16,7 @@ const PERMISSION_REASONS = {
 };
 
 /** Reminders are local notifications, but expo-notifications always adds the push entitlement. */
-function withoutPushEntitlement(config) {
+function removePushEntitlement(config) {
   return withEntitlementsPlist(config, (entitlementsConfig) => {
     delete entitlementsConfig.modResults['aps-environment'];
     return entitlementsConfig;
@@ -63,7 +63,7 @@ function createAppConfig({ projectRoot, name, scheme, applicationId, plugins = [
     },
     plugins: [
       // Mods run in reverse order, so this must precede expo-notifications.
-      withoutPushEntitlement,
+      removePushEntitlement,
       'expo-router',
       [
         'expo-splash-screen',
