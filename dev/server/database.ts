@@ -2,6 +2,12 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 const INVALID_CATALOG_NAME = '3D000';
+const DUPLICATE_DATABASE = '42P04';
+const UNIQUE_VIOLATION = '23505';
+
+function hasSqlState(error: unknown, ...codes: string[]): boolean {
+  return error instanceof pg.DatabaseError && codes.includes(error.code ?? '');
+}
 
 /** `DATABASE_URL`, or a database on this machine that belongs to the current user. */
 export function getDatabaseUrl(): string {
@@ -29,11 +35,14 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   try {
     await runStatement(databaseUrl, 'select 1');
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError && error.code === INVALID_CATALOG_NAME)) throw error;
+    if (!hasSqlState(error, INVALID_CATALOG_NAME)) throw error;
     const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
     await runStatement(
       replaceDatabaseName(databaseUrl, 'postgres'),
       `create database ${pg.escapeIdentifier(name)}`,
-    );
+    ).catch((creationError: unknown) => {
+      // Another server may have started at the same moment.
+      if (!hasSqlState(creationError, DUPLICATE_DATABASE, UNIQUE_VIOLATION)) throw creationError;
+    });
   }
 }

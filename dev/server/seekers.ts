@@ -21,7 +21,15 @@ const DEFAULT_PROFILE = {
 
 const seekerOptionsSchema = profileSchema
   .omit({ createdAt: true })
-  .extend({ email: emailSchema, password: z.string(), consents: z.array(z.enum(CONSENT_KINDS)) })
+  .extend({
+    birthDate: profileSchema.shape.birthDate.refine(
+      (date) => date < '2100',
+      'The Kua formula ends in 2099.',
+    ),
+    email: emailSchema,
+    password: z.string(),
+    consents: z.array(z.enum(CONSENT_KINDS)),
+  })
   .partial();
 export type SeekerOptions = z.infer<typeof seekerOptionsSchema>;
 

@@ -1,8 +1,9 @@
 import { tmpdir } from 'node:os';
 import type { ChallengeResponse, SessionResponse } from '@fsf/contract/auth';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../../apps/server/test/api-client';
 import { createTestDatabase } from '../../apps/server/test/test-database';
+import { createDatabaseIfMissing } from './database';
 import type { ReadySeeker } from './seekers';
 import { startDevServer } from './start-dev-server';
 import { describeStartupError } from './startup-errors';
@@ -43,6 +44,22 @@ test('a ready seeker can sign in and buy a spread in the sandbox', async () => {
   });
 
   expect(body).toMatchObject({ entitlements: [{ productId: 'spread.career', active: true }] });
+});
+
+test('a seeker whose birth date has no chart is refused', async () => {
+  expect((await guest.post('/dev/seekers', { birthDate: '2200-01-01' })).status).toBe(400);
+});
+
+test('servers that start together all get their new database', async () => {
+  const missingDatabase = await createTestDatabase();
+  await missingDatabase.drop();
+  onTestFinished(() => missingDatabase.drop());
+
+  const results = await Promise.allSettled(
+    [1, 2].map(() => createDatabaseIfMissing(missingDatabase.url)),
+  );
+
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled']);
 });
 
 test('a taken port is explained in one sentence', async () => {
