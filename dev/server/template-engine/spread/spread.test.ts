@@ -62,12 +62,14 @@ test('two cards are compared by the elements of their lower trigrams', () => {
   );
 });
 
-test('the cards are related to the year element, a missing element and the Kua', () => {
-  const text = getSectionText('chart', { spreadId: 'love', cardNumbers: [2, 57, 5] });
-
-  expect(text).toContain('“Gentleness” is a Wood card, fuel for your Fire');
-  expect(text).toContain('no Earth of its own, and “Receiving” lends you some');
-  expect(text).toContain('“Waiting” make Water, the sign of your Kua 1');
+test.each([
+  ['the year element', '“Gentleness” is a Wood card, fuel for your Fire'],
+  ['a missing element', 'no Earth of its own, and “Receiving” lends you some'],
+  ['the Kua', '“Waiting” make Water, the sign of your Kua 1'],
+])('the cards are related to %s', (_subject, expectedText) => {
+  expect(getSectionText('chart', { spreadId: 'love', cardNumbers: [2, 57, 5] })).toContain(
+    expectedText,
+  );
 });
 
 test('a question is answered from the card that the seeker can act on', () => {
