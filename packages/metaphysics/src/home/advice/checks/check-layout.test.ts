@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { CHECK_CASES } from '../../../../test/layout-check-cases';
 import { analyzePlan, buildPlan } from '../../../../test/plans';
-import type { RoomSpec } from '../../editing';
+import { BED_SIZES, type RoomSpec } from '../../editing';
 import { checkLayout } from './check-layout';
 
 function listFailedChecks(rooms: RoomSpec[]): string[] {
@@ -22,6 +22,22 @@ describe.each(Object.entries(CHECK_CASES))('%s', (check, { failing, passing, bui
 
 test('a headboard under a window is not also reported as unsupported', () => {
   expect(listFailedChecks(CHECK_CASES.head_under_window.build(120))).toEqual(['head_under_window']);
+});
+
+test.each([
+  [400, true],
+  [401, false],
+])('a door %i cm from the foot of the bed is reported: %s', (distance, isReported) => {
+  const checks = listFailedChecks([
+    {
+      type: 'bedroom',
+      rect: [0, 0, 400, BED_SIZES.double.depth + distance],
+      openings: [['door', 'bottom', 100, 80]],
+      furniture: [['bed', 100, 0, 'top']],
+    },
+  ]);
+
+  expect(checks.includes('door_onto_bed')).toBe(isReported);
 });
 
 test('a wardrobe between the door and the bed blocks the door’s strip', () => {
