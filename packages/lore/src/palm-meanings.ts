@@ -52,6 +52,26 @@ export const COURSE_MEANINGS = {
   },
 };
 
+/** The three main lines read together, keyed by the courses of the heart, head and life lines. */
+export const HAND_PORTRAITS: Partial<Record<string, string>> = {
+  'straight level close':
+    'This is the one who is trusted with the spare key: sparing with words, right about the details, and easily taken for granted.',
+  'straight level wide':
+    'This is the one who books the tickets and carries the bags, and is surprised to be asked what they are feeling.',
+  'straight sloping close':
+    'Far more goes on inside than is ever said. The best ideas come at home and alone, and need coaxing out of the drawer.',
+  'straight sloping wide':
+    'Plans and places change often, and loyalties hardly ever. Those left waiting may need to be told so.',
+  'curved level close':
+    'This is a natural host, quick to care and sensible about it, who notices everyone’s needs a little before their own.',
+  'curved level wide':
+    'Friends are made everywhere and few promises are forgotten, which is why the diary is always too full.',
+  'curved sloping close':
+    'Moods are caught easily, from rooms as much as from people, so a calm home is a need and not a luxury.',
+  'curved sloping wide':
+    'Beginnings come easily, in love and in work alike. It helps to keep a friend who likes finishing things.',
+};
+
 export const LENGTH_NAMES = { short: 'short', medium: 'of middling length', long: 'long' };
 
 export const LENGTH_MEANINGS = {

@@ -37,6 +37,15 @@ test('an unmeasured line is called not clear', () => {
   expect(getSectionText('fate')).toContain('The fate line is not clear in this photo.');
 });
 
+test('three clear main lines are read together', () => {
+  const life = { length: 'long', course: 'close', endPalace: 'kan' } as const;
+  const hand = { ...HAND, traits: { ...HAND.traits, lines: { ...HAND.traits.lines, life } } };
+
+  const [overview] = composePalmSections(FIRE_TIGER, hand);
+
+  expect(overview?.text).toContain('This is a natural host');
+});
+
 test('the hand’s shape is related to the seeker’s year', () => {
   expect(getSectionText('shape')).toContain('Wood feeds your Fire year');
 });

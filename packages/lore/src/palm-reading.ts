@@ -10,6 +10,7 @@ import { addArticle, capitalize, ELEMENT_NAMES, formatList, formatYearSign } fro
 import { HAND_SHAPE_DESCRIPTIONS, PALACE_LORE, PALM_SECTIONS } from './palm';
 import {
   COURSE_MEANINGS,
+  HAND_PORTRAITS,
   HAND_SHAPE_MEANINGS,
   LENGTH_MEANINGS,
   LENGTH_NAMES,
@@ -46,6 +47,10 @@ function describeOverview(chart: DerivedChart, hand: MeasuredHand): string {
   const subject = hand.isOwnHand
     ? `You are ${addArticle(formatYearSign(chart))} with ${shape}`
     : `This is ${shape}`;
+  const { heart, head, life } = hand.traits.lines;
+  const portrait = HAND_PORTRAITS[[heart?.course, head?.course, life?.course].join(' ')];
+  if (portrait) return `${subject}. ${portrait}`;
+
   const lineNames = formatList(lines.map(({ line }) => line));
   const epithets = formatList(lines.map(({ epithet }) => addArticle(epithet)));
   return `${subject}. Its ${lineNames} lines speak of ${epithets}.`;

@@ -43,13 +43,13 @@ export function describeRoomPriority(priority: RoomPriority): {
       const location = priority.furnishing ? `where the ${priority.furnishing} stands` : 'here';
       return {
         title: `Quieten the ${formatSector(priority.sector)}`,
-        text: `Star ${priority.star}, the star of ${theme}, spends this year ${location}. ${cure}`,
+        text: `Star ${priority.star}, the star of ${theme}, is ${location} until 3 February. ${cure}`,
       };
     }
     case 'face_direction': {
       const { title, act } = FACING_ADVICE[priority.furnishing](formatSector(priority.direction));
-      const { name, keyword } = MANSION_LORE[priority.mansion];
-      return { title, text: `That is ${name}, your direction of ${keyword.toLowerCase()}. ${act}` };
+      const { name, meaning } = MANSION_LORE[priority.mansion];
+      return { title, text: `That is ${name}, your direction of ${meaning}. ${act}` };
     }
     case 'cover_at_night':
       return {

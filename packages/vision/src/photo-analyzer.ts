@@ -3,6 +3,8 @@ import type { Subject, Task, TaskResult } from './worker';
 
 /** At under a second a photo, a full queue drains well inside a reading's lease. */
 const QUEUED_TASKS_PER_WORKER = 6;
+/** Frees the slot of a task whose worker hangs or cannot start. Piscina then ends that worker. */
+const TASK_TIMEOUT_MS = 45_000;
 /** An idle worker exits after this long, which frees its 400 MB. */
 const IDLE_TIMEOUT_MS = 15 * 60_000;
 
@@ -47,7 +49,8 @@ export function createPhotoAnalyzer({
         throw new AnalyzerBusyError(`The pool already holds ${maxTaskCount} tasks`);
       taskCount++;
       try {
-        return (await pool.run({ subject, jpeg })) as TaskResult<TaskSubject>;
+        const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
+        return (await pool.run({ subject, jpeg }, { signal })) as TaskResult<TaskSubject>;
       } finally {
         taskCount--;
       }

@@ -39,24 +39,24 @@ test('a photo is stored without its metadata', async () => {
 
 test('only its owner can fetch a photo', async () => {
   const path = `/images/${await uploadPhoto(owner, roomJpeg)}`;
-  const stranger = await server.createSeeker();
+  const otherSeeker = await server.createSeeker();
 
-  expect((await stranger.get(path)).status).toBe(404);
+  expect((await otherSeeker.get(path)).status).toBe(404);
   expect((await server.guest.get(path)).status).toBe(401);
 });
 
 test('only its owner can have a photo read', async () => {
   const imageRef = await uploadPhoto(owner, roomJpeg);
-  const stranger = await server.createSeeker();
+  const otherSeeker = await server.createSeeker();
 
-  const response = await stranger.requestReading({
+  const response = await otherSeeker.requestReading({
     kind: 'room',
     imageRef,
     inputs: { roomType: 'bedroom' },
   });
 
   expect(response.status).toBe(404);
-  expect(await stranger.pullRecords('reading')).toEqual([]);
+  expect(await otherSeeker.pullRecords('reading')).toEqual([]);
 });
 
 test.each([

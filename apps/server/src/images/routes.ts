@@ -15,7 +15,7 @@ import { accounts, images } from '../db/schema';
 import type { App, Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { callService } from '../outside-service';
-import { eraseAgain } from '../privacy/account-deletion';
+import { repeatErasure } from '../privacy/account-deletion';
 import { unusedImageExpiry } from './cleanup';
 import { assertImageExists, readImage } from './image-access';
 import { normalizeJpeg } from './normalize-jpeg';
@@ -60,7 +60,7 @@ async function storeImage(
   ]);
 
   if ((await db.$count(accounts, eq(accounts.id, userId))) === 0) {
-    await eraseAgain(dependencies, userId);
+    await repeatErasure(dependencies, userId);
     throw new ApiError('account_deleted');
   }
   if (putResult.status === 'rejected') throw putResult.reason;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useWindowDimensions } from 'react-native';
 import { hasErrorCode } from '../../../data/api-error';
 import { useIsOnline } from '../../../data/network';
 import {
@@ -23,8 +24,8 @@ import { SubmissionStatus } from './submission-status';
 import { SubmitFooter } from './submit-footer';
 import { usePhotoPicker } from './use-photo-picker';
 
-/** The room form is longer, and both should fit under the photo without scrolling. */
-const PREVIEW_HEIGHTS = { palm: 400, room: 240 };
+/** Shares of the window's height that leave the form in view. The room's form is longer. */
+const PREVIEW_HEIGHT_RATIOS = { palm: 0.47, room: 0.28 };
 
 type Props = {
   kind: PhotoKind;
@@ -39,6 +40,7 @@ type Props = {
 export function CaptureScreen({ kind, title, guide, validateFields, children }: Props) {
   const { CropperHost } = useServices().device.photos;
   const isOnline = useIsOnline();
+  const { height: windowHeight } = useWindowDimensions();
   const picker = usePhotoPicker(kind === 'palm' ? 'Frame the whole hand' : 'Frame the room');
   const submission = usePhotoSubmission();
   const pick = picker.data;
@@ -59,8 +61,6 @@ export function CaptureScreen({ kind, title, guide, validateFields, children }: 
         },
         onError: (error) => {
           if (hasErrorCode(error, 'purchase_required')) router.push(`/paywall?allowance=${kind}`);
-          else if (!hasErrorCode(error, 'palm_consent_required', 'ai_consent_required'))
-            showToast('That didn’t go through. Your photo is still here.', 'error');
         },
       },
     );
@@ -82,7 +82,7 @@ export function CaptureScreen({ kind, title, guide, validateFields, children }: 
         header={<NavBar title={title} right={retakeButton} fallbackHref="/tools" />}
         footer={<SubmitFooter kind={kind} error={submission.error} onSubmit={submitForm} />}
       >
-        <PhotoPreview photo={pick.photo} maxHeight={PREVIEW_HEIGHTS[kind]} />
+        <PhotoPreview photo={pick.photo} maxHeight={windowHeight * PREVIEW_HEIGHT_RATIOS[kind]} />
         {children}
       </Screen>
     );

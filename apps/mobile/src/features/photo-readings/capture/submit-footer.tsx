@@ -13,6 +13,7 @@ type Props = {
 export function SubmitFooter({ kind, error, onSubmit }: Props) {
   const isOnline = useIsOnline();
   const hasFailed = error !== null && !hasErrorCode(error, 'purchase_required');
+  const needsConsent = hasErrorCode(error, 'palm_consent_required', 'ai_consent_required');
   return (
     <>
       {!isOnline && (
@@ -22,7 +23,13 @@ export function SubmitFooter({ kind, error, onSubmit }: Props) {
           text={`A ${kind} reading needs a connection. Your photo will wait here.`}
         />
       )}
-      {isOnline && hasFailed && <Notice kind="failed" text={getErrorMessage(error)} />}
+      {isOnline && hasFailed && (
+        <Notice
+          kind="failed"
+          title={needsConsent ? undefined : 'That didn’t go through'}
+          text={getErrorMessage(error)}
+        />
+      )}
       <Button label={hasFailed ? 'Retry' : 'Submit'} onPress={onSubmit} />
     </>
   );
