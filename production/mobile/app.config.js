@@ -14,7 +14,7 @@ if (env.EAS_BUILD) {
 }
 
 /** Expo applies expo-dev-client's plugin whenever any workspace has installed that package. */
-function withoutLocalNetworkAccess(config) {
+function removeLocalNetworkAccess(config) {
   return withInfoPlist(config, (plistConfig) => {
     delete plistConfig.modResults.NSLocalNetworkUsageDescription;
     delete plistConfig.modResults.NSBonjourServices;
@@ -23,7 +23,7 @@ function withoutLocalNetworkAccess(config) {
 }
 
 const plugins = [
-  withoutLocalNetworkAccess,
+  removeLocalNetworkAccess,
   'expo-apple-authentication',
   ['@sentry/react-native/expo', { organization: env.SENTRY_ORG, project: env.SENTRY_PROJECT }],
   [

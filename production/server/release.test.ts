@@ -27,7 +27,7 @@ afterAll(async () => {
   await release.close();
 });
 
-async function startOwnServer(protocol: 'anthropic' | 'openai') {
+async function startDedicatedServer(protocol: 'anthropic' | 'openai') {
   const server = await release.startServer(protocol);
   onTestFinished(server.stop);
   return server;
@@ -59,7 +59,7 @@ async function signUp(url: string) {
 test.each(['anthropic', 'openai'] as const)(
   'a seeker goes from sign-up to deletion with the %s protocol',
   async (protocol) => {
-    const seeker = await signUp((await startOwnServer(protocol)).url);
+    const seeker = await signUp((await startDedicatedServer(protocol)).url);
     const getStatus = async (request: object) => (await seeker.requestReading(request)).body.status;
     await seeker.grantConsent('ai');
     expect(await getStatus(DAILY_REQUEST)).toBe('done');
@@ -124,7 +124,7 @@ test('deleting an account revokes its Apple grant', async () => {
 });
 
 test('failed readings reach Sentry by kind, and no typed text reaches Sentry or the log', async () => {
-  const server = await startOwnServer('openai');
+  const server = await startDedicatedServer('openai');
   const seeker = await signUp(server.url);
   await seeker.grantConsent('ai');
   await seeker.buyCareerSpread();

@@ -16,7 +16,7 @@ export function openTestDatabase(filePath?: string): SqlDatabase {
 export function createTestDevice(overrides: Partial<Device> = {}): Device {
   const database = openTestDatabase();
   let storedSession: string | null = null;
-  const doNothing = async () => undefined;
+  const noop = async () => undefined;
 
   return {
     openDatabase: async () => database,
@@ -30,10 +30,10 @@ export function createTestDevice(overrides: Partial<Device> = {}): Device {
       pickPhoto: async () => ({ status: 'cancelled' }),
       readPhoto: async () => new ArrayBuffer(0),
       uploadPhoto: () => Promise.reject(new TypeError('Network request failed')),
-      deletePickedPhotos: doNothing,
-      cache: { getUri: doNothing, save: doNothing, retainOnly: doNothing },
+      deletePickedPhotos: noop,
+      cache: { getUri: noop, save: noop, retainOnly: noop },
     },
-    sharing: { shareTextFile: doNothing, shareViewImage: doNothing, sharePdf: doNothing },
+    sharing: { shareTextFile: noop, shareViewImage: noop, sharePdf: noop },
     ...overrides,
   };
 }

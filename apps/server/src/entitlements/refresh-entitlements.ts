@@ -4,7 +4,7 @@ import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../db/database';
 import { accounts, entitlements } from '../db/schema';
 import { callService } from '../outside-service';
-import { eraseAgain, type ErasureDependencies } from '../privacy/account-deletion';
+import { repeatErasure, type ErasureDependencies } from '../privacy/account-deletion';
 import type { StorePurchase } from '../services';
 
 export const PRODUCT_IDS: string[] = [
@@ -57,6 +57,6 @@ export async function refreshEntitlements(
     await runTransaction(db, (tx) => replaceEntitlements(tx, userId, purchases, account.readAt));
   } finally {
     // Reading a customer creates it, even if the account was deleted in the meantime.
-    if ((await findAccount()).length === 0) await eraseAgain(dependencies, userId);
+    if ((await findAccount()).length === 0) await repeatErasure(dependencies, userId);
   }
 }

@@ -15,9 +15,9 @@ export function registerRequestDrain(app: FastifyInstance): void {
     route.handler = function trackHandler(request, reply) {
       const result = handler.call(this, request, reply);
       if (result instanceof Promise) {
-        const untrack = () => runningHandlers.delete(result);
+        const untrackHandler = () => runningHandlers.delete(result);
         runningHandlers.add(result);
-        result.then(untrack, untrack);
+        result.then(untrackHandler, untrackHandler);
       }
       return result;
     };

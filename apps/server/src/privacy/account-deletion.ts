@@ -78,7 +78,10 @@ export async function deleteAccount(
 }
 
 /** For a request that wrote to an outside service while its account was being deleted. */
-export async function eraseAgain(dependencies: ErasureDependencies, userId: string): Promise<void> {
+export async function repeatErasure(
+  dependencies: ErasureDependencies,
+  userId: string,
+): Promise<void> {
   await attemptErasure(dependencies, await insertErasure(dependencies.db, userId, []));
 }
 

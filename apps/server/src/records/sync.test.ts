@@ -24,13 +24,13 @@ async function runSync(seeker: TestSeeker, request: Partial<SyncRequest> = {}) {
 
 describe('pulling', () => {
   test('a change reaches the account’s other devices and no other account', async () => {
-    const [owner, stranger] = await Promise.all([createSeeker(), createSeeker()]);
+    const [owner, otherSeeker] = await Promise.all([createSeeker(), createSeeker()]);
     const home = createHomeRow('Flat 🏡');
 
     await owner.pushRows([home]);
 
     expect((await runSync(owner)).rows).toEqual([home]);
-    expect((await runSync(stranger)).rows).toEqual([]);
+    expect((await runSync(otherSeeker)).rows).toEqual([]);
   });
 
   test('a cursor skips no row while other devices write concurrently', async () => {

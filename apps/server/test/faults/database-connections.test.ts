@@ -49,10 +49,10 @@ test('connections dropped under load lose no edit and charge no message twice', 
       await retryRequest(userId, () => post('/chat', CHAT_REQUEST, headers));
     }
   });
-  async function dropRepeatedly() {
+  async function dropConnectionsRepeatedly() {
     for (let round = 0; round < 15; round += 1) await setTimeout(40).then(dropConnections);
   }
-  await Promise.all([...clients, dropRepeatedly()]);
+  await Promise.all([...clients, dropConnectionsRepeatedly()]);
 
   expect([...errorCodes]).toEqual(['service_unavailable']);
   await expect.poll(async () => (await guest.get('/health')).status, POLLING).toBe(200);

@@ -33,7 +33,7 @@ const countEngineCalls = () => firstProcess.calls.length + secondProcess.calls.l
 
 describe('two processes on one database', () => {
   /** Sends 50 requests at once, alternating between the processes, and counts their statuses. */
-  async function postFifty(
+  async function sendConcurrentRequests(
     { token }: TestSeeker,
     path: string,
     body: object,
@@ -54,7 +54,7 @@ describe('two processes on one database', () => {
   }
 
   test('grant exactly 5 of 50 simultaneous messages', async () => {
-    expect(await postFifty(await createSeeker(), '/chat', CHAT_REQUEST)).toEqual({
+    expect(await sendConcurrentRequests(await createSeeker(), '/chat', CHAT_REQUEST)).toEqual({
       200: 5,
       402: 45,
     });
@@ -69,7 +69,7 @@ describe('two processes on one database', () => {
     const headers = createKeyHeader();
     const callCountBefore = countEngineCalls();
 
-    await postFifty(seeker, path, body, () => headers);
+    await sendConcurrentRequests(seeker, path, body, () => headers);
 
     expect(countEngineCalls() - callCountBefore).toBe(1);
   });
@@ -77,16 +77,21 @@ describe('two processes on one database', () => {
   test('grant each current Local-Date its own allowance, and other dates none', async () => {
     const utcOffsets = [-12, 14, -72, 72, 240];
 
-    const statusCounts = await postFifty(await createSeeker(), '/chat', CHAT_REQUEST, (index) => ({
-      'local-date': getDateAtUtcOffset(getCyclicItem(utcOffsets, index)),
-    }));
+    const statusCounts = await sendConcurrentRequests(
+      await createSeeker(),
+      '/chat',
+      CHAT_REQUEST,
+      (index) => ({
+        'local-date': getDateAtUtcOffset(getCyclicItem(utcOffsets, index)),
+      }),
+    );
 
     expect(statusCounts).toEqual({ 200: 10, 402: 10, 400: 30 });
   });
 });
 
 describe('a process killed with SIGKILL', async () => {
-  const [chatter, reader, uploader, editor, leaver] = await Promise.all([
+  const [chattingSeeker, reader, uploader, editor, deletingSeeker] = await Promise.all([
     createSeeker(),
     createSeeker(),
     createSeeker(),
@@ -103,8 +108,8 @@ describe('a process killed with SIGKILL', async () => {
 
   beforeAll(async () => {
     await reader.buyProduct('spread.career');
-    await leaver.buyProduct('subscription');
-    await leaver.uploadImage(await drawChair());
+    await deletingSeeker.buyProduct('subscription');
+    await deletingSeeker.uploadImage(await drawChair());
     const connectClient = ({ token }: TestSeeker) => createApiClient(firstProcess.url, token);
     // An uncommitted device row stops the sync between writing its records and committing.
     const lockHolder = await db.$client.connect();
@@ -113,11 +118,11 @@ describe('a process killed with SIGKILL', async () => {
     firstProcess.pauseCalls();
 
     const requests = Promise.allSettled([
-      connectClient(chatter).post('/chat', CHAT_REQUEST),
+      connectClient(chattingSeeker).post('/chat', CHAT_REQUEST),
       connectClient(reader).requestReading(SPREAD_REQUEST, headers),
       connectClient(uploader).uploadImage(await drawChair()),
       connectClient(editor).post('/sync', syncRequest),
-      connectClient(leaver).request('DELETE', '/account'),
+      connectClient(deletingSeeker).request('DELETE', '/account'),
     ]);
     await vi.waitUntil(async () => {
       const { rowCount } = await db.$client.query(
@@ -130,14 +135,14 @@ describe('a process killed with SIGKILL', async () => {
     lockHolder.release(true);
     await requests;
     expect(
-      await findStoredTraces(server, [`${uploader.userId}/`, `${leaver.userId}/`]),
+      await findStoredTraces(server, [`${uploader.userId}/`, `${deletingSeeker.userId}/`]),
     ).toHaveLength(2);
   });
 
   test('during a message costs the seeker nothing', async () => {
-    await expireLeases(db, chatter.userId);
+    await expireLeases(db, chattingSeeker.userId);
 
-    expect((await chatter.getEntitlements()).freeRemaining.chat).toBe(5);
+    expect((await chattingSeeker.getEntitlements()).freeRemaining.chat).toBe(5);
   });
 
   test('during a reading leaves it to be retried under its key', async () => {
@@ -162,7 +167,7 @@ describe('a process killed with SIGKILL', async () => {
   test('during a deletion leaves it for another process to finish', async () => {
     await startReplacement();
 
-    await expect.poll(() => findStoredTraces(server, [leaver.userId]), POLLING).toEqual([]);
+    await expect.poll(() => findStoredTraces(server, [deletingSeeker.userId]), POLLING).toEqual([]);
   });
 
   test('during a sync commits none of it, and the retry is applied', async () => {
@@ -175,15 +180,15 @@ describe('a process killed with SIGKILL', async () => {
 });
 
 test('on SIGTERM a process finishes its readings, even one whose client has left', async () => {
-  const [waiting, departed] = await Promise.all([createSeeker(), createSeeker()]);
-  await departed.buyProduct('spread.career');
+  const [waiting, disconnected] = await Promise.all([createSeeker(), createSeeker()]);
+  await disconnected.buyProduct('spread.career');
   const connection = new AbortController();
   secondProcess.pauseCalls();
   const response = createApiClient(secondProcess.url, waiting.token).post('/chat', CHAT_REQUEST);
   await vi.waitUntil(() => secondProcess.calls.length === 1, POLLING);
   const abandoned = createApiClient(
     secondProcess.url,
-    departed.token,
+    disconnected.token,
     connection.signal,
   ).requestReading(SPREAD_REQUEST);
   await vi.waitUntil(() => secondProcess.calls.length === 2, POLLING);
@@ -202,5 +207,5 @@ test('on SIGTERM a process finishes its readings, even one whose client has left
   secondProcess.resumeOldestCall();
 
   expect(await exitCode).toBe(0);
-  expect(await departed.pullRecords('reading')).toMatchObject([{ data: { status: 'done' } }]);
+  expect(await disconnected.pullRecords('reading')).toMatchObject([{ data: { status: 'done' } }]);
 });

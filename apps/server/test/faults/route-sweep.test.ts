@@ -158,13 +158,13 @@ test.each(routes.filter((route) => route.security))(
       exportedAt: undefined,
     });
     const expectedOwnerData = await exportOwnerData();
-    const stranger = await createSubscriber();
+    const otherSeeker = await createSubscriber();
 
     for (const body of BODIES[name] ?? [undefined]) {
       const text =
         body && JSON.stringify({ ...body, userId: owner.userId }).replace('DEVICE', randomUUID());
       const usesOwnerImage = `${path} ${text}`.includes(imageId);
-      const response = await stranger.request(
+      const response = await otherSeeker.request(
         method,
         path,
         text,
