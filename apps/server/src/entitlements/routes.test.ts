@@ -60,6 +60,13 @@ describe('entitlements', () => {
     expect(responses.map(({ body }) => body.status)).toEqual(SPREAD_IDS.map(() => 'done'));
   });
 
+  test('another account’s subscription unlocks nothing', async () => {
+    const [subscriber, seeker] = await Promise.all([createSeeker(), createSeeker()]);
+    await subscriber.buyProduct('subscription');
+
+    expect((await seeker.requestReading(SPREAD_REQUEST)).status).toBe(402);
+  });
+
   test('an expired subscription is inactive and unlocks nothing', async () => {
     const seeker = await createSeeker();
     await seeker.buyProduct('subscription', new Date('2020-01-01'));
