@@ -1,21 +1,21 @@
 import { useEffect } from 'react';
-import { proxy, useSnapshot } from 'valtio';
+import { proxy, ref, useSnapshot } from 'valtio';
 
 import type { CropArea } from '../encode-jpeg';
 import { Cropper, type CropperProps } from './cropper';
 
-const state = proxy<{ cropperProps?: CropperProps }>({});
+const state = proxy<{ cropperProps?: ReturnType<typeof ref<CropperProps>> }>({});
 
 /** Opens the cropper in the mounted `CropperHost`. Resolves to undefined if it is cancelled. */
 export function requestCrop(props: Omit<CropperProps, 'onFinish'>): Promise<CropArea | undefined> {
   return new Promise((resolve) => {
-    state.cropperProps = {
+    state.cropperProps = ref<CropperProps>({
       ...props,
       onFinish(area) {
         state.cropperProps = undefined;
         resolve(area);
       },
-    };
+    });
   });
 }
 
