@@ -1,10 +1,9 @@
 import { createHash } from 'node:crypto';
+import type { PhotoKind } from '@fsf/contract/images';
 import type { ReadingOfKind } from '@fsf/contract/readings';
 import { createPhotoAnalyzer, type PhotoAnalyzer } from '@fsf/vision/photo-analyzer';
 import { assert } from 'vitest';
 import type { TestSeeker } from './test-server';
-
-type PhotoKind = 'palm' | 'room';
 
 /** The real pool, which analyzes each distinct photo once. */
 export function createMemoizedAnalyzer(): PhotoAnalyzer {

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+export type PhotoKind = 'palm' | 'room';
+
 /** The multipart field of `POST /images`. */
 export const IMAGE_FIELD_NAME = 'file';
 export const MAX_IMAGE_BYTES = 4 * 1024 * 1024;

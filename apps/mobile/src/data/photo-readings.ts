@@ -1,3 +1,4 @@
+import type { PhotoKind } from '@fsf/contract/images';
 import type { PalmInputs } from '@fsf/contract/palm';
 import type { RoomInputs } from '@fsf/contract/room';
 import { useMutation } from '@tanstack/react-query';
@@ -13,7 +14,6 @@ import { useRequestReading } from './readings';
 
 export type PhotoSubject =
   { kind: 'palm'; inputs: PalmInputs } | { kind: 'room'; inputs: RoomInputs };
-export type PhotoKind = PhotoSubject['kind'];
 
 export type SubmissionProgress = { stage: 'uploading'; fraction: number } | { stage: 'reading' };
 

@@ -1,5 +1,5 @@
 import type { ChatContext } from '@fsf/contract/chat';
-import { retakeReasonSchema } from '@fsf/contract/images';
+import { retakeReasonSchema, type PhotoKind } from '@fsf/contract/images';
 import { GENERATION_TIMEOUT_MS, TEXT_LIMITS } from '@fsf/contract/limits';
 import { sectionSchema, type Section } from '@fsf/contract/sections';
 import { createTextSchema } from '@fsf/contract/text';
@@ -16,8 +16,6 @@ import type {
   ReadingEngine,
 } from '../services';
 import { runWithTimeout } from '../timeout';
-
-type PhotoKind = 'palm' | 'room';
 
 /** An engine whose output is valid and on time. Every failure is the `generation_failed` error. */
 export interface GuardedEngine {

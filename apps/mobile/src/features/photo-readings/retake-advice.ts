@@ -1,6 +1,4 @@
-import type { RetakeReason } from '@fsf/contract/images';
-
-import type { PhotoKind } from '../../data/photo-readings';
+import type { PhotoKind, RetakeReason } from '@fsf/contract/images';
 
 const ADVICE: Record<RetakeReason | PhotoKind, string> = {
   palm: 'Show one open hand, from the wrist to the fingertips.',

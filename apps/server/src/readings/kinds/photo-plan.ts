@@ -1,3 +1,4 @@
+import type { PhotoKind } from '@fsf/contract/images';
 import type { ReadingOfKind } from '@fsf/contract/readings';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
@@ -10,7 +11,6 @@ import { writeRecords } from '../../records/record-store';
 import { AnalyzerBusyError } from '@fsf/vision/photo-analyzer';
 import type { ReadingContext, ReadingPlan, ReadingResult, RequestOfKind } from '../reading-plan';
 
-type PhotoKind = 'palm' | 'room';
 type PhotoDependencies = Pick<Dependencies, 'db' | 'imageStore' | 'settings'>;
 
 type FinishedReading<Kind extends PhotoKind> = Required<

@@ -1,14 +1,11 @@
+import type { PhotoKind } from '@fsf/contract/images';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useWindowDimensions } from 'react-native';
 import { hasErrorCode } from '../../../data/api-error';
 import { useIsOnline } from '../../../data/network';
-import {
-  usePhotoSubmission,
-  type PhotoKind,
-  type PhotoSubject,
-} from '../../../data/photo-readings';
+import { usePhotoSubmission, type PhotoSubject } from '../../../data/photo-readings';
 import type { PhotoSource } from '../../../device/photos';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/button';

@@ -1,7 +1,7 @@
 import { SUBSCRIPTION_PRODUCT_ID } from '@fsf/contract/entitlements';
 
+import type { PhotoKind } from '@fsf/contract/images';
 import { useEntitlements } from '../../../data/entitlements';
-import type { PhotoKind } from '../../../data/photo-readings';
 import type { PhotoSource } from '../../../device/photos';
 import { Button } from '../../../ui/button';
 import { CameraIcon, ImageIcon } from '../../../ui/icons';

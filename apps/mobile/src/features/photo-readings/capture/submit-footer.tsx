@@ -1,6 +1,6 @@
+import type { PhotoKind } from '@fsf/contract/images';
 import { getErrorMessage, hasErrorCode } from '../../../data/api-error';
 import { useIsOnline } from '../../../data/network';
-import type { PhotoKind } from '../../../data/photo-readings';
 import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 

@@ -1,10 +1,10 @@
+import type { PhotoKind } from '@fsf/contract/images';
 import type { ReadingOfKind } from '@fsf/contract/readings';
 import { formatDay } from '@fsf/lore/dates';
 import type { ReactNode } from 'react';
 
 import { getLocalDate } from '../../../data/local-date';
 import { usePhotoUri } from '../../../data/photo-cache';
-import type { PhotoKind } from '../../../data/photo-readings';
 import { useReport } from '../../../data/reports';
 import { NavBar } from '../../../ui/nav-bar';
 import { Notice } from '../../../ui/notice';

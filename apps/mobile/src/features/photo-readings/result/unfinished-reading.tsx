@@ -1,8 +1,9 @@
+import type { PhotoKind } from '@fsf/contract/images';
 import type { ReadingOfKind } from '@fsf/contract/readings';
 import { router } from 'expo-router';
 
 import { getErrorMessage, hasErrorCode } from '../../../data/api-error';
-import { useStoredPhotoRequest, type PhotoKind } from '../../../data/photo-readings';
+import { useStoredPhotoRequest } from '../../../data/photo-readings';
 import { useReadingStatus } from '../../../data/readings';
 import { EmptyState } from '../../../ui/empty-state';
 import { CameraIcon } from '../../../ui/icons';
