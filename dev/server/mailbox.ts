@@ -15,7 +15,7 @@ interface ReceivedMessage extends MailMessage {
   receivedAt: string;
 }
 
-export interface Mailbox {
+interface Mailbox {
   smtpUrl: string;
   /** Newest first. */
   listMessages(recipient?: string): ReceivedMessage[];

@@ -12,7 +12,7 @@ import * as z from 'zod';
 
 const SUBSCRIPTION_PERIOD_MS = 30 * 86_400_000;
 
-export interface SandboxStore extends StoreService {
+interface SandboxStore extends StoreService {
   /** A subscription lasts 30 days and a spread for good, unless `expiresAt` is given. */
   recordPurchase(userId: string, productId: string, expiresAt?: Date): Promise<void>;
   refundPurchase(userId: string, productId: string): Promise<void>;

@@ -81,4 +81,3 @@ export const challengeResponseSchema = z.object({ challengeId: z.uuid(), email: 
 export type ChallengeResponse = z.infer<typeof challengeResponseSchema>;
 
 export const idTokenResponseSchema = z.union([sessionResponseSchema, challengeResponseSchema]);
-export type IdTokenResponse = z.infer<typeof idTokenResponseSchema>;

@@ -7,4 +7,3 @@ export const configResponseSchema = z.object({
   /** The outside AI provider that writes readings. When null, no `ai` consent is needed. */
   aiProviderName: z.string().nullable(),
 });
-export type ConfigResponse = z.infer<typeof configResponseSchema>;

@@ -29,4 +29,3 @@ export const photoPointSchema = z.object({ x: z.number(), y: z.number() });
 export type PhotoPoint = z.infer<typeof photoPointSchema>;
 
 export const photoBoxSchema = photoPointSchema.extend({ width: z.number(), height: z.number() });
-export type PhotoBox = z.infer<typeof photoBoxSchema>;

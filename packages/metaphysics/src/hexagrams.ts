@@ -27,7 +27,7 @@ export const TRIGRAM_FACTS: Record<Trigram, TrigramFacts> = {
   kun: { lines: [0, 0, 0], element: 'earth', direction: 'SW' },
 };
 
-export interface HexagramFigure {
+interface HexagramFigure {
   /** 1 to 64, in King Wen order. */
   number: number;
   upper: Trigram;

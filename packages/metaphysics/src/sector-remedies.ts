@@ -11,7 +11,7 @@ export type SectorRemedy =
   | { rule: 'avoidDirection' | 'useDirection'; mansion: Mansion }
   | { rule: ElementRule; element: Element };
 
-export interface SectorRemedies {
+interface SectorRemedies {
   sector: Sector;
   star: Star;
   cures: SectorRemedy[];

@@ -7,7 +7,7 @@ interface OutputSchema {
 }
 
 /** The members of either protocol's request body that the tests read. */
-export interface ModelRequest {
+interface ModelRequest {
   max_tokens: number;
   system?: { text: string }[];
   messages: { role: string; content: string | { type: string; text?: string }[] }[];

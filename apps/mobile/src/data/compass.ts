@@ -7,7 +7,7 @@ import { useServices } from '../services';
 // Android reports no error on a device without a magnetometer; it only never sends a heading.
 const FIRST_HEADING_TIMEOUT_MS = 5000;
 
-export type CompassState =
+type CompassState =
   | { status: 'unsupported' | 'idle' | 'starting' | 'denied' | 'failed' }
   | ({ status: 'active' } & Heading);
 

@@ -16,7 +16,7 @@ const LEASE_MS = GENERATION_TIMEOUT_MS + 15_000;
 type TransactionStep = (tx: Transaction) => Promise<void>;
 
 /** Only `done` is charged. `save` commits together with the status, or not at all. */
-export interface Settlement {
+interface Settlement {
   status: 'done' | 'no_subject' | 'failed';
   reason?: RetakeReason;
   save?: TransactionStep;

@@ -21,7 +21,7 @@ const VISIBLE_DEPTH = 1.6;
 /** Needed where a line may be absent, so that a minor wrinkle is not reported in its place. */
 const DISTINCT_DEPTH = 3;
 
-export interface PalmMeasurements {
+interface PalmMeasurements {
   side: 'left' | 'right';
   shape: HandShape;
   lineTraits: LineTraits;
@@ -33,7 +33,7 @@ export interface PalmMeasurements {
   };
 }
 
-export type PalmAnalysis =
+type PalmAnalysis =
   | ({ status: 'measured' } & PalmMeasurements)
   | { status: 'no_subject'; reason?: QualityFault | PoseFault | 'lines_unclear' };
 

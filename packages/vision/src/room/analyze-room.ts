@@ -51,7 +51,7 @@ interface RoomMeasurements {
   clutter: Clutter;
 }
 
-export type RoomAnalysis =
+type RoomAnalysis =
   | { status: 'measured'; contents: RoomMeasurements }
   | { status: 'no_subject'; reason?: QualityFault };
 
