@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import type { App } from '@fsf/server/dependencies';
 import type { MailMessage } from '@fsf/server/services';
+import escapeHtml from 'escape-html';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import * as z from 'zod';
@@ -54,10 +55,6 @@ export async function startMailbox(): Promise<Mailbox> {
       messages.filter(({ to }) => recipient === undefined || to === recipient),
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
-}
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 function renderMailboxPage(messages: ReceivedMessage[]): string {
