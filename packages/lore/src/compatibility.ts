@@ -4,6 +4,8 @@ import { ANIMAL_LORE } from './animals';
 import type { Explanation, ExplanationPoint } from './explanation';
 import { ANIMAL_NAMES, ELEMENT_NAMES } from './names';
 
+const NEUTRAL_SCORE = 50;
+
 export const ZODIAC_RELATION_NAMES: Record<Compatibility['zodiac']['relation'], string> = {
   sixHarmony: 'Six harmony',
   trine: 'Trine',
@@ -47,6 +49,10 @@ export function ratePoints(points: number): Rating {
   return points > 0 ? 'good' : 'caution';
 }
 
+export function rateScore(score: number): Rating {
+  return ratePoints(score - NEUTRAL_SCORE);
+}
+
 /** "+25", "−15" or "0". */
 export function formatPoints(points: number): string {
   return points > 0 ? `+${points}` : String(points).replace('-', '−');
@@ -54,8 +60,8 @@ export function formatPoints(points: number): string {
 
 export function describeScore({ score }: Compatibility): string {
   if (score >= 75) return 'An easy fit';
-  if (score > 50) return 'More ease than effort';
-  if (score === 50) return 'Yours to write';
+  if (score > NEUTRAL_SCORE) return 'More ease than effort';
+  if (score === NEUTRAL_SCORE) return 'Yours to write';
   return score >= 35 ? 'Different rhythms' : 'Opposites, with much to teach';
 }
 

@@ -9,7 +9,7 @@ type Props = {
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
-  /** Narrows the padding, for a chip whose width a grid column sets. */
+  /** Fills a grid cell, with less padding. */
   isInGrid?: boolean;
 };
 
@@ -23,14 +23,14 @@ export function Chip({ label, onPress, role = 'button', isSelected = false, isIn
       onPress={() => onPress()}
       style={[
         styles.chip,
+        isInGrid && styles.gridChip,
         {
-          paddingHorizontal: isInGrid ? SPACING.xs : SPACING.lg,
           backgroundColor: isSelected ? colors.ink : colors.card,
           borderColor: isSelected ? colors.ink : colors.outline,
         },
       ]}
     >
-      <Text variant="strong" size={15} color={isSelected ? 'page' : 'ink'}>
+      <Text variant="strong" size={15} color={isSelected ? 'page' : 'ink'} align="center">
         {label}
       </Text>
     </Touchable>
@@ -44,8 +44,10 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: MIN_TARGET_SIZE / 2,
   },
+  gridChip: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 const DEFAULT_BROWSER_FONT_SIZE = 16;
+const MAX_ICON_SCALE = 1.35;
 
 // react-native-web reports a `fontScale` of 1 and sizes text in pixels, so it ignores the browser's
 // font size setting. On a phone this stays 1, because the system scales text itself.
@@ -42,6 +43,11 @@ function useBrowserFontScale(): number {
 /** The text size that the user chose on the phone or in the browser. The default is 1. */
 export function useFontScale(): number {
   return useWindowDimensions().fontScale * useBrowserFontScale();
+}
+
+/** Icons grow with the text beside them, but must still fit inside a touch target. */
+export function useIconSize(size: number): number {
+  return size * Math.min(useFontScale(), MAX_ICON_SCALE);
 }
 
 /** Applies the browser's text size to `style`, up to `maxScale`. A phone gets `style` unchanged. */

@@ -50,6 +50,7 @@ export function FormSheet({
       isOpen
       title={title}
       footer={footer}
+      asksBeforeClosing={isDirty}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
     >
       {children}

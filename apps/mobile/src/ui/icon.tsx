@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 
+import { useIconSize } from './font-scale';
 import { useTheme, type ColorName } from './theme';
 
 export type IconProps = { size: number; color: string; strokeWidth: number };
@@ -11,9 +12,10 @@ type Props = { icon: IconComponent; color?: ColorName; size?: number; strokeWidt
 /** A decorative icon. The control or text beside it carries the accessible name. */
 export function Icon({ icon: Glyph, color = 'ink', size = 22, strokeWidth = 1.6 }: Props) {
   const { colors } = useTheme();
+  const scaledSize = useIconSize(size);
   return (
     <View aria-hidden>
-      <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
+      <Glyph size={scaledSize} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
 }

@@ -30,7 +30,7 @@ export function PickerButton({ label, value, placeholder, onPress, isInvalid, st
       onPress={openPicker}
       style={[inputStyle, styles.button, style]}
     >
-      <Text size={17} color={value ? 'ink' : 'secondary'} numberOfLines={1}>
+      <Text size={17} color={value ? 'ink' : 'secondary'}>
         {value ?? placeholder}
       </Text>
       <Icon icon={ChevronDownIcon} color="secondary" size={18} />

@@ -2,6 +2,7 @@ import type { Rating } from '@fsf/metaphysics';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { useIconSize } from './font-scale';
 import { RATING_COLORS, useTheme, type ColorName } from './theme';
 
 /** A circle, a dash and a triangle, each in a 12 × 12 box centered on the origin. */
@@ -16,9 +17,10 @@ type Props = { rating: Rating; size?: number; color?: ColorName };
 /** The shape of a rating. It is decorative: put the rating's word beside it. */
 export function RatingMark({ rating, size = 11, color = RATING_COLORS[rating] }: Props) {
   const { colors } = useTheme();
+  const scaledSize = useIconSize(size);
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="-6 -6 12 12">
+      <Svg width={scaledSize} height={scaledSize} viewBox="-6 -6 12 12">
         <Path d={RATING_PATHS[rating]} fill={colors[color]} />
       </Svg>
     </View>

@@ -8,63 +8,69 @@ import { Row } from './row';
 import { SheetSurface } from './sheet-surface';
 import { Text } from './text';
 import { GUTTER, RADII, SPACING, useTheme } from './theme';
-import { useDragToDismiss } from './use-drag-to-dismiss';
 import { useEntrance } from './use-entrance';
+import { useScrollEdges } from './use-scroll-edges';
+import { useSheetDismissal } from './use-sheet-dismissal';
 
-type ContentProps = {
+type Props = {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
   /** Fills the screen and leaves scrolling to the children, such as a virtualized list. */
   isFullHeight?: boolean;
+  /** Set it when `onClose` may leave the sheet open, so that the sheet does not slide out. */
+  asksBeforeClosing?: boolean;
   children: ReactNode;
 };
 
-export function Sheet({ isOpen, ...contentProps }: ContentProps & { isOpen: boolean }) {
-  return (
-    <Overlay
-      isOpen={isOpen}
-      label={contentProps.title}
-      justify="flex-end"
-      onClose={contentProps.onClose}
-    >
-      <SheetContent {...contentProps} />
-    </Overlay>
-  );
+export function Sheet({ isOpen, ...props }: Props & { isOpen: boolean }) {
+  return isOpen ? <OpenSheet {...props} /> : null;
 }
 
-function SheetContent({ title, onClose, footer, isFullHeight, children }: ContentProps) {
-  const { getTint } = useTheme();
+function OpenSheet({ title, onClose, footer, isFullHeight, asksBeforeClosing, children }: Props) {
+  const { colors, getTint } = useTheme();
+  const { edges, scrollProps } = useScrollEdges();
   const entrance = useEntrance({ durationMs: 280, offset: 320 });
-  const { dragOffset, panHandlers } = useDragToDismiss(onClose);
-  const transform = [...entrance.transform, { translateY: dragOffset }];
+  const { offset, panHandlers, dismissSheet } = useSheetDismissal(onClose, asksBeforeClosing);
+  const transform = [...entrance.transform, { translateY: offset }];
+  const getEdgeStyle = (hasHiddenContent: boolean) => ({
+    borderColor: hasHiddenContent ? colors.hairline : colors.card,
+  });
 
   return (
-    <Animated.View style={[styles.container, isFullHeight && styles.fill, { transform }]}>
-      <SheetSurface style={isFullHeight && styles.fill}>
-        <View {...panHandlers}>
-          <View style={[styles.handle, { backgroundColor: getTint('outline', 0.5) }]} />
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={XIcon} label="Close" onPress={onClose} />
-          </Row>
-        </View>
-        {isFullHeight ? (
-          <View style={[styles.fill, styles.content]}>{children}</View>
-        ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </SheetSurface>
-    </Animated.View>
+    <Overlay isOpen label={title} justify="flex-end" onClose={dismissSheet}>
+      <Animated.View style={[styles.container, isFullHeight && styles.fill, { transform }]}>
+        <SheetSurface style={isFullHeight && styles.fill}>
+          <View {...panHandlers}>
+            <View style={[styles.handle, { backgroundColor: getTint('outline', 0.5) }]} />
+            <Row
+              justify="space-between"
+              style={[styles.header, getEdgeStyle(edges.hasContentAbove)]}
+            >
+              <Text variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={XIcon} label="Close" onPress={dismissSheet} />
+            </Row>
+          </View>
+          {isFullHeight ? (
+            <View style={[styles.fill, styles.content]}>{children}</View>
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              {...scrollProps}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && (
+            <View style={[styles.footer, getEdgeStyle(edges.hasContentBelow)]}>{footer}</View>
+          )}
+        </SheetSurface>
+      </Animated.View>
+    </Overlay>
   );
 }
 
@@ -78,8 +84,13 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginTop: SPACING.sm,
   },
-  header: { paddingLeft: GUTTER, paddingRight: SPACING.sm, paddingTop: SPACING.xs },
+  header: {
+    paddingLeft: GUTTER,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderBottomWidth: 1,
+  },
   title: { paddingTop: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.md, borderTopWidth: 1 },
 });

@@ -36,7 +36,8 @@ export function Touchable({ label, style, ...pressableProps }: Props) {
       style={({ pressed }) => [
         style,
         pressed && { opacity: PRESSED_OPACITY },
-        pressableProps.disabled && { opacity: DISABLED_OPACITY },
+        // A busy control's label says what is happening, so it keeps its contrast.
+        pressableProps.disabled && !pressableProps['aria-busy'] && { opacity: DISABLED_OPACITY },
       ]}
     />
   );

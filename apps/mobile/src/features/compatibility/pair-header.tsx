@@ -1,57 +1,24 @@
-import { ratePoints } from '@fsf/lore/compatibility';
 import { ANIMAL_CHARACTERS, formatYearSign } from '@fsf/lore/names';
 import type { Compatibility, YearSign } from '@fsf/metaphysics';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { CharacterDisc } from '../../ui/character-disc';
-import { DAY_RATING_COLORS } from '../../ui/day-rating-colors';
 import { Row } from '../../ui/row';
+import { ScoreRing } from '../../ui/score-ring';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { SPACING, useTheme } from '../../ui/theme';
-
-const RING_SIZE = 124;
-const RING_WIDTH = 6;
-
-function ScoreRing({ score, basePoints }: Compatibility) {
-  const { colors } = useTheme();
-  const center = RING_SIZE / 2;
-  const radius = center - RING_WIDTH;
-  const circumference = 2 * Math.PI * radius;
-  const ringProps = { cx: center, cy: center, r: radius, strokeWidth: RING_WIDTH, fill: 'none' };
-
-  return (
-    <View accessible role="img" aria-label={`Score: ${score} out of 100`} style={styles.ring}>
-      <Svg width={RING_SIZE} height={RING_SIZE} style={StyleSheet.absoluteFill}>
-        <Circle {...ringProps} stroke={colors.hairline} />
-        <Circle
-          {...ringProps}
-          stroke={colors[DAY_RATING_COLORS[ratePoints(score - basePoints)]]}
-          strokeLinecap="round"
-          strokeDasharray={[(circumference * score) / 100, circumference]}
-          transform={`rotate(-90 ${center} ${center})`}
-        />
-      </Svg>
-      <Text variant="numeral" allowFontScaling={false} style={styles.score}>
-        {score}
-      </Text>
-      <Text variant="note" allowFontScaling={false}>
-        of 100
-      </Text>
-    </View>
-  );
-}
+import { useLargeText } from '../../ui/use-large-text';
 
 function Partner({ name, sign }: { name: string; sign: YearSign }) {
+  const isInRow = !useLargeText();
+
   return (
-    <Stack flex gap="xs" align="center" style={styles.partner}>
+    <Stack flex={isInRow} gap="xs" align="center">
       <CharacterDisc
         character={ANIMAL_CHARACTERS[sign.zodiac]}
         color={sign.yearElement}
         size={64}
       />
-      <Text variant="strong" align="center" numberOfLines={2}>
+      <Text variant="strong" align="center">
         {name}
       </Text>
       <Text variant="note" align="center">
@@ -69,17 +36,13 @@ type Props = {
 };
 
 export function PairHeader({ seekerSign, personSign, personName, compatibility }: Props) {
+  const Layout = useLargeText() ? Stack : Row;
+
   return (
-    <Row align="flex-start">
+    <Layout gap="sm" align="center">
       <Partner name="You" sign={seekerSign} />
-      <ScoreRing {...compatibility} />
+      <ScoreRing score={compatibility.score} />
       <Partner name={personName} sign={personSign} />
-    </Row>
+    </Layout>
   );
 }
-
-const styles = StyleSheet.create({
-  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
-  score: { marginTop: SPACING.sm, marginBottom: -SPACING.sm },
-  partner: { paddingTop: SPACING.md },
-});

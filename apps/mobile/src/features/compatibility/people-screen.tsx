@@ -1,4 +1,4 @@
-import { describeScore, ratePoints } from '@fsf/lore/compatibility';
+import { describeScore, rateScore } from '@fsf/lore/compatibility';
 import { ANIMAL_CHARACTERS, formatYearSign } from '@fsf/lore/names';
 import { getCompatibility, getYearSign } from '@fsf/metaphysics';
 import { useRouter } from 'expo-router';
@@ -39,7 +39,7 @@ export function PeopleScreen() {
       renderItem={({ item: { id, data: person }, index }) => {
         const sign = getYearSign(person.birthDate);
         const compatibility = getCompatibility(chart, sign);
-        const { score, basePoints } = compatibility;
+        const { score } = compatibility;
         return (
           <ListRow
             hasDivider={index > 0}
@@ -48,7 +48,7 @@ export function PeopleScreen() {
             }
             title={person.name}
             subtitle={`${formatYearSign(sign)} · ${describeScore(compatibility)}`}
-            trailing={<RatingChip rating={ratePoints(score - basePoints)} label={String(score)} />}
+            trailing={<RatingChip rating={rateScore(score)} label={String(score)} />}
             onPress={() => router.push(`/compatibility/${id}`)}
           />
         );

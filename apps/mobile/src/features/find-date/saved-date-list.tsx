@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { FlatList } from 'react-native';
 
 import { getSavedDateHref, useSavedDates } from '../../data/saved-dates';
+import { CharacterDisc } from '../../ui/character-disc';
 import { EmptyState } from '../../ui/empty-state';
 import { BookmarkIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
@@ -18,6 +19,9 @@ export function SavedDateList({ today, onSearch }: { today: CalendarDay; onSearc
       data={[...futureDates, ...pastDates]}
       renderItem={({ item, index }) => (
         <ListRow
+          leading={
+            <CharacterDisc character="吉" color={item.date < today ? 'secondary' : 'fire'} />
+          }
           title={item.title}
           subtitle={`${formatFullDay(item.date)} · ${formatRelativeDay(item.date, today)}`}
           hasDivider={index > 0}

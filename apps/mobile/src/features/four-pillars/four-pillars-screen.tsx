@@ -15,7 +15,15 @@ export function FourPillarsScreen() {
   const person = people.find(({ id }) => id === personId) ?? people[0];
 
   return (
-    <Screen header={<NavBar title="Four Pillars" right={<TermButton term="fourPillars" />} />}>
+    <Screen
+      header={
+        <NavBar
+          title="Four Pillars"
+          fallbackHref="/tools"
+          right={<TermButton term="fourPillars" />}
+        />
+      }
+    >
       {people.length > 1 && (
         <ScrollView
           horizontal

@@ -13,7 +13,9 @@ import { HistoryIcon } from '../../ui/icons';
 import { NavBar } from '../../ui/nav-bar';
 import { FULL_CARD_WIDTH, OracleCard } from '../../ui/oracle-card';
 import { ReadingSections } from '../../ui/reading-sections';
+import { ScoreRing } from '../../ui/score-ring';
 import { Screen } from '../../ui/screen';
+import { Seal } from '../../ui/seal';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { ReadingFrame } from './reading-frame';
@@ -93,8 +95,7 @@ function SavedReading({ id }: { id: string }) {
         <ReadingFrame title="Compatibility" entry={entry}>
           <Stack align="center" gap="xs">
             <Text variant="title" align="center">{`You and ${reading.personName}`}</Text>
-            <Text variant="numeral">{reading.score}</Text>
-            <Text variant="label">out of 100</Text>
+            <ScoreRing score={reading.score} />
           </Stack>
           <ReadingSections sections={reading.sections} />
         </ReadingFrame>
@@ -102,6 +103,7 @@ function SavedReading({ id }: { id: string }) {
     case 'chat_summary':
       return (
         <ReadingFrame title="Summary" entry={entry} isAiWritten>
+          <Seal character="师" size={48} />
           <Text variant="title">A talk with the master</Text>
           <ReadingSections sections={reading.sections} />
         </ReadingFrame>

@@ -60,6 +60,7 @@ export function DayCell({
       <View
         style={[
           styles.cell,
+          isListRow && styles.listRow,
           {
             backgroundColor: isSelected ? colors[ratingColor] : tint,
           },
@@ -69,7 +70,7 @@ export function DayCell({
         <Text
           variant={rating === 'neutral' && !isSelected ? 'body' : 'strong'}
           color={isSelected ? 'card' : 'ink'}
-          align="center"
+          align={isListRow ? 'left' : 'center'}
         >
           {isListRow ? label : parseDay(date).day}
         </Text>
@@ -97,5 +98,11 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: RADII.cell,
   },
-  marks: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  listRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+  },
+  marks: { minHeight: 12, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -35,6 +35,7 @@ export function LuckyScreen() {
       header={
         <NavBar
           title="Lucky days"
+          fallbackHref="/tools"
           right={
             <IconButton
               icon={SearchIcon}

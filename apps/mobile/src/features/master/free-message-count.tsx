@@ -28,7 +28,10 @@ export function FreeMessageCount() {
           />
         ))}
       </Row>
-      <Text variant="note">{`${freeRemaining.chat} of ${FREE_ALLOWANCES.chat} free left`}</Text>
+      <Text
+        variant="note"
+        maxFontSizeMultiplier={1.3}
+      >{`${freeRemaining.chat} of ${FREE_ALLOWANCES.chat} free left`}</Text>
     </Row>
   );
 }

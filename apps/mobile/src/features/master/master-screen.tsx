@@ -27,7 +27,9 @@ function Header() {
     <Stack gap="md">
       <Stack>
         <TitleBar title="Master" right={<FreeMessageCount />} />
-        <Text variant="note">{MASTER_LABEL}</Text>
+        <Text variant="note" maxFontSizeMultiplier={1.3}>
+          {MASTER_LABEL}
+        </Text>
       </Stack>
       <Divider />
     </Stack>

@@ -51,7 +51,7 @@ function CardDetails({ hexagram }: { hexagram: Hexagram }) {
     >
       <Stack align="center" gap="md">
         <OracleCard number={number} width={FULL_CARD_WIDTH} />
-        <Text variant="note">
+        <Text variant="note" align="center">
           {drawCounts ? formatDrawCount(drawCounts.get(number)) : 'Looking through your readings…'}
         </Text>
       </Stack>

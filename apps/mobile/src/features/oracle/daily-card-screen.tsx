@@ -12,9 +12,11 @@ import { ReadingSections } from '../../ui/reading-sections';
 import { Screen } from '../../ui/screen';
 import { ShareButton } from '../../ui/share-button';
 import { Stack } from '../../ui/stack';
+import { Term } from '../../ui/term';
 import { Text } from '../../ui/text';
 import { CardKeywords } from './card-keywords';
 import { DailyFlipCard } from './daily-flip-card';
+import { SPACING } from '../../ui/theme';
 
 export function DailyCardScreen() {
   const router = useRouter();
@@ -45,7 +47,14 @@ export function DailyCardScreen() {
           </Text>
         </>
       ) : (
-        <Reading align="center">Hold a question in mind, then tap the card.</Reading>
+        <Stack gap="sm" align="center" style={{ marginTop: SPACING.lg }}>
+          <Text variant="label">{formatWeekdayAndDay(date)}</Text>
+          <Text variant="title" align="center">
+            One card for today
+          </Text>
+          <Reading align="center">Hold a question in mind, then tap the card.</Reading>
+          <Term term="hexagram">It is one of the 64 hexagrams</Term>
+        </Stack>
       )}
     </Screen>
   );

@@ -22,7 +22,7 @@ export function ConsentsScreen() {
         The calculators, calendar and home planner work without either of these.
       </Text>
       {error && (
-        <Notice kind="offline" text={getErrorMessage(error)} onRetry={() => void refetch()} />
+        <Notice kind="failed" text={getErrorMessage(error)} onRetry={() => void refetch()} />
       )}
       {!consents && !error && <Skeleton />}
       {consents?.aiProviderName && (

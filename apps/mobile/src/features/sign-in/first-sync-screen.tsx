@@ -1,3 +1,5 @@
+import { ActivityIndicator } from 'react-native';
+
 import { useSignOut } from '../../data/account-actions';
 import { useClient, useSyncState } from '../../data/client-context';
 import { Button } from '../../ui/button';
@@ -7,6 +9,18 @@ import { Screen } from '../../ui/screen';
 import { Seal } from '../../ui/seal';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+
+/** `progress` is null until a pull turns out to have several pages. */
+function FetchProgress({ progress }: { progress: number | null }) {
+  const { colors } = useTheme();
+  const label = 'Fetching your data';
+  return progress === null ? (
+    <ActivityIndicator accessibilityLabel={label} color={colors.secondary} />
+  ) : (
+    <ProgressBar label={label} progress={progress} />
+  );
+}
 
 /** Shown between sign-in and the arrival of the profile, or of the fact that there is none. */
 export function FirstSyncScreen() {
@@ -42,7 +56,7 @@ export function FirstSyncScreen() {
             onRetry={sync.requestSync}
           />
         ) : (
-          <ProgressBar label="Fetching your data" progress={progress ?? 0} />
+          <FetchProgress progress={progress} />
         )}
       </Stack>
     </Screen>

@@ -17,7 +17,8 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { CONTROL_HEIGHT } from '../../ui/theme';
+import { CONTROL_HEIGHT, SPACING } from '../../ui/theme';
+import { useContentWidth } from '../../ui/use-content-width';
 
 const SAMPLE_CARD_NUMBERS = [35, 53, 58];
 
@@ -51,6 +52,7 @@ const FEATURES = [
 export function PreviewScreen() {
   const today = useToday();
   const router = useRouter();
+  const cardWidth = useContentWidth() / SAMPLE_CARD_NUMBERS.length - SPACING.sm;
   const { pillar, officer } = almanacDay(today);
   const { headline, meaning } = OFFICER_LORE[officer];
 
@@ -80,7 +82,7 @@ export function PreviewScreen() {
       <Section title="One of 64 I Ching cards, free each day">
         <Row justify="space-between">
           {SAMPLE_CARD_NUMBERS.map((number) => (
-            <OracleCard key={number} number={number} width={88} />
+            <OracleCard key={number} number={number} width={cardWidth} />
           ))}
         </Row>
       </Section>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Session } from '../../data/session';
 import { Button } from '../../ui/button';
+import { useFontScale } from '../../ui/font-scale';
 import { CompassIcon } from '../../ui/icons';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
@@ -27,7 +28,7 @@ export function WelcomeScreen({ endReason }: { endReason?: Session['endReason'] 
   const { top, bottom } = useSafeAreaInsets();
   const artHeight = Math.max(
     MIN_ART_HEIGHT,
-    useWindowDimensions().height - top - bottom - CONTENT_HEIGHT,
+    useWindowDimensions().height - top - bottom - CONTENT_HEIGHT * useFontScale(),
   );
 
   return (

@@ -36,6 +36,7 @@ type SectorMarks = Record<Sector, Pick<SectorNote, 'label' | 'rating' | 'element
 
 const LABEL_FONT_SIZE = 12;
 const RATING_MARK_WIDTH = 11;
+const WALL_CLEARANCE = 4;
 /** A narrower cell shows only its rating mark. */
 const MIN_LABELED_CELL_WIDTH = 56;
 
@@ -105,7 +106,7 @@ export function drawSectorLabels(
   { colors, pointSize }: DrawingStyle,
 ): { area: Rect; figures: Figure[] }[] {
   const walls = rooms.flatMap((room) =>
-    SIDES.map((side) => inflateRect(getEdge(room, side), 4 * pointSize)),
+    SIDES.map((side) => inflateRect(getEdge(room, side), WALL_CLEARANCE * pointSize)),
   );
 
   return cells.map((cell) => {
@@ -115,16 +116,29 @@ export function drawSectorLabels(
     const bounds = inflateRect(cell, -6 * pointSize);
     const markWidth = rating ? RATING_MARK_WIDTH * pointSize : 0;
     const fittingSize = (bounds.width - markWidth) / estimateTextWidth(label, 1);
-    const fontSize = clamp(fittingSize, MIN_FONT_SIZE * pointSize, LABEL_FONT_SIZE * pointSize);
     const lines = cell.isMissing && label ? [label, 'missing'] : [label];
-    const lineHeight = fontSize * 1.25;
-    const textWidth =
-      Math.max(...lines.map((line) => estimateTextWidth(line, fontSize))) + 4 * pointSize;
-    const size = { width: markWidth + textWidth, height: lines.length * lineHeight };
-    const area = placeLabel(size, bounds, cell.isMissing ? getCenter(cell) : cell, [
-      ...obstacles,
-      ...walls,
-    ]);
+
+    function layOutLabel(fontSize: number) {
+      const lineHeight = fontSize * 1.25;
+      const textWidth =
+        Math.max(...lines.map((line) => estimateTextWidth(line, fontSize))) + 4 * pointSize;
+      const size = { width: markWidth + textWidth, height: lines.length * lineHeight };
+      const area = placeLabel(size, bounds, cell.isMissing ? getCenter(cell) : cell, [
+        ...obstacles,
+        ...walls,
+      ]);
+      return { area, fontSize, lineHeight, textWidth };
+    }
+
+    const fullSizeLayout = layOutLabel(
+      clamp(fittingSize, MIN_FONT_SIZE * pointSize, LABEL_FONT_SIZE * pointSize),
+    );
+    const textArea = inflateRect(fullSizeLayout.area, -WALL_CLEARANCE * pointSize);
+    const { area, fontSize, lineHeight, textWidth } = walls.some((wall) =>
+      isIntersecting(wall, textArea),
+    )
+      ? layOutLabel(MIN_FONT_SIZE * pointSize)
+      : fullSizeLayout;
 
     const figures = lines.map((line, index) => {
       const center = {

@@ -21,10 +21,13 @@ import { Row } from '../../../ui/row';
 import { SectorHeading } from '../../../ui/sector-heading';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
+import { useIsNarrowScreen } from '../../../ui/use-is-narrow-screen';
 
 type Props = { facts: RoomFacts; onSelect: (sector: RoomSector) => void };
 
 export function RoomSectors({ facts: { sectors, view, year }, onSelect }: Props) {
+  const isNarrow = useIsNarrowScreen();
+
   function renderCell(sector: Sector) {
     const roomSector = getItemAt(sectors, SECTORS.indexOf(sector));
     const { element, star, starRating } = roomSector;
@@ -39,13 +42,15 @@ export function RoomSectors({ facts: { sectors, view, year }, onSelect }: Props)
       >
         <Row justify="space-between">
           <SectorHeading sector={sector} />
-          {isInView && <Icon icon={CameraIcon} size={18} />}
+          {isInView && <Icon icon={CameraIcon} size={isNarrow ? 14 : 17} />}
         </Row>
         <Stack align="center">
           <Text variant="row" size={18} align="center">
             {lifeArea}
           </Text>
-          <Text variant="note">{`${ELEMENT_NAMES[element]} · star ${star}`}</Text>
+          <Text variant="note" align="center">
+            {[ELEMENT_NAMES[element], `star ${star}`].join(isNarrow ? '\n' : ' · ')}
+          </Text>
         </Stack>
         <RatingLabel rating={starRating} label={STAR_RATING_NAMES[starRating]} />
       </GridCell>

@@ -110,7 +110,10 @@ export function drawScene(scene: Scene, style: DrawingStyle): Figure[] {
   const marks = mapSectors(layer.describeSector);
   const obstacles = [...listLabelObstacles(plan), ...alternatives.map(getFootprint)];
   const sectorLabels = drawSectorLabels(plan.rooms, grid, marks, obstacles, style);
-  const nameObstacles = [...obstacles, ...sectorLabels.map(({ area }) => area)];
+  const nameObstacles = [
+    ...obstacles,
+    ...sectorLabels.map(({ area }) => inflateRect(area, 5 * pointSize)),
+  ];
 
   return [
     ...drawFloors(plan.rooms, style),

@@ -1,8 +1,15 @@
 import { RATING_NAMES, SECTOR_NAMES, formatSector } from '@fsf/lore/names';
+import { PLAN_ROOM_NAMES } from '@fsf/lore/plan-names';
 import { RATINGS, getDirectionAtBearing } from '@fsf/metaphysics';
-import { getBounds, getCenter, type Rect } from '@fsf/metaphysics/home';
+import {
+  getBounds,
+  getCenter,
+  summarizePlan,
+  type FloorPlan,
+  type Rect,
+} from '@fsf/metaphysics/home';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { FigureGroup } from '../../../ui/floor-plan/figure-group';
@@ -19,16 +26,10 @@ import { RatingMark } from '../../../ui/rating-mark';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import {
-  GUTTER,
-  MAX_CONTENT_WIDTH,
-  MIN_TARGET_SIZE,
-  RADII,
-  SPACING,
-  useTheme,
-} from '../../../ui/theme';
+import { GUTTER, MIN_TARGET_SIZE, RADII, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { drawScene, type Scene } from './draw-scene';
+import { useContentWidth } from '../../../ui/use-content-width';
 
 /** A part of the plan that can be tapped. */
 export interface MapTarget {
@@ -48,11 +49,17 @@ type Props = {
 const PADDING = 12;
 const MAX_ASPECT_RATIO = 1.4;
 
+function describeRooms(plan: FloorPlan): string {
+  return summarizePlan(plan)
+    .rooms.map(({ type, sector }) => `${PLAN_ROOM_NAMES[type]} in the ${formatSector(sector)}.`)
+    .join(' ');
+}
+
 /** The plan at full width, between the direction of its top edge and a legend. It shrinks to fit. */
 export function PlanMap({ scene, targets = [], control }: Props) {
   const [size, setSize] = useState<Size>();
   const { plan, grid, layer } = scene;
-  const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
+  const contentWidth = useContentWidth();
   const bounds = getBounds(plan.rooms);
   const aspectRatio = Math.min(bounds.height / bounds.width, MAX_ASPECT_RATIO);
   const topDirection = getDirectionAtBearing(grid.topBearing);
@@ -78,7 +85,7 @@ export function PlanMap({ scene, targets = [], control }: Props) {
             scene={scene}
             size={size}
             targets={targets}
-            label={`Floor plan, with ${formatSector(topDirection)} at the top`}
+            label={`Floor plan, with ${formatSector(topDirection)} at the top. ${describeRooms(plan)}`}
           />
         )}
       </View>
@@ -158,7 +165,8 @@ function TargetButton({
 const styles = StyleSheet.create({
   map: { flexGrow: 1, flexShrink: 1 },
   header: { minHeight: 22, zIndex: 1 },
-  canvas: { flexShrink: 1, marginHorizontal: -PADDING },
+  // A target that is centered on an outer wall ends at the edge of the screen.
+  canvas: { flexShrink: 1, marginHorizontal: MIN_TARGET_SIZE / 2 - GUTTER - PADDING },
   legend: { rowGap: 0, paddingBottom: SPACING.sm },
   target: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   badge: {

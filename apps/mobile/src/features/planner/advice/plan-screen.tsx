@@ -29,7 +29,7 @@ const TABS = [
 ] as const;
 type Tab = (typeof TABS)[number]['value'];
 
-/** Below this window height a dock would leave too little of the plan, so the screen scrolls. */
+/** In a lower or a landscape window a dock leaves too little of the plan, so the screen scrolls. */
 const MIN_DOCKED_HEIGHT = 700;
 
 /** Holds the plan still while another screen covers this one, so that edits there solve nothing here. */
@@ -57,7 +57,8 @@ const PlanAdvice = memo(function PlanAdvice() {
     tasks: useTasksTab(),
   }[tab];
   const layer = createYearLayer(chart.kua, analysis.chineseYear);
-  const isShortScreen = useWindowDimensions().height < MIN_DOCKED_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isShortScreen = height < Math.max(MIN_DOCKED_HEIGHT, width);
   // The to-do list keeps its dock on a short screen, because its rows point at the plan.
   const isDocked = !useLargeText() && (!isShortScreen || tab === 'tasks');
   const captionedFooter = footer && (

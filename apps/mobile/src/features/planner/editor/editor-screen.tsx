@@ -26,7 +26,7 @@ import { AddRoomPanel, AddToRoomPanel } from './add-panels';
 import { EditorCanvas, type EditorCanvasHandle } from './editor-canvas';
 import { Inspector } from './inspector';
 import { SelectPanel } from './select-panel';
-import { Toolbar, type Tool } from './toolbar';
+import { ROOM_TOOL, Toolbar, type Tool } from './toolbar';
 import { useHistory } from './use-history';
 import { useSwipeBackLock } from './use-swipe-back-lock';
 import { ViewPanel } from './view-panel';
@@ -53,6 +53,20 @@ export function EditorScreen() {
   function addItem(editedPlan: FloorPlan) {
     applyEdit(editedPlan);
     selectFromSheet(getNextItemId(plan));
+  }
+
+  function renderNextStep() {
+    if (plan.rooms.length === 0) {
+      return <Button label="Add the first room" onPress={() => setTool(ROOM_TOOL)} />;
+    }
+    return (
+      <>
+        <Text color="secondary" align="center">
+          Select a room, a door or some furniture to move, turn or resize it with buttons.
+        </Text>
+        <Button label="See where things go" onPress={goBack} />
+      </>
+    );
   }
 
   return (
@@ -94,16 +108,7 @@ export function EditorScreen() {
               onRemove={() => applyEdit(removeItem(plan, selectedId))}
             />
           ) : (
-            <>
-              <Text color="secondary" align="center">
-                Select a room, a door or some furniture to move, turn or resize it with buttons.
-              </Text>
-              <Button
-                label="See where things go"
-                isDisabled={plan.rooms.length === 0}
-                onPress={goBack}
-              />
-            </>
+            renderNextStep()
           )}
         </Stack>
       }

@@ -12,7 +12,7 @@ import type { Furniture } from '@fsf/metaphysics/home';
 import { judgePiece, type PlanProblem } from '@fsf/metaphysics/home/advice';
 import type { PlanItem } from '@fsf/metaphysics/home/editing';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFontScale } from '../../../ui/font-scale';
 import { RatingMark } from '../../../ui/rating-mark';
@@ -40,7 +40,9 @@ export function EditorStatus(props: Props) {
 
   return (
     <View role="status" style={{ height: HEIGHT * fontScale }}>
-      <StatusContent {...props} />
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
+        <StatusContent {...props} />
+      </ScrollView>
     </View>
   );
 }
@@ -97,7 +99,7 @@ function LiveVerdict({ piece }: { piece: Furniture }) {
   const ratingName = VERDICT_NAMES[verdict.rating];
 
   return (
-    <Row flex align="flex-start">
+    <Row align="flex-start">
       <StatusText
         rating={verdict.rating}
         title={hasHeading ? `${ratingName} · ${formatHeading(verdict)}` : ratingName}
@@ -122,20 +124,19 @@ const StatusText = memo(function StatusText({
   useAnnouncement(rating && `${title}. ${text}`);
 
   return (
-    <Stack flex>
+    <Stack style={styles.text}>
       <Row>
         {rating && <RatingMark rating={rating} />}
-        <Text variant="strong" numberOfLines={1} color={rating ? RATING_COLORS[rating] : 'ink'}>
+        <Text variant="strong" color={rating ? RATING_COLORS[rating] : 'ink'}>
           {title}
         </Text>
       </Row>
-      <Text variant="note" numberOfLines={2}>
-        {text}
-      </Text>
+      <Text variant="note">{text}</Text>
     </Stack>
   );
 });
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flexGrow: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -13,8 +13,15 @@ import { Text } from '../../../ui/text';
 import { MIN_TARGET_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 
+export const ROOM_TOOL = {
+  id: 'room',
+  label: 'Room',
+  title: 'Add a room',
+  icon: SquarePlusIcon,
+} as const;
+
 const TOOLS = [
-  { id: 'room', label: 'Room', title: 'Add a room', icon: SquarePlusIcon },
+  ROOM_TOOL,
   { id: 'openings', label: 'Door', title: 'Add a door or window', icon: DoorOpenIcon },
   { id: 'furniture', label: 'Furniture', title: 'Add furniture', icon: ArmchairIcon },
   { id: 'select', label: 'Select', title: 'Select from a list', icon: ListIcon },

@@ -2,6 +2,7 @@ import { SIDE_ANGLE, type Layout, type Side } from '@fsf/metaphysics/home';
 import { StyleSheet, View } from 'react-native';
 
 import { ChoiceChips } from '../../../ui/choice-chips';
+import { useFontScale } from '../../../ui/font-scale';
 import { Icon } from '../../../ui/icon';
 import { ArrowUpIcon } from '../../../ui/icons';
 import { Row } from '../../../ui/row';
@@ -10,6 +11,7 @@ import { useIsNarrowScreen } from '../../../ui/use-is-narrow-screen';
 import { LayoutPicture } from '../layout-picture';
 
 const ARROW_SIZE = 16;
+const CHIPS_WIDTH = 160;
 const SIDE_OPTIONS = [
   { value: 'top', label: 'Top' },
   { value: 'bottom', label: 'Bottom' },
@@ -21,11 +23,12 @@ type Props = { layout: Layout; value: Side; onChange: (side: Side) => void };
 
 /** Asks which side of the drawing the seeker looked out from, and marks it with an arrow. */
 export function FacingSideField({ layout, value, onChange }: Props) {
+  const fontScale = useFontScale();
   const pictureSize = useIsNarrowScreen() ? 76 : 120;
 
   return (
     <Row wrap justify="space-between">
-      <View style={styles.chips}>
+      <View style={{ width: CHIPS_WIDTH * fontScale, maxWidth: '100%' }}>
         <ChoiceChips
           label="That side on the plan"
           options={SIDE_OPTIONS}
@@ -47,6 +50,5 @@ export function FacingSideField({ layout, value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chips: { width: 160 },
   picture: { padding: ARROW_SIZE },
 });

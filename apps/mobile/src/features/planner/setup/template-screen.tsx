@@ -11,6 +11,7 @@ import { Panel } from '../../../ui/panel';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
 import { LayoutPicture } from '../layout-picture';
 
 const TEMPLATE_NAMES: Record<PlanTemplate, string> = {
@@ -37,7 +38,7 @@ export function TemplateScreen() {
         {PLAN_TEMPLATES.map((template) => (
           <Panel
             key={template}
-            style={{ flexGrow: 1 }}
+            style={{ flexGrow: 1, paddingHorizontal: SPACING.sm }}
             onPress={() =>
               router.push({ pathname: '/planner/new/[template]', params: { template, homeId } })
             }
