@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useBirthPeople } from '../../data/birth-people';
 import { Chip } from '../../ui/chip';
 import { NavBar } from '../../ui/nav-bar';
 import { Screen } from '../../ui/screen';
+import { ScrollRow } from '../../ui/scroll-row';
 import { TermButton } from '../../ui/term-button';
-import { GUTTER, SPACING } from '../../ui/theme';
 import { BirthChart } from './birth-chart';
 
 export function FourPillarsScreen() {
@@ -25,12 +24,10 @@ export function FourPillarsScreen() {
       }
     >
       {people.length > 1 && (
-        <ScrollView
-          horizontal
+        <ScrollRow
           role="radiogroup"
           aria-label="Whose chart"
-          style={styles.picker}
-          contentContainerStyle={styles.pickerContent}
+          contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}
         >
           {people.map(({ id, name }) => (
             <Chip
@@ -41,19 +38,9 @@ export function FourPillarsScreen() {
               onPress={() => setPersonId(id)}
             />
           ))}
-        </ScrollView>
+        </ScrollRow>
       )}
       <BirthChart key={person.id} person={person} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { flexGrow: 0, marginHorizontal: -GUTTER },
-  pickerContent: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: GUTTER,
-  },
-});

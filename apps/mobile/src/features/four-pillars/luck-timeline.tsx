@@ -8,8 +8,9 @@ import {
   type Gender,
 } from '@fsf/metaphysics';
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ScrollView } from 'react-native';
 
+import { ScrollRow } from '../../ui/scroll-row';
 import { Text } from '../../ui/text';
 import { GUTTER } from '../../ui/theme';
 import { InfluencePanel } from './influence-panel';
@@ -32,14 +33,12 @@ export function LuckTimeline({ pillars, gender, today }: Props) {
 
   return (
     <>
-      <ScrollView
+      <ScrollRow
         ref={scrollRef}
-        horizontal
         role="radiogroup"
         aria-label="Luck pillars"
         onContentSizeChange={scrollToSelection}
-        style={styles.timeline}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ gap: 0 }}
       >
         {cycle.pillars.map((luckPillar, index) => (
           <LuckDecade
@@ -51,7 +50,7 @@ export function LuckTimeline({ pillars, gender, today }: Props) {
             onPress={() => setChosenIndex(index)}
           />
         ))}
-      </ScrollView>
+      </ScrollRow>
       <InfluencePanel
         birth={pillars}
         pillar={selected.pillar}
@@ -62,8 +61,3 @@ export function LuckTimeline({ pillars, gender, today }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  timeline: { marginHorizontal: -GUTTER },
-  content: { paddingHorizontal: GUTTER },
-});

@@ -1,6 +1,5 @@
 import { useRouter, type Href } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useHistory, type HistoryFilter } from '../../data/history';
 import type { HistoryEntry } from '../../data/history-entries';
@@ -10,7 +9,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { HistoryIcon } from '../../ui/icons';
 import { ListScreen } from '../../ui/list-screen';
 import { NavBar } from '../../ui/nav-bar';
-import { GUTTER, SPACING } from '../../ui/theme';
+import { ScrollRow } from '../../ui/scroll-row';
 import { DeleteReadingDialog } from './delete-reading-dialog';
 import { HistoryRow } from './history-row';
 
@@ -42,13 +41,10 @@ export function HistoryScreen() {
   const header = (
     <>
       <NavBar title="History" fallbackHref="/oracle" />
-      <ScrollView
-        horizontal
+      <ScrollRow
         role="radiogroup"
         aria-label="Type of reading"
         showsHorizontalScrollIndicator={false}
-        style={styles.filterBar}
-        contentContainerStyle={styles.filters}
       >
         {FILTER_OPTIONS.map((option) => (
           <Chip
@@ -59,7 +55,7 @@ export function HistoryScreen() {
             onPress={() => setFilter(option)}
           />
         ))}
-      </ScrollView>
+      </ScrollRow>
     </>
   );
 
@@ -93,8 +89,3 @@ export function HistoryScreen() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filterBar: { marginHorizontal: -GUTTER },
-  filters: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
-});

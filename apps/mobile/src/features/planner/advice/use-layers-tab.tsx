@@ -6,15 +6,15 @@ import { inflateRect } from '@fsf/metaphysics/home';
 import { locateSector } from '@fsf/metaphysics/home/advice';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useSeeker } from '../../../data/seeker';
 import { useToday } from '../../../data/today';
 import { Chip } from '../../../ui/chip';
 import { Row } from '../../../ui/row';
+import { ScrollRow } from '../../../ui/scroll-row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { GUTTER, SPACING } from '../../../ui/theme';
 import { WhyLink } from '../../../ui/why-link';
 import { useHomePlan } from '../home-plan';
 import type { TabContent } from './tab-content';
@@ -57,12 +57,7 @@ export function useLayersTab(): TabContent {
       </Stack>
     ),
     footer: (
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.chips}
-        contentContainerStyle={styles.chipsContent}
-      >
+      <ScrollRow showsHorizontalScrollIndicator={false}>
         <Row role="radiogroup" aria-label="Layer">
           {layers.map(({ id, name }) => (
             <Chip
@@ -80,7 +75,7 @@ export function useLayersTab(): TabContent {
             onPress={() => router.push(`/planner/${homeId}/facing`)}
           />
         )}
-      </ScrollView>
+      </ScrollRow>
     ),
   };
 }
@@ -89,6 +84,4 @@ const styles = StyleSheet.create({
   // A constant height keeps the plan from resizing under the finger as sectors are tapped.
   note: { minHeight: 124 },
   header: { minHeight: 22, zIndex: 1 },
-  chips: { marginHorizontal: -GUTTER },
-  chipsContent: { gap: SPACING.sm, paddingHorizontal: GUTTER },
 });
