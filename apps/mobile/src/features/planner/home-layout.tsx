@@ -9,14 +9,14 @@ import { useSaveHomePlan } from '../../data/homes';
 import { useRecord } from '../../data/records';
 import { useToday } from '../../data/today';
 import { HomePlanContext, type HomePlan } from './home-plan';
-import { usePeople } from './use-people';
+import { useHouseholdCandidates } from './use-household-candidates';
 import { useStackOptions } from '../../ui/use-stack-options';
 
 /** Loads and analyses one home for all of its screens. */
 export function HomeLayout() {
   const { homeId } = useLocalSearchParams<{ homeId: string }>();
   const stackOptions = useStackOptions();
-  const people = usePeople();
+  const people = useHouseholdCandidates();
   const chineseYear = getChineseYear(useToday());
   const { mutate: saveChange, isError: hasSaveFailed } = useSaveHomePlan();
   const stored = {

@@ -3,7 +3,7 @@ import type { FloorPlan } from '@fsf/metaphysics/home';
 import type { HomeAnalysis } from '@fsf/metaphysics/home/advice';
 import { createContext, use } from 'react';
 
-import type { HouseholdMember } from './use-people';
+import type { HouseholdMember } from './use-household-candidates';
 
 export interface HomePlan {
   homeId: string;

@@ -27,7 +27,7 @@ import { EditorCanvas, type EditorCanvasHandle } from './editor-canvas';
 import { Inspector } from './inspector';
 import { SelectPanel } from './select-panel';
 import { ROOM_TOOL, Toolbar, type Tool } from './toolbar';
-import { useHistory } from './use-history';
+import { useUndoHistory } from './use-undo-history';
 import { useSwipeBackLock } from './use-swipe-back-lock';
 import { ViewPanel } from './view-panel';
 
@@ -36,7 +36,7 @@ const INSPECTOR_HEIGHT = 144;
 
 export function EditorScreen() {
   const { homeId, plan } = useHomePlan();
-  const { applyEdit, undo, redo } = useHistory();
+  const { applyEdit, undo, redo } = useUndoHistory();
   const fontScale = useFontScale();
   const goBack = useGoBack(`/planner/${homeId}`);
   const canvasRef = useRef<EditorCanvasHandle>(null);

@@ -36,7 +36,7 @@ import escapeHtml from 'escape-html';
 
 import type { Size } from '../../../ui/floor-plan/viewport';
 import type { Scene } from '../advice/draw-scene';
-import type { HouseholdMember } from '../use-people';
+import type { HouseholdMember } from '../use-household-candidates';
 import type { TrackedTask } from '../use-tasks';
 import { formatSceneSvg } from './format-svg';
 import { REPORT_STYLES } from './report-styles';

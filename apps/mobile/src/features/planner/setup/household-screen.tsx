@@ -19,7 +19,7 @@ import { showToast } from '../../../ui/toast';
 import { useHomePlan } from '../home-plan';
 import { PieceUsersField } from '../piece-users-field';
 import { SaveFailureNotice } from '../save-failure-notice';
-import { usePeople, type HouseholdMember } from '../use-people';
+import { useHouseholdCandidates, type HouseholdMember } from '../use-household-candidates';
 import { PersonRow } from './person-row';
 
 const NO_PRIORITY = 'none';
@@ -42,7 +42,7 @@ export function HouseholdScreen() {
   const router = useRouter();
   const { step } = useLocalSearchParams<{ step?: string }>();
   const { homeId, plan, residents, savePlan } = useHomePlan();
-  const people = usePeople();
+  const people = useHouseholdCandidates();
   const partners = listOppositeGroupPartners(plan, residents);
   const pieces = (['bed', 'desk'] as const).flatMap((kind) =>
     plan.furniture.filter((piece) => piece.kind === kind),

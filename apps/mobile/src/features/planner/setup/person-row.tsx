@@ -10,7 +10,7 @@ import { ListRow } from '../../../ui/list-row';
 import { Row } from '../../../ui/row';
 import { Touchable } from '../../../ui/touchable';
 import { CheckMark } from '../check-mark';
-import type { HouseholdMember } from '../use-people';
+import type { HouseholdMember } from '../use-household-candidates';
 
 type Props = {
   person: HouseholdMember;

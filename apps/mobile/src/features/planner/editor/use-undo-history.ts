@@ -6,7 +6,7 @@ import { useHomePlan } from '../home-plan';
 const MAX_UNDO_STEPS = 100;
 
 /** Saves each edit and remembers the plan before it. `undo` and `redo` are undefined when unavailable. */
-export function useHistory() {
+export function useUndoHistory() {
   const { plan, savePlan } = useHomePlan();
   const [{ past, future }, setHistory] = useState<Record<'past' | 'future', FloorPlan[]>>({
     past: [],

@@ -9,7 +9,7 @@ import { useSeeker } from '../../data/seeker';
 export type HouseholdMember = NamedResident & BirthDetails;
 
 /** Everyone who could live in a home: the seeker, then the saved people, oldest record first. */
-export function usePeople(): HouseholdMember[] {
+export function useHouseholdCandidates(): HouseholdMember[] {
   const { profile, chart } = useSeeker();
   const savedPeople = useRecords('person');
 
