@@ -3,6 +3,10 @@ export function modulo(dividend: number, divisor: number): number {
   return dividend >= 0 ? dividend % divisor : ((dividend % divisor) + divisor) % divisor;
 }
 
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.max(minimum, Math.min(maximum, value));
+}
+
 /** Bounds-checked array access. */
 export function getItemAt<Item>(items: readonly Item[], index: number): Item {
   const item = items[index];

@@ -48,10 +48,6 @@ const SIDE_VECTOR: Record<Side, Point> = {
 /** The axis that an edge on this side runs along. */
 export const EDGE_AXIS: Record<Side, Axis> = { top: 'x', right: 'y', bottom: 'x', left: 'y' };
 
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.max(minimum, Math.min(maximum, value));
-}
-
 export function getCenter(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }

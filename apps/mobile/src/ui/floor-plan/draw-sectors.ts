@@ -1,9 +1,8 @@
 import type { SectorNote } from '@fsf/lore/home/layer';
-import type { Sector } from '@fsf/metaphysics';
+import { clamp, type Sector } from '@fsf/metaphysics';
 import {
   PLAN_LIMITS,
   SIDES,
-  clamp,
   getBounds,
   getCenter,
   getEdge,

@@ -1,7 +1,7 @@
+import { clamp } from '../../cycle';
 import {
   EDGE_AXIS,
   OPPOSITE_SIDE,
-  clamp,
   getCoveredLength,
   getDistance,
   getDistanceToward,

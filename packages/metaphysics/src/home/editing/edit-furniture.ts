@@ -1,7 +1,8 @@
+import { clamp } from '../../cycle';
 import { findClearanceProblem } from '../advice/clearance';
 import { listPositions } from '../advice/positions';
 import { createRoomContexts, getRoomContext } from '../advice/room-context';
-import { CLOCKWISE_SIDE, clamp, containsPoint, getCenter, type Point } from '../geometry';
+import { CLOCKWISE_SIDE, containsPoint, getCenter, type Point } from '../geometry';
 import {
   PLAN_LIMITS,
   replacePiece,

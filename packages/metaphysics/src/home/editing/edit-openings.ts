@@ -1,10 +1,9 @@
-import { createRange } from '../../cycle';
+import { clamp, createRange } from '../../cycle';
 import {
   CLOCKWISE_SIDE,
   EDGE_AXIS,
   OPPOSITE_SIDE,
   SIDES,
-  clamp,
   containsPoint,
   containsRect,
   getCenter,

@@ -1,7 +1,7 @@
+import { clamp } from '../../cycle';
 import {
   CLOCKWISE_SIDE,
   EDGE_AXIS,
-  clamp,
   getBounds,
   getInterval,
   getLength,

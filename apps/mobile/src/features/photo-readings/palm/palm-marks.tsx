@@ -1,6 +1,6 @@
 import type { PhotoPoint } from '@fsf/contract/images';
 import { PALACE_LORE, PALM_LINE_LORE } from '@fsf/lore/palm';
-import { getItemAt, type Palace, type PalmLine } from '@fsf/metaphysics';
+import { clamp, getItemAt, type Palace, type PalmLine } from '@fsf/metaphysics';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { G, Polyline } from 'react-native-svg';
 
@@ -30,7 +30,7 @@ function getTargetStyle(
   width = MIN_TARGET_SIZE,
 ): ViewStyle {
   const getStart = (center: number, length: number) =>
-    Math.min(viewSize - length, Math.max(0, center - length / 2));
+    clamp(center - length / 2, 0, viewSize - length);
   return {
     position: 'absolute',
     left: getStart(x, width),

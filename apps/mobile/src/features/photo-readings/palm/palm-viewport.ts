@@ -1,5 +1,6 @@
 import type { PhotoPoint } from '@fsf/contract/images';
 import type { PalmFacts } from '@fsf/contract/palm';
+import { clamp } from '@fsf/metaphysics';
 
 /** The side of the view, in lengths from the palace Kan at the wrist to Li under the fingers. */
 const VIEW_SIDE_IN_PALMS = 1.55;
@@ -8,7 +9,7 @@ const QUARTER_TURN = Math.PI / 2;
 /** Keeps the view inside the photo, or centers the photo if it is the shorter of the two. */
 function clampOffset(offset: number, photoLength: number, viewSide: number): number {
   const limit = Math.max(0, (photoLength - viewSide) / 2);
-  return Math.min(limit, Math.max(-limit, offset));
+  return clamp(offset, -limit, limit);
 }
 
 /** Frames the palm in a square of `side` points, turned by right angles to put the fingers on top. */

@@ -1,7 +1,7 @@
 import type { RoomFacts } from '@fsf/contract/room';
 import { SECTOR_NAMES } from '@fsf/lore/names';
 import { FURNISHING_NAMES } from '@fsf/lore/room';
-import type { RoomItem } from '@fsf/metaphysics';
+import { clamp, type RoomItem } from '@fsf/metaphysics';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
@@ -81,10 +81,7 @@ function ItemMark({
     height: box.height * height,
   };
   const tagPosition = {
-    left: Math.min(
-      width - TAG_SIZE.width,
-      Math.max(0, frame.left + (frame.width - TAG_SIZE.width) / 2),
-    ),
+    left: clamp(frame.left + (frame.width - TAG_SIZE.width) / 2, 0, width - TAG_SIZE.width),
     top: Math.min(
       height - TAG_SIZE.height - SPACING.sm,
       frame.top + frame.height - TAG_SIZE.height / 2,

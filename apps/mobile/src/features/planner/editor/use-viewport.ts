@@ -1,5 +1,5 @@
+import { clamp } from '@fsf/metaphysics';
 import {
-  clamp,
   containsRect,
   getBounds,
   getCenter,
