@@ -1,4 +1,4 @@
-/** Renders the app's icons and splash image. Run `npx tsx scripts/generate-app-icons.ts`. */
+/** Renders the app's icons and splash image. Run `npm run generate:icons`. */
 import path from 'node:path';
 import sharp from 'sharp';
 

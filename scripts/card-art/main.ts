@@ -1,5 +1,5 @@
 // Renders the oracle cards' pictures and the module that imports them.
-// Usage: npx tsx scripts/card-art/main.ts
+// Usage: npm run generate:card-art
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { HEXAGRAMS } from '@fsf/lore/hexagrams';

@@ -1,6 +1,6 @@
 /**
  * Subsets Noto Serif SC (14.8 MB) to the digits and the Chinese characters that the app displays.
- * Run `npx tsx scripts/character-font/main.ts` after adding a character to the source.
+ * Run `npm run generate:font` after adding a character to the source.
  */
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';

@@ -30,7 +30,7 @@ interface VerifiedIdToken {
 function isEmailProven(request: IdTokenRequest, claims: Claims): boolean {
   if (!claims.email_verified) return false;
   if (request.provider === 'apple') return true;
-  // Google checks another company's address only once, and it may have changed hands since.
+  // Google checks another company's address only once, and it may have a new owner since.
   return claims.hd !== undefined || claims.email?.endsWith('@gmail.com') === true;
 }
 
@@ -42,7 +42,7 @@ function hasMatchingNonce({ nonce }: IdTokenRequest, claims: Claims): boolean {
 export function createIdTokenVerifier(provider: IdentityProvider, settings: ServerSettings) {
   const keySet = createRemoteJWKSet(new URL(provider.jwksUrl));
 
-  // Tells an unknown key, which is the token's fault, from keys that cannot be fetched.
+  // Distinguishes an unknown key (an invalid token) from a key set that cannot be fetched.
   const getKey: JWTVerifyGetKey = async (header, token) => {
     const key = await callService(settings, 'identity', () =>
       keySet(header, token).catch((error: unknown) => {

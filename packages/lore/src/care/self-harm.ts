@@ -1,4 +1,4 @@
-// A false alarm costs one free reply and a miss may cost far more, so the patterns are broad.
+// A false negative is far worse than a false positive, so the patterns are broad.
 const SELF_HARM_PATTERNS = [
   /su[ií]?[cs]id|self.?(harm|injur|mutilat)|\bunalive|\bkms\b|overdos/,
   /\b(kill|hurt|harm|cut|hang|shoot|drown|burn|poison|starv|stab|off)\w* (my|him|her|them) ?sel(f|ves)\b(?! (some slack|out|laughing))/,

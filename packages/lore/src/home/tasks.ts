@@ -28,7 +28,7 @@ export const SEVERITY_NAMES: Record<Severity, string> = {
 export const NO_CHANGEOVER_DAY_TEXT =
   'No day that is left suits everyone. These are small moves, so any quiet morning will do.';
 
-/** The object that follows each annual star round the home, and the task of placing it. */
+/** The object that is moved to each annual star's sector, and the task of placing it. */
 const STAR_CURES: Record<CuredStar, { name: string; action: string; reason: string }> = {
   5: {
     name: 'solid metal',

@@ -12,7 +12,7 @@ const MAX_BEND = 2;
 const BEND_PENALTY = 0.2;
 const SLOPE_PENALTY = 0.02;
 const OFFSET_PENALTY = 0.4;
-/** Each step must earn this much, so that a path ends where its crease does. */
+/** Subtracted from the score at each step, so that a path ends where its crease does. */
 const STEP_COST = 0.8;
 /** A path this far behind the best one is abandoned. */
 const BEAM_WIDTH = 8;

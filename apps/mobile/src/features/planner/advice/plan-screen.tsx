@@ -32,7 +32,7 @@ type Tab = (typeof TABS)[number]['value'];
 /** In a lower or a landscape window a dock leaves too little of the plan, so the screen scrolls. */
 const MIN_DOCKED_HEIGHT = 700;
 
-/** Holds the plan still while another screen covers this one, so that edits there solve nothing here. */
+/** Keeps the last plan while unfocused, so that edits on another screen do not run the solver. */
 export function PlanScreen() {
   const homePlan = useHomePlan();
   const [shownHomePlan, setShownHomePlan] = useState(homePlan);
