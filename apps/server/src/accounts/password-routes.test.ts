@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { ChallengeResponse, SessionResponse } from '@fsf/contract/auth';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';
 import { waitForever } from '../../test/barrier';
 import { findMailedCode } from '../../test/mailed-code';
 import { findStoredTraces } from '../../test/stored-traces';
-import { startSuiteServer } from '../../test/suite-server';
-import { challenges } from '../db/schema';
-import { findAccountByEmail } from './account-store';
+import { POLLING, startSuiteServer } from '../../test/suite-server';
+import { runTransaction } from '../db/database';
+import { accounts, challenges } from '../db/schema';
+import { findAccountByEmail, upsertAccount } from './account-store';
 
 const PASSWORD = 'correct horse battery';
 
@@ -168,6 +169,21 @@ describe('password reset', () => {
     await resetPassword(seeker.email);
 
     expect((await seeker.get('/entitlements')).status).toBe(401);
+  });
+
+  test('refuses a sign-in that checked the old password just before', async () => {
+    const { userId, email, password } = await server.createSeeker();
+    const isWaitingForLock = sql`datname = current_database() and wait_event_type = 'Lock'`;
+
+    const { response } = await runTransaction(db, async (tx) => {
+      await tx.select().from(accounts).where(eq(accounts.id, userId)).for('update');
+      await upsertAccount(tx, email, 'the hash of a new password');
+      const response = signIn(email, password);
+      await vi.waitUntil(() => db.$count(sql`pg_stat_activity`, isWaitingForLock), POLLING);
+      return { response };
+    });
+
+    expect((await response).status).toBe(401);
   });
 
   test('lifts the block that ten failed sign-ins cause', async () => {

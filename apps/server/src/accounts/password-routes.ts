@@ -8,7 +8,8 @@ import {
   signUpRequestSchema,
 } from '@fsf/contract/auth';
 import { eq } from 'drizzle-orm';
-import { challenges, sessions } from '../db/schema';
+import { runTransaction } from '../db/database';
+import { accounts, challenges, sessions } from '../db/schema';
 import type { App, Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { findAccountByEmail, linkIdentity, upsertAccount } from './account-store';
@@ -84,7 +85,17 @@ export function registerPasswordRoutes(
       const isCorrect = await verifyPassword(account?.passwordHash, password);
       if (!account || !isCorrect) throw new ApiError('invalid_credentials');
       await signInLimiter.clearAttempts(email);
-      return createSession(db, account);
+      return runTransaction(db, async (tx) => {
+        // A reset that commits during the slow check must not leave this session behind.
+        const [current] = await tx
+          .select()
+          .from(accounts)
+          .where(eq(accounts.id, account.id))
+          .for('share');
+        if (current?.passwordHash !== account.passwordHash)
+          throw new ApiError('invalid_credentials');
+        return createSession(tx, account);
+      });
     },
   );
 
