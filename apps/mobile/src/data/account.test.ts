@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { createHomeRow } from '../../../server/test/sample-data';
 import { startSuiteServer } from '../../../server/test/suite-server';
@@ -107,6 +107,21 @@ test('a device wipes itself when it learns that the account was deleted', async 
   await expect(otherClient.sync.synchronize()).rejects.toMatchObject({ code: 'account_deleted' });
 
   expect(await listNonEmptyTables(otherClient)).toEqual([]);
+});
+
+test('deleting the account removes the device’s photos and shared files', async () => {
+  const { client } = await launchSignedInClient(server);
+  const { photos, sharing } = client.device;
+  const retainOnly = vi.spyOn(photos.cache, 'retainOnly');
+  const deletePickedPhotos = vi.spyOn(photos, 'deletePickedPhotos');
+  const deleteSharedFiles = vi.fn();
+  sharing.deleteSharedFiles = deleteSharedFiles;
+
+  await deleteAccount(client);
+
+  expect(retainOnly).toHaveBeenCalledWith([]);
+  expect(deletePickedPhotos).toHaveBeenCalled();
+  expect(deleteSharedFiles).toHaveBeenCalled();
 });
 
 test('a sign-out killed at any step either has not begun or is finished by the next launch', async () => {
