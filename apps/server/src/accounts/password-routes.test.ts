@@ -49,11 +49,16 @@ describe('sign-up', () => {
     expect((await signIn('MEI.LIN@example.com ', PASSWORD)).status).toBe(200);
   });
 
-  test('stores an argon2id hash, and neither the password nor the token', async () => {
+  test('stores an argon2id hash', async () => {
     const email = createEmail();
-    const { body } = await confirmCode(await requestCode('/auth/sign-up', email));
+    await confirmCode(await requestCode('/auth/sign-up', email));
 
     expect((await findAccountByEmail(db, email))?.passwordHash).toMatch(/^\$argon2id\$/);
+  });
+
+  test('stores neither the password nor the token', async () => {
+    const { body } = await confirmCode(await requestCode('/auth/sign-up', createEmail()));
+
     expect(await findStoredTraces(server, [PASSWORD, body.token])).toEqual([]);
   });
 
@@ -98,6 +103,17 @@ describe('a mailed code', () => {
     await Promise.all(Array.from({ length: 5 }, () => confirmCode(wrongAttempt)));
 
     expect((await confirmCode(challenge)).body).toMatchObject({ code: 'invalid_code' });
+  });
+
+  test('from a sign-up does not reset a password', async () => {
+    const challenge = await requestCode('/auth/sign-up', createEmail());
+
+    const { body } = await guest.post('/auth/password-reset/confirm', {
+      ...challenge,
+      password: PASSWORD,
+    });
+
+    expect(body).toMatchObject({ code: 'invalid_code' });
   });
 
   test('stops working when it expires', async () => {
