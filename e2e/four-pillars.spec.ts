@@ -43,7 +43,7 @@ test('a man born in Los Angeles at 20:00 on 3 February 1990 sees both of his yea
   await expect(getPillar(convention, 'Year')).toContainText('己巳');
 });
 
-test('a saved person’s hour pillar follows the solar time switch', async ({
+test('a saved person’s hour pillar follows the solar time switch, which is remembered', async ({
   page,
   createSeeker,
 }) => {
@@ -60,6 +60,8 @@ test('a saved person’s hour pillar follows the solar time switch', async ({
   await expect(getPillar(page, 'Hour')).toContainText('丁巳');
 
   await page.getByRole('switch', { name: 'Use true solar time' }).click();
+  await page.getByRole('radio', { name: 'You' }).click();
+  await page.getByRole('radio', { name: 'Jun' }).click();
 
   await expect(getPillar(page, 'Hour')).toContainText('戊午');
 });

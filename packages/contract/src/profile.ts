@@ -1,4 +1,4 @@
-import { EARLIEST_BIRTH_DATE, GENDERS, isTimeZone } from '@fsf/metaphysics';
+import { EARLIEST_BIRTH_DATE, GENDERS, isTimeZone, TIME_BASES } from '@fsf/metaphysics';
 import * as z from 'zod';
 import { MINIMUM_AGE_YEARS, TEXT_LIMITS } from './limits';
 import { createTextSchema, daySchema, timestampSchema } from './text';
@@ -25,6 +25,7 @@ const birthFields = {
     .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time from 00:00 to 23:59.')
     .optional(),
   birthplace: birthplaceSchema.optional(),
+  timeBasis: z.enum(TIME_BASES).optional(),
 };
 
 export const profileSchema = z.object({

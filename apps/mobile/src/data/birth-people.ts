@@ -1,8 +1,10 @@
 import type { Person } from '@fsf/contract/profile';
 import { PROFILE_ID } from '@fsf/contract/records';
+import type { TimeBasis } from '@fsf/metaphysics';
+import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useRecords } from './records';
+import { useRecords, useRecordWriter } from './records';
 import { useSeeker } from './seeker';
 
 export interface BirthPerson extends Person {
@@ -22,4 +24,16 @@ export function useBirthPeople(): [BirthPerson, ...BirthPerson[]] {
     ],
     [profile, people],
   );
+}
+
+/** The choice is stored with the person, so that every screen and the server use the same pillars. */
+export function useSaveTimeBasis({ id, isSeeker, ...person }: BirthPerson) {
+  const { profile } = useSeeker();
+  const { saveRecord } = useRecordWriter();
+  return useMutation({
+    mutationFn: (timeBasis: TimeBasis) =>
+      isSeeker
+        ? saveRecord('profile', id, { ...profile, timeBasis })
+        : saveRecord('person', id, { ...person, timeBasis }),
+  });
 }

@@ -1,5 +1,5 @@
 import type { Profile } from '@fsf/contract/profile';
-import { getDailyCardId, type RecordData } from '@fsf/contract/records';
+import { getDailyCardId, PROFILE_ID, type RecordData } from '@fsf/contract/records';
 import type { BirthDetails, CalendarDay } from '@fsf/metaphysics';
 import type { FloorPlan } from '@fsf/metaphysics/home';
 import type { Queryable } from '../db/database';
@@ -7,7 +7,7 @@ import { findRecord, listRecords } from '../records/record-store';
 
 /** The parts of a seeker's stored records that facts are calculated from. */
 export interface SeekerRecords {
-  profile: Pick<Profile, 'birthDate' | 'birthTime' | 'birthplace' | 'gender'>;
+  profile: Pick<Profile, 'birthDate' | 'birthTime' | 'birthplace' | 'timeBasis' | 'gender'>;
   home?: Pick<RecordData<'home'>, 'doorDirection'>;
   floorPlan?: FloorPlan;
   crystalIds?: string[];
@@ -38,10 +38,12 @@ export async function loadSeekerRecords(
     findRecord(db, userId, 'reading', getDailyCardId(date)),
   ]);
   const residentIds = floorPlan?.data.residentIds ?? [];
-  const people = floorPlan ? await listRecords(db, userId, 'person', MAX_RECORDS_PER_KIND) : [];
+  const people = await Promise.all(
+    residentIds.filter((id) => id !== PROFILE_ID).map((id) => findRecord(db, userId, 'person', id)),
+  );
   return {
     profile,
-    housemates: people.filter(({ id }) => residentIds.includes(id)).map(({ data }) => data),
+    housemates: people.filter((person) => person !== undefined),
     home: home?.data,
     floorPlan: floorPlan?.data,
     crystalIds: crystals.map(({ data }) => data.crystalId),

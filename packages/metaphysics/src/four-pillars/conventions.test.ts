@@ -19,10 +19,12 @@ const LOS_ANGELES_BIRTH: BirthDetails = {
 /** The changed pillars of each listed convention. */
 function getChanges(person: BirthDetails, timeBasis: TimeBasis) {
   return Object.fromEntries(
-    listDifferingConventions(person, timeBasis).map(({ convention, pillars, changedPositions }) => [
-      convention,
-      changedPositions.map((position) => toPillarNames(pillars)[position]).join(' '),
-    ]),
+    listDifferingConventions({ ...person, timeBasis }).map(
+      ({ convention, pillars, changedPositions }) => [
+        convention,
+        changedPositions.map((position) => toPillarNames(pillars)[position]).join(' '),
+      ],
+    ),
   );
 }
 

@@ -5,7 +5,7 @@ import { getChineseYear } from '../chinese-year';
 import { CHINA_OFFSET_SECONDS, SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../clock-time';
 import { calculateKua, KUA_YEAR_RANGE, type Kua } from '../kua';
 import { getCyclePillar, getDayCycleIndex, getYearPillar, type Pillar } from '../pillar';
-import { getBirthPillars, type BirthDetails, type TimeBasis } from './birth-details';
+import { getBirthPillars, type BirthDetails } from './birth-details';
 import { getYearAndMonth } from './four-pillars';
 import { PILLAR_POSITIONS, type PillarPosition, type Pillars } from './positions';
 
@@ -23,11 +23,8 @@ function isSamePillar(first: Pillar | undefined, second: Pillar | undefined): bo
 }
 
 /** The conventions of other calculators that would change this chart, each applied alone. */
-export function listDifferingConventions(
-  person: BirthDetails,
-  timeBasis: TimeBasis,
-): ConventionChart[] {
-  const birth = getBirthPillars(person, timeBasis);
+export function listDifferingConventions(person: BirthDetails): ConventionChart[] {
+  const birth = getBirthPillars(person);
   const instantIfInChina = birth.instant + birth.offsetSeconds - CHINA_OFFSET_SECONDS;
   const epochDayFrom23 = Math.floor((birth.localSeconds + SECONDS_PER_HOUR) / SECONDS_PER_DAY);
   const charts: Record<Convention, Pillars> = {

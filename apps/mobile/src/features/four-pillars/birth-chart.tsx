@@ -1,12 +1,13 @@
 import { DAY_MASTER_LORE } from '@fsf/lore/four-pillars/day-master';
 import { formatStem, STEM_CHARACTERS } from '@fsf/lore/names';
 import {
+  createRange,
   getBirthPillars,
   getChineseYear,
   getChineseYearRange,
   getStemElement,
   getYearPillar,
-  type TimeBasis,
+  parseDay,
 } from '@fsf/metaphysics';
 import { useState } from 'react';
 
@@ -37,11 +38,11 @@ const VIEWS = [
 export function BirthChart({ person }: { person: BirthPerson }) {
   const today = useToday();
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('plain');
-  const [timeBasis, setTimeBasis] = useState<TimeBasis>('solar');
-  const pillars = getBirthPillars(person, timeBasis);
+  const pillars = getBirthPillars(person);
   const dayMaster = pillars.day.stem;
   const { image, portrait } = DAY_MASTER_LORE[dayMaster];
-  const chineseYear = getChineseYear(today);
+  // From 1 January to 3 February, "this year" can mean either.
+  const years = createRange(getChineseYear(today), parseDay(today).year);
 
   return (
     <>
@@ -63,13 +64,16 @@ export function BirthChart({ person }: { person: BirthPerson }) {
       <BirthNotices person={person} pillars={pillars} />
       <StrengthSection person={person} pillars={pillars} />
       <ElementSection pillars={pillars} />
-      <Section title="This year">
-        <InfluencePanel
-          birth={pillars}
-          pillar={getYearPillar(chineseYear)}
-          subject={String(chineseYear)}
-          range={getChineseYearRange(chineseYear)}
-        />
+      <Section title={years.length > 1 ? 'This year and next' : 'This year'}>
+        {years.map((year) => (
+          <InfluencePanel
+            key={year}
+            birth={pillars}
+            pillar={getYearPillar(year)}
+            subject={String(year)}
+            range={getChineseYearRange(year)}
+          />
+        ))}
       </Section>
       <Section title="Ten years at a time" right={<Term term="luckPillars" />}>
         {person.gender ? (
@@ -81,7 +85,7 @@ export function BirthChart({ person }: { person: BirthPerson }) {
           </Text>
         )}
       </Section>
-      <CalculationSection person={person} timeBasis={timeBasis} onTimeBasisChange={setTimeBasis} />
+      <CalculationSection person={person} />
     </>
   );
 }

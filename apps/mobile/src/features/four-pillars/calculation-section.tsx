@@ -1,9 +1,10 @@
 import { formatDay } from '@fsf/lore/dates';
 import { describeSolarTime } from '@fsf/lore/four-pillars/conventions';
-import { getBirthPillars, type TimeBasis } from '@fsf/metaphysics';
+import { getBirthPillars } from '@fsf/metaphysics';
 import { useState } from 'react';
 
-import type { BirthPerson } from '../../data/birth-people';
+import { getErrorMessage } from '../../data/api-error';
+import { useSaveTimeBasis, type BirthPerson } from '../../data/birth-people';
 import { Divider } from '../../ui/divider';
 import { ListRow } from '../../ui/list-row';
 import { Panel } from '../../ui/panel';
@@ -12,18 +13,14 @@ import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { SwitchRow } from '../../ui/switch-row';
 import { SPACING } from '../../ui/theme';
+import { showToast } from '../../ui/toast';
 import { ConventionCharts } from './convention-charts';
 import { editBirthDetails } from './edit-birth-details';
 
 const CONVENTIONS_TITLE = 'Why does another calculator differ?';
 
-type Props = {
-  person: BirthPerson;
-  timeBasis: TimeBasis;
-  onTimeBasisChange: (timeBasis: TimeBasis) => void;
-};
-
-export function CalculationSection({ person, timeBasis, onTimeBasisChange }: Props) {
+export function CalculationSection({ person }: { person: BirthPerson }) {
+  const saveTimeBasis = useSaveTimeBasis(person);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { birthDate, birthTime, birthplace } = person;
 
@@ -45,15 +42,19 @@ export function CalculationSection({ person, timeBasis, onTimeBasisChange }: Pro
             <SwitchRow
               label="Use true solar time"
               hint={describeSolarTime(getBirthPillars(person, 'solar'), birthTime)}
-              value={timeBasis === 'solar'}
-              onChange={(isSolar) => onTimeBasisChange(isSolar ? 'solar' : 'clock')}
+              value={person.timeBasis !== 'clock'}
+              onChange={(isSolar) =>
+                saveTimeBasis.mutate(isSolar ? 'solar' : 'clock', {
+                  onError: (error) => showToast(getErrorMessage(error), 'error'),
+                })
+              }
             />
           </Stack>
         ) : null}
         <ListRow hasDivider title={CONVENTIONS_TITLE} onPress={() => setIsSheetOpen(true)} />
       </Panel>
       <Sheet isOpen={isSheetOpen} title={CONVENTIONS_TITLE} onClose={() => setIsSheetOpen(false)}>
-        <ConventionCharts person={person} timeBasis={timeBasis} />
+        <ConventionCharts person={person} />
       </Sheet>
     </Section>
   );

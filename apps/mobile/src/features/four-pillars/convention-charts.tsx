@@ -1,5 +1,5 @@
 import { CONVENTION_LORE, describeChangedPositions } from '@fsf/lore/four-pillars/conventions';
-import { listDifferingConventions, type BirthDetails, type TimeBasis } from '@fsf/metaphysics';
+import { listDifferingConventions, type BirthDetails } from '@fsf/metaphysics';
 
 import { Reading } from '../../ui/reading';
 import { Stack } from '../../ui/stack';
@@ -7,14 +7,8 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { PillarTable } from './pillar-table';
 
-export function ConventionCharts({
-  person,
-  timeBasis,
-}: {
-  person: BirthDetails;
-  timeBasis: TimeBasis;
-}) {
-  const charts = listDifferingConventions(person, timeBasis);
+export function ConventionCharts({ person }: { person: BirthDetails }) {
+  const charts = listDifferingConventions(person);
 
   return (
     <>
