@@ -11,6 +11,7 @@ test.each([
   ['2027-01-07', '2027-01-08', 'A birth date can’t be in the future.'],
   ['2027-01-07', '1900-02-03', 'Enter a date from 4 February 1900 onwards.'],
   ['2027-01-07', '1990-02-30', 'Enter a real date.'],
+  ['2027-01-07', '86-09-12', 'Enter all four digits of the year.'],
 ])('on %s, the birth date %s gives the message %s', (today, birthDate, expectedMessage) => {
   const { error } = createProfileFormSchema(today).safeParse({ ...PROFILE, birthDate });
 

@@ -35,6 +35,9 @@ export const identifierSchema = z.string().regex(/^[\w.-]{1,64}$/);
 export const recordIdSchema = z.string().regex(/^[\w.:-]{1,200}$/);
 
 /** A calendar day, `YYYY-MM-DD`. */
-export const daySchema = z.iso.date('Enter a real date.');
+export const daySchema = z.iso.date({
+  error: ({ input }) =>
+    /^\d{1,3}-/.test(String(input)) ? 'Enter all four digits of the year.' : 'Enter a real date.',
+});
 
 export const timestampSchema = z.iso.datetime();
