@@ -14,6 +14,7 @@ export const TUNING_QUESTIONS: QuestionSet = {
     'bed placement pls',
   ],
   badHeading: [
+    'we’re viewing a house that faces SW, thoughts?',
     'Is it OK to sleep with my head to the south-west?',
     'My desk faces southwest. Problem?',
     'Our headboard is on the south west wall, should I be worried?',
@@ -38,6 +39,7 @@ export const TUNING_QUESTIONS: QuestionSet = {
     'We have two ways into the house, which door should I use?',
   ],
   bestDirection: [
+    'am I east group or west group',
     'What is my best direction?',
     'What’s my Kua number?',
     'Am I east or west group?',
@@ -150,6 +152,7 @@ export const TUNING_QUESTIONS: QuestionSet = {
     'What stone should I wear?',
   ],
   citrine: [
+    'crystal for money?',
     'What is citrine good for?',
     'Someone gave me a citrine, where do I keep it?',
     'is citrine ok for me',
@@ -210,7 +213,10 @@ export const TUNING_QUESTIONS: QuestionSet = {
     'can i have my feet pointing at the door when i sleep',
     'there’s a beam over our bed',
   ],
-  quietSides: ['where shouldn’t I do building work this year'],
+  quietSides: [
+    'can we knock through the south wall this year',
+    'where shouldn’t I do building work this year',
+  ],
   nextFiveYellow: ['where is the five yellow in 2027', 'How do I get ready for the new year?'],
   festival: ['when is chinese new year'],
   namedColor: ['is blue good for me?'],

@@ -18,6 +18,8 @@ import {
   ELEMENTS,
   getBranchRelation,
   getClashingBranch,
+  getItemAt,
+  getRelatedElement,
   isHarmony,
   rateDirection,
   type BranchRelation,
@@ -49,7 +51,11 @@ const PAIR_VERDICTS: Record<BranchRelation, string> = {
 
 function describeAllies({ chart }: SeekerFacts): string {
   const allies = BRANCHES.filter((branch) => isHarmony(getBranchRelation(branch, chart.zodiac)));
-  return `You are most at ease with ${formatList(allies.map((ally) => ANIMAL_NAMES[ally]))}, and strike sparks with the ${ANIMAL_NAMES[getClashingBranch(chart.zodiac)]}.`;
+  const secretFriend = getItemAt(
+    allies.filter((ally) => getBranchRelation(ally, chart.zodiac) === 'sixHarmony'),
+    0,
+  );
+  return `You are most at ease with ${formatList(allies.map((ally) => ANIMAL_NAMES[ally]))}, and strike sparks with the ${ANIMAL_NAMES[getClashingBranch(chart.zodiac)]}. The ${ANIMAL_NAMES[secretFriend]} is your secret friend, the closest of all.`;
 }
 
 export function answerSign({ facts }: ChatInput): Answer {
@@ -96,7 +102,7 @@ function answerElements({ question, facts }: ChatInput): Answer {
     'Your birth year’s element counts for 40%, your animal’s for 30%, and your birth season’s for 30%. Three sources cannot cover five elements, so everyone lacks at least two.';
   if (elementScores[element] > 0)
     return {
-      text: `${overview} You need add no more; ${ELEMENT_NAMES[weakest]} is your weakest.`,
+      text: `${overview} You need add no more, and ${ELEMENT_NAMES[getRelatedElement(element, 'generates')]} draws off any excess. ${ELEMENT_NAMES[weakest]} is your weakest.`,
       reason,
     };
   return {

@@ -112,13 +112,22 @@ function answerColor(input: ChatInput): Answer {
     const color = matchWords(COLOR_WORDS[element]).exec(question)?.[0];
     return color ? describeColor(facts, color, element) : [];
   });
-  const preferred = LASTING_THING_PATTERN.test(question) ? toLiveWith : toWear;
-  const answer = verdicts.length === 0 && AVOIDANCE_PATTERN.test(question) ? toLimit : preferred;
-  return {
-    text: joinSentences(...verdicts, answer.text),
-    reason: answer.reason,
-    more: [toWear, toLiveWith, toLimit].filter((other) => other !== answer).map(({ text }) => text),
-  };
+  if (/^why .*aura/.test(question)) return { text: toWear.reason, reason: GLOSSARY.aura.text };
+  const isLasting = LASTING_THING_PATTERN.test(question);
+  if (verdicts.length > 0) {
+    const best = `Best of all would be ${formatColors(weakest)}, for ${ELEMENT_NAMES[weakest]}, your weakest element.`;
+    return {
+      text: joinSentences(
+        ...verdicts,
+        isLasting ? best : matchWords('wear\\w*|today').test(question) && toWear.text,
+      ),
+      reason: GLOSSARY.fiveElements.text,
+    };
+  }
+  const preferred = isLasting ? toLiveWith : toWear;
+  const answer = AVOIDANCE_PATTERN.test(question) ? toLimit : preferred;
+  const others = [toWear, toLiveWith, toLimit].filter((other) => other !== answer);
+  return { ...answer, more: others.map(({ text }) => text) };
 }
 
 export const COLOR_TOPIC: Topic = {

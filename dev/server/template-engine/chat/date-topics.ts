@@ -101,6 +101,7 @@ export const DATE_TOPICS: Topic[] = [
     subject: 'choosing a date',
     patterns: [
       TIMING_PATTERN,
+      /^(?!.*\b(colou?rs?|wear)\b)/,
       new RegExp(
         Object.values(ACTIVITY_PATTERNS)
           .map(({ source }) => source)

@@ -17,6 +17,7 @@ import { matchWords, type Answer, type ChatInput, type Topic } from './topic';
 
 interface HeadingAdvice {
   mansion: Mansion;
+  isMovable: boolean;
   /** The piece's heading on the seeker's plan, and the words that lead up to it. */
   planHeading: Direction | undefined;
   planPrefix: string;
@@ -26,7 +27,7 @@ interface HeadingAdvice {
 }
 
 /** Judges the heading that the question or the plan gives, before recommending another. */
-function adviseHeading({ question, facts }: ChatInput, advice: HeadingAdvice): Answer {
+function adviseHeading({ question, facts, dates }: ChatInput, advice: HeadingAdvice): Answer {
   const { kua } = facts.chart;
   const namedHeading = findNamedDirection(question);
   const heading = namedHeading ?? advice.planHeading;
@@ -39,12 +40,23 @@ function adviseHeading({ question, facts }: ChatInput, advice: HeadingAdvice): A
   const verdict = namedHeading
     ? `${SECTOR_NAMES[heading]} is ${rank}.`
     : `${advice.planPrefix} ${formatSector(heading)}, ${rank}.`;
-  if (rating !== 'good') return { text: `${verdict} ${recommendation}`, reason };
+  // The planner may have chosen this heading, for want of room or for a housemate's sake.
+  const planNote =
+    advice.isMovable &&
+    !namedHeading &&
+    (dates.participantCount > 1
+      ? 'The Home planner weighs that against what fits, and what suits the others.'
+      : 'The Home planner shows whether that would fit.');
+  if (rating !== 'good') return { text: joinSentences(verdict, recommendation, planNote), reason };
 
   const hasBetterHeading = MANSIONS.indexOf(mansion) > MANSIONS.indexOf(advice.mansion);
   const better = `${SECTOR_NAMES[getMansionDirection(facts, advice.mansion)]} would be a little better still.`;
   return {
-    text: joinSentences(verdict, advice.approval, hasBetterHeading && better),
+    text: joinSentences(
+      verdict,
+      advice.approval,
+      hasBetterHeading && joinSentences(better, planNote),
+    ),
     reason: explainMansion(kua, heading).text,
   };
 }
@@ -54,6 +66,7 @@ function answerBed(input: ChatInput): Answer {
   return {
     ...adviseHeading(input, {
       mansion: 'tianYi',
+      isMovable: true,
       planHeading: facts.home?.bed?.heading,
       planPrefix: 'On your plan, the head of your bed points',
       writeAdvice: (direction) =>
@@ -74,6 +87,7 @@ function answerDesk(input: ChatInput): Answer {
   return {
     ...adviseHeading(input, {
       mansion: 'shengQi',
+      isMovable: true,
       planHeading: facts.home?.desk?.heading,
       planPrefix: 'On your plan, your desk faces',
       writeAdvice: (direction) =>
@@ -94,6 +108,7 @@ function answerDoor(input: ChatInput): Answer {
   return {
     ...adviseHeading(input, {
       mansion: 'shengQi',
+      isMovable: false,
       planHeading: facts.doorDirection,
       planPrefix: 'Your front door faces',
       writeAdvice: (direction) =>

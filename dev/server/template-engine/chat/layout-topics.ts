@@ -53,6 +53,14 @@ export const LAYOUT_TOPICS: Topic[] = [
     reason: 'A weight overhead is said to press on whoever rests below it.',
     remedy: 'Move your pillow or chair out from under it, or paint it to match the ceiling.',
   }),
+  createFaultTopic(['tv|television|screen', 'bedroom|bed'], {
+    reason: 'A dark screen reflects like a mirror, and keeps a sleeping room awake.',
+    remedy: 'Switch it off at the wall, and cover it at night.',
+  }),
+  createFaultTopic(['under (the|my|our) bed', 'stor\\w+|boxes|stuff|things|drawers'], {
+    reason: 'Air and qi should be free to move all round a sleeper.',
+    remedy: 'If you need the space, keep only bedding there.',
+  }),
   createFaultTopic(['stairs|staircase', 'door|entrance'], {
     reason: 'Qi is said to run down the stairs and straight out of the door.',
     remedy: 'Slow it with a rug, and a plant or a lamp at the foot of the stairs.',

@@ -11,7 +11,7 @@ const TRADES: Record<Element, string> = {
   fire: 'performing, marketing, cooking and energy',
   earth: 'property, farming, insurance and looking after people',
   metal: 'engineering, finance, law and precise crafts',
-  water: 'trade, travel, research and communication',
+  water: 'commerce, travel, research and communication',
 };
 
 export const LIFE_CHART_TOPICS: Topic[] = [

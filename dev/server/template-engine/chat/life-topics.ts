@@ -122,9 +122,12 @@ const LIFE_CONCERNS: LifeConcern[] = [
 
 /** A question about a day gets that day's rating first, and a prediction is declined. */
 function writeOpening(input: ChatInput): string | undefined {
-  if (input.dates.namedDay) return describeAskedDay(input);
-  return matchWords('will (i|we|he|she|my)|am i (ever )?going to').test(input.question)
-    ? 'No chart can foretell that, so here is what lies in your own hands.'
+  if (input.dates.namedDay && /day|tomorrow|\d/.test(input.question))
+    return describeAskedDay(input);
+  return matchWords(
+    'will (i|we|he|she|my)|am i (ever )?going to|does (he|she|my \\w+) (still )?(love|like|miss)',
+  ).test(input.question)
+    ? 'No chart can tell you that, so here is what lies in your own hands.'
     : undefined;
 }
 

@@ -50,13 +50,26 @@ function answerCard({ question, facts }: ChatInput): Answer {
   };
 }
 
+/** By crystal id: a stone's short name, or what custom keeps it for. */
+const CRYSTAL_CUES: Partial<Record<string, RegExp>> = {
+  amethyst: matchWords('sleep\\w*|calm\\w*|stress|relax\\w*'),
+  'black-obsidian': matchWords('obsidian'),
+  'black-tourmaline': matchWords('tourmaline|protect\\w*'),
+  citrine: matchWords('money|wealth|prosperity'),
+  'green-aventurine': matchWords('aventurine'),
+  'green-fluorite': matchWords('fluorite|study\\w*|exams?|focus'),
+  'rose-quartz': matchWords('for (love|romance|relationships?)'),
+};
+
 function describeCrystal({ name, element, use }: Crystal): string {
   return `${name} belongs to ${ELEMENT_NAMES[element]}, and is a stone for ${use}.`;
 }
 
 function answerCrystal({ question, facts }: ChatInput): Answer {
   const { chart, elementBalance, ownedCrystalIds, day } = facts;
-  const named = findNamedItem(question, CRYSTALS, ({ name }) => name);
+  const named =
+    findNamedItem(question, CRYSTALS, ({ name }) => name) ??
+    CRYSTALS.find(({ id }) => CRYSTAL_CUES[id]?.test(question));
   if (named) {
     const asksForCare = matchWords('clean\\w*|care|wash\\w*|look after').test(question);
     const [first, second] = asksForCare

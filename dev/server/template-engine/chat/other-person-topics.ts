@@ -63,7 +63,7 @@ function answerMatch(input: ChatInput): Answer | undefined {
   if (!year) return undefined;
   const sign = getYearSign(getChineseYearRange(year).from);
   const compatibility = getCompatibility(input.facts.chart, sign);
-  const sections = composeCompatibilitySections(compatibility, 'the other');
+  const sections = composeCompatibilitySections(compatibility, 'the other person');
   return {
     text: `The Chinese year ${year}, which began on 4 February, makes them ${addArticle(formatYearSign(sign))}. Together you score ${compatibility.score} of 100: ${describeScore(compatibility).toLowerCase()}. ${getItemAt(sections, 0).text}`,
     reason: `Every pair starts at ${compatibility.basePoints}. ${sections.map(({ title }) => `${title}.`).join(' ')}`,
@@ -77,7 +77,7 @@ export const OTHER_PERSON_TOPICS: Topic[] = [
     subject: 'sharing a home',
     patterns: [
       matchWords(
-        '(different|opposite) (\\w+ )?(groups?|directions|[kg]uas?)|(were|we are) different|whose direction|(east|west) group .*(east|west)',
+        '(different|opposite) (\\w+ )?(groups?|directions|[kg]uas?)|(were|we are) different|whose direction|(east|west) group (and|but) .*(east|west)',
       ),
     ],
     writeAnswer: () => ({
@@ -92,10 +92,22 @@ export const OTHER_PERSON_TOPICS: Topic[] = [
       matchWords(
         `(${RELATIVES})s (\\w+ )?(bed|cot|crib|desk|directions?|[kg]ua|head)`,
         `(for|should|does|can) (my |our |a )?(${RELATIVES}|he|she|him|her)(?! and)`,
+        's?he was born',
         '(his|her) (\\w+ )?(bed|desk|directions?|[kg]ua|head)',
       ),
     ],
     writeAnswer: answerDirections,
+  },
+  {
+    patterns: [
+      matchWords(
+        `should (my|our) (${RELATIVES}) wear`,
+        `(${RELATIVES})s (lucky )?(aura|colou?rs?|numbers|elements?)`,
+      ),
+    ],
+    writeAnswer: () => ({
+      text: 'That comes from a person’s own birth date, and I hold only your chart. Save their details in Compatibility, and Four Pillars will show which elements help them.',
+    }),
   },
   {
     subject: 'compatibility',

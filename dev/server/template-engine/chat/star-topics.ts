@@ -12,11 +12,13 @@ import {
   getYearPillar,
   parseDay,
   type BranchRelation,
+  type Direction,
 } from '@fsf/metaphysics';
 import { findSectors, findStars } from '@fsf/lore/mentions';
 import {
   describeQuietSides,
   describeStarPosition,
+  findNamedDirection,
   findNamedStar,
   formatSectorAndRoom,
   getAskedYear,
@@ -118,19 +120,37 @@ export const NAMED_STAR_TOPIC: Topic = {
   },
 };
 
+function judgeBuildingSite({ afflictions }: YearFacts, direction: Direction): string {
+  const { taiSui, suiPo, threeKillings, fiveYellow } = afflictions;
+  return [taiSui.direction, suiPo.direction, threeKillings.direction, fiveYellow].includes(
+    direction,
+  )
+    ? `Tradition would leave the ${formatSector(direction)} alone.`
+    : `The ${formatSector(direction)} is not among the sides to leave alone.`;
+}
+
 /** Comes before the date topics, since "where" asks for a side of the home and not for a day. */
 export const BUILDING_SITE_TOPIC: Topic = {
   subject: 'building work',
   patterns: [
-    matchWords('where|(which|what|any) (sides?|parts?|areas?|sectors?|rooms?|walls?|corners?)'),
+    matchWords(
+      'where|(which|what|any) (sides?|parts?|areas?|sectors?|rooms?|walls?|corners?)|north|south|east|west',
+    ),
     matchWords(
       'renovat\\w+|drill\\w*|dig|digging|remodel\\w*|building work|builders|diy|knock\\w*',
     ),
   ],
-  writeAnswer: ({ question, facts }) => ({
-    text: describeQuietSides(getAskedYear(question, facts)),
-    reason: GLOSSARY.taiSui.text,
-  }),
+  writeAnswer({ question, facts }) {
+    const year = getAskedYear(question, facts);
+    const direction = findNamedDirection(question);
+    return {
+      text: joinSentences(
+        direction && judgeBuildingSite(year, direction),
+        describeQuietSides(year),
+      ),
+      reason: GLOSSARY.taiSui.text,
+    };
+  },
 };
 
 export const STAR_TOPICS: Topic[] = [
@@ -173,7 +193,7 @@ export const STAR_TOPICS: Topic[] = [
   },
   {
     subject: 'the year ahead',
-    patterns: [matchWords('(this|next|new|coming|the|my) years?|20[2-9]\\d|annual')],
+    patterns: [matchWords('(this|next|new|coming|the|my|what) years?|20[2-9]\\d|annual')],
     writeAnswer({ question, facts }) {
       if (getAskedYear(question, facts) === facts.nextYear)
         return answerYear(facts, facts.nextYear);

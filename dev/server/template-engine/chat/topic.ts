@@ -20,11 +20,18 @@ export interface Topic {
   writeAnswer: (input: ChatInput) => Answer | undefined;
 }
 
+// prettier-ignore
+const ABBREVIATIONS = new Map([
+  ['ne', 'north east'], ['nw', 'north west'], ['se', 'south east'], ['sw', 'south west'],
+  ['gf', 'girlfriend'], ['bf', 'boyfriend'],
+]);
+
 export function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .replace(/['’]/g, '')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .replace(/\b\w\w\b/g, (word) => ABBREVIATIONS.get(word) ?? word)
     .trim();
 }
 
