@@ -80,7 +80,10 @@ export function listNeutralPoints(
     .map((person, personIndex): ExplanationPoint => ({
       rating: 'neutral',
       title: `Neutral for ${formatPerson(person)}`,
-      text: `This ${day} day neither sides with ${formatPossessive(person)} ${ANIMAL_NAMES[getItemAt(zodiacs, personIndex)]} year nor opposes it.`,
+      text:
+        zodiacs[personIndex] === almanac.pillar.branch
+          ? `This day shares the animal of ${formatPossessive(person)} ${day} year, which is neither a harmony nor a clash.`
+          : `This ${day} day neither sides with ${formatPossessive(person)} ${ANIMAL_NAMES[getItemAt(zodiacs, personIndex)]} year nor opposes it.`,
       term: 'zodiac',
     }))
     .filter((_, personIndex) => !mentionedIndexes.includes(personIndex));

@@ -34,11 +34,7 @@ export function useUpcomingDates(): SavedDate[] {
   return useSavedDates().filter(({ date }) => date >= today && date <= lastDate);
 }
 
-/** The screen that explains a date, and saves, exports or removes it. */
-export function getSavedDateHref({
-  date,
-  activity,
-  personIds,
-}: Omit<SavedDate, 'id' | 'title'>): Href {
+/** The screen that explains, exports and removes a saved date. */
+export function getSavedDateHref({ date, activity, personIds }: SavedDate): Href {
   return { pathname: '/find-date/day', params: { date, activity, personIds: personIds.join() } };
 }

@@ -38,6 +38,8 @@ export function DateVerdictScreen() {
 
 function Verdict({ search, date }: { search: SearchConditions; date: CalendarDay }) {
   const today = useToday();
+  // A caller that chose the day under a deadline of its own wants no later one offered.
+  const hasDeadline = useLocalSearchParams().hasDeadline === 'true';
   const conditions = useDateConditions(search);
   const verdict = checkDate(date, conditions);
   const { almanac, rating, goodHours } = verdict;
@@ -81,16 +83,23 @@ function Verdict({ search, date }: { search: SearchConditions; date: CalendarDay
         <Reading>{summary}</Reading>
         <ExplanationPoints points={points} />
       </Section>
-      <Section title="Nearest better days">
-        {betterDates.map((better) => (
-          <DateCard key={better.date} verdict={better} search={search} people={conditions.people} />
-        ))}
-        {betterDates.length === 0 && (
-          <Text color="secondary">
-            With your choices, no coming day within three months of this one ranks higher.
-          </Text>
-        )}
-      </Section>
+      {!hasDeadline && (
+        <Section title="Nearest better days">
+          {betterDates.map((better) => (
+            <DateCard
+              key={better.date}
+              verdict={better}
+              search={search}
+              people={conditions.people}
+            />
+          ))}
+          {betterDates.length === 0 && (
+            <Text color="secondary">
+              With your choices, no coming day within three months of this one ranks higher.
+            </Text>
+          )}
+        </Section>
+      )}
     </Screen>
   );
 }

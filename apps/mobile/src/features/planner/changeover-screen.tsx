@@ -6,7 +6,6 @@ import { isIndoorRoom } from '@fsf/metaphysics/home';
 import { planChangeover } from '@fsf/metaphysics/home/advice';
 import { useRouter } from 'expo-router';
 
-import { getSavedDateHref } from '../../data/saved-dates';
 import { useSeeker } from '../../data/seeker';
 import { useToday } from '../../data/today';
 import { Button } from '../../ui/button';
@@ -50,7 +49,17 @@ export function ChangeoverScreen() {
               label="See its hours, and keep it"
               variant="outline"
               icon={CalendarIcon}
-              onPress={() => router.push(getSavedDateHref({ ...day, personIds: plan.residentIds }))}
+              onPress={() =>
+                router.push({
+                  pathname: '/find-date/day',
+                  params: {
+                    date: day.date,
+                    activity: day.activity,
+                    personIds: plan.residentIds.join(),
+                    hasDeadline: 'true',
+                  },
+                })
+              }
             />
           </Stack>
         ) : (
