@@ -36,7 +36,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   love: {
     title: 'The Red Thread',
     topic: 'Love',
-    coverCardNumber: 38,
+    coverCardNumber: 31,
     theme: 'love',
     description:
       'An old saying gives Heaven the credit for a meeting, and people the credit for what follows. Three cards trace both.',
@@ -108,7 +108,7 @@ const SPREAD_TEXTS: Record<SpreadId, SpreadText> = {
   couple: {
     title: 'Magpie Bridge',
     topic: 'A relationship',
-    coverCardNumber: 31,
+    coverCardNumber: 61,
     theme: 'love',
     description:
       'On the seventh night, magpies bridge the Silver River so that the Weaver and the Herder can meet. Seven cards for two people.',

@@ -70,7 +70,7 @@ export function FindDateScreen() {
     <Screen
       header={
         <Stack style={{ paddingBottom: SPACING.sm }}>
-          <NavBar title="Find a date" right={<TermButton term="almanac" />} />
+          <NavBar title="Find a date" fallbackHref="/tools" right={<TermButton term="almanac" />} />
           <Segmented label="View" options={TABS} value={tab} onChange={setTab} />
         </Stack>
       }

@@ -72,7 +72,7 @@ function summarizeEntry({ kind, data }: HistoryEntry): EntrySummary {
     }
     case 'palm':
       return {
-        title: 'Your palm',
+        title: data.inputs.hand === 'other' ? 'Someone else’s palm' : 'Your palm',
         typeName: 'Palm reading',
         thumbnail: <IconThumbnail icon={HandIcon} color="earth" />,
       };

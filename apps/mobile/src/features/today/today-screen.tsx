@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { usePageTitle } from '../../ui/use-page-title';
 import { AuraPanel } from './aura-panel';
 import { CardTile } from './card-tile';
 import { DailyTip } from './daily-tip';
@@ -33,6 +34,7 @@ export function TodayScreen() {
   const router = useRouter();
   const { state, refetch } = useDailyReading(today);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  usePageTitle('Today');
 
   const day = getDayFacts(chart, today);
   const reading = state.status === 'done' ? state.reading : undefined;
@@ -51,10 +53,13 @@ export function TodayScreen() {
       header={
         <Row gap="none" style={styles.header}>
           <Stack flex>
-            <Text variant="label">{formatWeekdayAndDay(today)}</Text>
+            <Text variant="label" maxFontSizeMultiplier={1.35}>
+              {formatWeekdayAndDay(today)}
+            </Text>
             <Text
               variant="note"
               size={13}
+              maxFontSizeMultiplier={1.35}
             >{`Lunar ${formatLunarDate(day.almanac.lunar).toLowerCase()}`}</Text>
           </Stack>
           {/* react-native-web has no pull to refresh. */}
