@@ -6,10 +6,10 @@ import { getCompatibility, getPairNotes, getYearSign } from '@fsf/metaphysics';
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../data/api-error';
 import { useDeletePerson } from '../../data/people';
 import { useRecord } from '../../data/records';
 import { useSeeker } from '../../data/seeker';
+import { showErrorToast } from '../../error-toast';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { ExplanationPoints } from '../../ui/explanation-points';
@@ -21,7 +21,6 @@ import { Reading } from '../../ui/reading';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { showToast } from '../../ui/toast';
 import { useGoBack } from '../../ui/use-go-back';
 import { PairHeader } from './pair-header';
 import { ScoreBreakdown } from './score-breakdown';
@@ -69,7 +68,7 @@ export function CompatibilityScreen() {
         onConfirm={() =>
           deletePerson.mutate(id, {
             onSuccess: goBack,
-            onError: (error) => showToast(getErrorMessage(error), 'error'),
+            onError: showErrorToast,
             onSettled: () => setIsConfirming(false),
           })
         }

@@ -3,8 +3,8 @@ import { describeSolarTime } from '@fsf/lore/four-pillars/conventions';
 import { getBirthPillars } from '@fsf/metaphysics';
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../data/api-error';
 import { useSaveTimeBasis, type BirthPerson } from '../../data/birth-people';
+import { showErrorToast } from '../../error-toast';
 import { Divider } from '../../ui/divider';
 import { ListRow } from '../../ui/list-row';
 import { Panel } from '../../ui/panel';
@@ -13,7 +13,6 @@ import { Sheet } from '../../ui/sheet';
 import { Stack } from '../../ui/stack';
 import { SwitchRow } from '../../ui/switch-row';
 import { SPACING } from '../../ui/theme';
-import { showToast } from '../../ui/toast';
 import { ConventionCharts } from './convention-charts';
 import { editBirthDetails } from './edit-birth-details';
 
@@ -45,7 +44,7 @@ export function CalculationSection({ person }: { person: BirthPerson }) {
               value={person.timeBasis !== 'clock'}
               onChange={(isSolar) =>
                 saveTimeBasis.mutate(isSolar ? 'solar' : 'clock', {
-                  onError: (error) => showToast(getErrorMessage(error), 'error'),
+                  onError: showErrorToast,
                 })
               }
             />

@@ -3,9 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../data/api-error';
 import { useEnsureConsent } from '../../data/consents';
 import { useRequestReading } from '../../data/readings';
+import { showErrorToast } from '../../error-toast';
 import { Button } from '../../ui/button';
 import { BookmarkIcon, CheckIcon } from '../../ui/icons';
 import { showToast } from '../../ui/toast';
@@ -27,7 +27,7 @@ export function SaveSummaryButton() {
       showToast('Summary saved to History');
       return true;
     },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   return isSaved ? (

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useRouter } from 'expo-router';
 
-import { getErrorMessage, hasErrorCode } from '../../data/api-error';
+import { hasErrorCode } from '../../data/api-error';
 import { useSendChatMessage, type OutgoingMessage } from '../../data/chat';
 import { useChatDraftWriter } from '../../data/chat-drafts';
 import { useRecordWriter } from '../../data/records';
-import { showToast } from '../../ui/toast';
+import { showErrorToast } from '../../error-toast';
 import { useAnnouncement } from '../../ui/use-announcement';
 
 export function useMessageActions() {
@@ -25,7 +25,7 @@ export function useMessageActions() {
       if (hasErrorCode(error, 'purchase_required')) {
         router.push('/paywall?allowance=chat');
       } else {
-        showToast(getErrorMessage(error), 'error');
+        showErrorToast(error);
       }
       const isRefused = hasErrorCode(
         error,
@@ -48,9 +48,7 @@ export function useMessageActions() {
 
   function removeMessage(id: string): void {
     removeUnsent(id);
-    deleteRecord('chatMessage', id).catch((error: unknown) =>
-      showToast(getErrorMessage(error), 'error'),
-    );
+    deleteRecord('chatMessage', id).catch(showErrorToast);
   }
 
   return {

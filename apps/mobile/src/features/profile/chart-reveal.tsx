@@ -1,13 +1,11 @@
-import { getErrorMessage } from '../../data/api-error';
 import { useSaveProfile, type ProfileDetails } from '../../data/profile';
+import { showErrorToast } from '../../error-toast';
 import { Button } from '../../ui/button';
-import { showToast } from '../../ui/toast';
 import { ChartOverview } from './chart-overview';
 
 export function ChartReveal({ details, onEdit }: { details: ProfileDetails; onEdit: () => void }) {
   const saveProfile = useSaveProfile();
-  const submitProfile = () =>
-    saveProfile.mutate(details, { onError: (error) => showToast(getErrorMessage(error), 'error') });
+  const submitProfile = () => saveProfile.mutate(details, { onError: showErrorToast });
 
   return (
     <ChartOverview

@@ -1,6 +1,6 @@
-import { getErrorMessage } from '../../data/api-error';
 import { useSaveProfile } from '../../data/profile';
 import { useSeeker } from '../../data/seeker';
+import { showErrorToast } from '../../error-toast';
 import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { NavBar } from '../../ui/nav-bar';
@@ -19,7 +19,7 @@ export function EditProfileScreen() {
         showToast('Profile saved');
         goBack();
       },
-      onError: (error) => showToast(getErrorMessage(error), 'error'),
+      onError: showErrorToast,
     }),
   );
 

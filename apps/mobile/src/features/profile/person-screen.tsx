@@ -5,17 +5,16 @@ import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { getErrorMessage } from '../../data/api-error';
 import { useSavePerson } from '../../data/people';
 import { useRecord } from '../../data/records';
 import { useToday } from '../../data/today';
+import { showErrorToast } from '../../error-toast';
 import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { FormField } from '../../ui/form-field';
 import { NavBar } from '../../ui/nav-bar';
 import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
-import { showToast } from '../../ui/toast';
 import { useGoBack } from '../../ui/use-go-back';
 import { BirthDateFields, BirthTimeFields } from './birth-fields';
 
@@ -46,7 +45,7 @@ function PersonForm({ id, person, onSaved }: { id: string; person?: Person; onSa
   const submitForm = form.handleSubmit((details) =>
     savePerson.mutate(
       { id, person: { ...details, createdAt: person?.createdAt ?? new Date().toISOString() } },
-      { onSuccess: onSaved, onError: (error) => showToast(getErrorMessage(error), 'error') },
+      { onSuccess: onSaved, onError: showErrorToast },
     ),
   );
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { getErrorMessage } from '../../data/api-error';
 import { useConsents, useEnsureConsent, useSetConsent } from '../../data/consents';
+import { showErrorToast } from '../../error-toast';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { NavBar } from '../../ui/nav-bar';
 import { Notice } from '../../ui/notice';
@@ -11,7 +12,6 @@ import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
-import { showToast } from '../../ui/toast';
 
 export function ConsentsScreen() {
   const { data: consents, error, refetch } = useConsents();
@@ -67,7 +67,6 @@ function ConsentSwitch({ kind, isGranted, label, hint, withdrawalEffect }: Props
   const ensureConsent = useEnsureConsent();
   const setConsent = useSetConsent();
   const [isConfirming, setIsConfirming] = useState(false);
-  const showError = (error: unknown) => showToast(getErrorMessage(error), 'error');
 
   return (
     <Panel>
@@ -76,7 +75,7 @@ function ConsentSwitch({ kind, isGranted, label, hint, withdrawalEffect }: Props
         hint={hint}
         value={isGranted}
         onChange={(isOn) =>
-          isOn ? void ensureConsent(kind).catch(showError) : setIsConfirming(true)
+          isOn ? void ensureConsent(kind).catch(showErrorToast) : setIsConfirming(true)
         }
       />
       <ConfirmDialog
@@ -89,7 +88,7 @@ function ConsentSwitch({ kind, isGranted, label, hint, withdrawalEffect }: Props
         onConfirm={() =>
           setConsent.mutate(
             { kind, granted: false },
-            { onError: showError, onSettled: () => setIsConfirming(false) },
+            { onError: showErrorToast, onSettled: () => setIsConfirming(false) },
           )
         }
         onCancel={() => setIsConfirming(false)}

@@ -2,16 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 
 import { useExportAccount } from '../../data/account-actions';
-import { getErrorMessage } from '../../data/api-error';
+import { showErrorToast } from '../../error-toast';
 import { useServices, type Ads } from '../../services';
 import { Icon } from '../../ui/icon';
 import { DownloadIcon, EyeOffIcon, ShieldIcon, TrashIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { Panel } from '../../ui/panel';
 import { Section } from '../../ui/section';
-import { showToast } from '../../ui/toast';
-
-const showError = (error: unknown) => showToast(getErrorMessage(error), 'error');
 
 export function PrivacySettings() {
   const { ads } = useServices();
@@ -35,7 +32,7 @@ export function PrivacySettings() {
           subtitle={
             exportAccount.isPending ? 'Preparing your file…' : 'Everything we hold, as one file'
           }
-          onPress={() => exportAccount.mutate(undefined, { onError: showError })}
+          onPress={() => exportAccount.mutate(undefined, { onError: showErrorToast })}
         />
         <ListRow
           hasDivider
@@ -59,7 +56,7 @@ function AdPrivacyRow({ ads }: { ads: Ads }) {
       hasDivider
       leading={<Icon icon={EyeOffIcon} color="secondary" />}
       title="Ad privacy choices"
-      onPress={() => void ads.showPrivacyOptions().catch(showError)}
+      onPress={() => void ads.showPrivacyOptions().catch(showErrorToast)}
     />
   );
 }
