@@ -5,8 +5,7 @@ import { ELEMENT_NAMES, formatSector, SECTOR_NAMES } from '@fsf/lore/names';
 import {
   getAnnualStarSector,
   getCyclicItem,
-  getItemAt,
-  MANSIONS,
+  getMansionDirection,
   type Star,
 } from '@fsf/metaphysics';
 import { formatLocation } from './home-locations';
@@ -25,10 +24,10 @@ function writeStarTip(facts: SeekerFacts, star: Star, round: number): Tip {
   return { subject: SECTOR_NAMES[sector], text };
 }
 
-function writeDirectionTip({ chart, directions }: SeekerFacts, dayIndex: number): Tip {
+function writeDirectionTip({ chart }: SeekerFacts, dayIndex: number): Tip {
   const halfRound = Math.floor(dayIndex / (TIP_SCHEDULE.length / 2));
   const { mansion, writeTip } = getCyclicItem(DIRECTION_TIPS, halfRound);
-  const { direction } = getItemAt(directions, MANSIONS.indexOf(mansion));
+  const direction = getMansionDirection(chart.kua, mansion);
   return { subject: SECTOR_NAMES[direction], text: writeTip(formatSector(direction), chart.kua) };
 }
 

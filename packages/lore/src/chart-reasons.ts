@@ -1,13 +1,11 @@
 import {
-  BRANCHES,
   ELEMENT_COLORS,
-  getBranchRelation,
   getChineseYear,
   getChineseYearRange,
   getClashingBranch,
   getRelatedElement,
   getYearSign,
-  isHarmony,
+  listAlliedBranches,
   type Aura,
   type Branch,
   type CalendarDay,
@@ -20,7 +18,7 @@ import type { Explanation } from './explanation';
 import { addArticle, ANIMAL_NAMES, ELEMENT_NAMES, formatList } from './names';
 
 export function describeAllies(zodiac: Branch): string {
-  const allies = BRANCHES.filter((branch) => isHarmony(getBranchRelation(zodiac, branch)));
+  const allies = listAlliedBranches(zodiac);
   return `At ease with ${formatList(allies.map((ally) => ANIMAL_NAMES[ally]))}`;
 }
 

@@ -1,7 +1,6 @@
 import {
-  getElementRelation,
-  getKuaDirections,
   TRIGRAM_FACTS,
+  getMansionDirection,
   type DerivedChart,
   type Element,
   type Trigram,
@@ -17,7 +16,7 @@ export function getCardElement({ trigramLower }: Hexagram): Element {
 
 /** A Kua's own trigram is the one that lies in its Fu Wei direction. */
 export function findKuaTrigram(hexagram: Hexagram, { kua }: DerivedChart): Trigram | undefined {
-  const direction = getKuaDirections(kua).find(({ mansion }) => mansion === 'fuWei')?.direction;
+  const direction = getMansionDirection(kua, 'fuWei');
   return [hexagram.trigramLower, hexagram.trigramUpper].find(
     (trigram) => TRIGRAM_FACTS[trigram].direction === direction,
   );

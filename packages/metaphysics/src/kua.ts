@@ -92,7 +92,10 @@ export function getKuaDirections(kua: Kua): KuaDirection[] {
   return MANSION_DIRECTIONS[kua].map((direction) => rateDirection(kua, direction));
 }
 
-/** The Sheng Qi direction. */
+export function getMansionDirection(kua: Kua, mansion: Mansion): Direction {
+  return getItemAt(MANSION_DIRECTIONS[kua], MANSIONS.indexOf(mansion));
+}
+
 export function getBestDirection(kua: Kua): Direction {
-  return getItemAt(MANSION_DIRECTIONS[kua], 0);
+  return getMansionDirection(kua, 'shengQi');
 }

@@ -65,3 +65,8 @@ export function getBranchRelation(first: Branch, second: Branch): BranchRelation
 export function isHarmony(relation: BranchRelation): relation is 'sixHarmony' | 'trine' {
   return relation === 'sixHarmony' || relation === 'trine';
 }
+
+/** The three branches that are in harmony with `branch`. */
+export function listAlliedBranches(branch: Branch): Branch[] {
+  return BRANCHES.filter((other) => isHarmony(getBranchRelation(branch, other)));
+}

@@ -20,7 +20,7 @@ import {
   getClashingBranch,
   getItemAt,
   getRelatedElement,
-  isHarmony,
+  listAlliedBranches,
   rateDirection,
   type BranchRelation,
 } from '@fsf/metaphysics';
@@ -50,7 +50,7 @@ const PAIR_VERDICTS: Record<BranchRelation, string> = {
 };
 
 function describeAllies({ chart }: SeekerFacts): string {
-  const allies = BRANCHES.filter((branch) => isHarmony(getBranchRelation(branch, chart.zodiac)));
+  const allies = listAlliedBranches(chart.zodiac);
   const secretFriend = getItemAt(
     allies.filter((ally) => getBranchRelation(ally, chart.zodiac) === 'sixHarmony'),
     0,

@@ -2,14 +2,19 @@ import { MANSION_LORE } from '@fsf/lore/directions';
 import { GLOSSARY } from '@fsf/lore/glossary';
 import { explainMansion } from '@fsf/lore/kua-reasons';
 import { formatSector, SECTOR_NAMES } from '@fsf/lore/names';
-import { MANSIONS, rateDirection, type Direction, type Mansion } from '@fsf/metaphysics';
+import {
+  MANSIONS,
+  getMansionDirection,
+  rateDirection,
+  type Direction,
+  type Mansion,
+} from '@fsf/metaphysics';
 import {
   describeMansion,
   describeStarPosition,
   findNamedDirection,
   formatDirections,
   formatMansionDirection,
-  getMansionDirection,
   getStarAdvice,
   joinSentences,
 } from './sentences';
@@ -50,7 +55,7 @@ function adviseHeading({ question, facts, dates }: ChatInput, advice: HeadingAdv
   if (rating !== 'good') return { text: joinSentences(verdict, recommendation, planNote), reason };
 
   const hasBetterHeading = MANSIONS.indexOf(mansion) > MANSIONS.indexOf(advice.mansion);
-  const better = `${SECTOR_NAMES[getMansionDirection(facts, advice.mansion)]} would be a little better still.`;
+  const better = `${SECTOR_NAMES[getMansionDirection(facts.chart.kua, advice.mansion)]} would be a little better still.`;
   return {
     text: joinSentences(
       verdict,

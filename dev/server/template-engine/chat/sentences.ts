@@ -5,8 +5,7 @@ import { formatList, formatSector } from '@fsf/lore/names';
 import { STAR_LORE } from '@fsf/lore/stars';
 import {
   getAnnualStarSector,
-  getItemAt,
-  MANSIONS,
+  getMansionDirection,
   parseDay,
   rateStar,
   type Direction,
@@ -31,12 +30,8 @@ export function joinSentences(...sentences: (string | false | undefined)[]): str
   return sentences.filter(Boolean).join(' ');
 }
 
-export function getMansionDirection({ directions }: SeekerFacts, mansion: Mansion): Direction {
-  return getItemAt(directions, MANSIONS.indexOf(mansion)).direction;
-}
-
 export function formatMansionDirection(facts: SeekerFacts, mansion: Mansion): string {
-  return formatSector(getMansionDirection(facts, mansion));
+  return formatSector(getMansionDirection(facts.chart.kua, mansion));
 }
 
 export function formatDirections({ directions }: SeekerFacts, rating: 'good' | 'caution'): string {
@@ -45,7 +40,7 @@ export function formatDirections({ directions }: SeekerFacts, rating: 'good' | '
 }
 
 export function describeMansion(facts: SeekerFacts, mansion: Mansion): string {
-  return explainMansion(facts.chart.kua, getMansionDirection(facts, mansion)).text;
+  return explainMansion(facts.chart.kua, getMansionDirection(facts.chart.kua, mansion)).text;
 }
 
 export function findNamedDirection(question: string): Direction | undefined {

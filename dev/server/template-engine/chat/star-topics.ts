@@ -9,6 +9,7 @@ import {
   getAnnualStarSector,
   getBranchRelation,
   getItemAt,
+  getMansionDirection,
   getYearPillar,
   parseDay,
   type BranchRelation,
@@ -22,7 +23,6 @@ import {
   findNamedStar,
   formatSectorAndRoom,
   getAskedYear,
-  getMansionDirection,
   getStarAdvice,
   joinSentences,
 } from './sentences';
@@ -183,7 +183,7 @@ export const STAR_TOPICS: Topic[] = [
     subject: 'this month',
     patterns: [matchWords('(this|the|my) months?|monthly'), /^(?!.*\b(days?|dates?)\b)/],
     writeAnswer({ facts }) {
-      const sector = getMansionDirection(facts, 'shengQi');
+      const sector = getMansionDirection(facts.chart.kua, 'shengQi');
       const star = facts.month.stars[sector];
       return {
         text: `This is the ${formatPillar(facts.month.pillar)} month, until ${formatDayAndMonth(facts.month.to)}. Its visitor to the ${formatSector(sector)}, your best direction, is monthly star ${star}, the star of ${STAR_LORE[star].theme}. ${getStarAdvice(star)}`,

@@ -1,14 +1,6 @@
 import { getChineseYear } from '../chinese-year';
-import { getItemAt } from '../cycle';
 import { getElementRelation, type ElementRelation } from '../elements';
-import {
-  calculateKua,
-  getKuaDirections,
-  MANSIONS,
-  rateDirection,
-  type Kua,
-  type Mansion,
-} from '../kua';
+import { calculateKua, getMansionDirection, rateDirection, type Kua, type Mansion } from '../kua';
 import {
   getBranchRelation,
   getStemElement,
@@ -40,7 +32,7 @@ function compareDayBranches(first: Branch, second: Branch): PairNote {
 
 /** A pair's mansion is the one that each Kua gives to the other's own (Fu Wei) direction. */
 function compareKuas(first: Kua, second: Kua): PairNote {
-  const { direction } = getItemAt(getKuaDirections(second), MANSIONS.indexOf('fuWei'));
+  const direction = getMansionDirection(second, 'fuWei');
   return { rule: 'kuas', mansion: rateDirection(first, direction).mansion, first, second };
 }
 

@@ -2,7 +2,7 @@ import { getElementBalance, type DerivedChart } from '../chart';
 import { getItemAt } from '../cycle';
 import { getElementRelation } from '../elements';
 import { getLuckiestSectors, getSectorsOfConcern, STAR_ELEMENTS } from '../flying-stars';
-import { getKuaDirections, MANSIONS } from '../kua';
+import { getMansionDirection } from '../kua';
 import type { Furnishing, PhotoRoomType, RoomChart, RoomPriority } from './room';
 
 const PRIORITY_COUNT = 3;
@@ -21,8 +21,7 @@ const MAIN_FURNISHINGS: Partial<Record<PhotoRoomType, MainFurnishing>> = {
 };
 
 function getDirectionPriority({ kua }: DerivedChart, main: MainFurnishing): RoomPriority {
-  const { direction } = getItemAt(getKuaDirections(kua), MANSIONS.indexOf(main.mansion));
-  return { rule: 'face_direction', ...main, direction };
+  return { rule: 'face_direction', ...main, direction: getMansionDirection(kua, main.mansion) };
 }
 
 /** Rules about what is in the room. None fires on an absence, since the detector misses things. */
