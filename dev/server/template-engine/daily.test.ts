@@ -8,7 +8,7 @@ import { createTemplateEngine } from './index';
 
 const engine = createTemplateEngine();
 
-function generateSixtyDays(seeker: SeekerRecords, firstDate: string) {
+function generateDailyReadings(seeker: SeekerRecords, firstDate: string) {
   return Promise.all(
     createRange(0, 59).map((offset) =>
       generateDailyText(engine, seeker, addDays(firstDate, offset)),
@@ -19,7 +19,7 @@ function generateSixtyDays(seeker: SeekerRecords, firstDate: string) {
 // Each seeker starts on another date, so the runs cover every season and several year boundaries.
 const readingsBySeeker = await Promise.all(
   createSampleSeekers(200).map((seeker, index) =>
-    generateSixtyDays(seeker, addDays('2026-12-01', index * 5)),
+    generateDailyReadings(seeker, addDays('2026-12-01', index * 5)),
   ),
 );
 
@@ -43,7 +43,7 @@ test('every forecast is under 50 words', () => {
 
 test('a tip names the room of the floor plan that holds the star', async () => {
   // This plan's living room is in the south-east, where star 9 sits in 2026.
-  const readings = await generateSixtyDays(
+  const readings = await generateDailyReadings(
     { ...FIRE_TIGER, floorPlan: createSamplePlan(0) },
     '2026-06-01',
   );

@@ -55,7 +55,7 @@ export interface SeekerFacts {
   cardNumber?: number;
   ownedCrystalIds: string[];
   /** The next dates that the seeker has kept, nearest first. */
-  keptDates: { date: CalendarDay; activity: DateActivity }[];
+  savedDates: { date: CalendarDay; activity: DateActivity }[];
   /** From the newest saved home, with or without a floor plan. */
   doorDirection?: Direction;
   home?: PlanSummary;

@@ -2,7 +2,7 @@ import {
   calculateKua,
   getKuaDirections,
   getKuaGroup,
-  getKuaWorking,
+  getKuaFormulaTerms,
   rateDirection,
   getBestDirection,
   wrapStar,
@@ -16,7 +16,7 @@ import type { Explanation, ExplanationPoint } from './explanation';
 import { KUA_GROUP_NAMES, SECTOR_NAMES, formatList, formatSector } from './names';
 
 function describeFormula(chineseYear: number, gender: Gender): string {
-  const { digitSum, constant, result } = getKuaWorking(chineseYear, gender);
+  const { digitSum, constant, result } = getKuaFormulaTerms(chineseYear, gender);
   const era = chineseYear < 2000 ? 'before 2000' : 'in 2000 or later';
   const digit = wrapStar(result);
   const sentences = [
@@ -44,7 +44,7 @@ function explainKuaGroup(kua: Kua): ExplanationPoint {
 
 export function explainKua(chineseYear: number, gender: Gender): Explanation {
   const kua = calculateKua(chineseYear, gender);
-  const { digitSum } = getKuaWorking(chineseYear, gender);
+  const { digitSum } = getKuaFormulaTerms(chineseYear, gender);
   const lastDigits = String(chineseYear).slice(-2);
 
   return {

@@ -43,7 +43,7 @@ const KUAS_BY_RESULT: Record<Gender, readonly Kua[]> = {
   female: [1, 2, 3, 4, 8, 6, 7, 8, 9],
 };
 
-interface KuaWorking {
+interface KuaFormulaTerms {
   digitSum: number;
   constant: number;
   /** Before it is reduced to one digit. */
@@ -59,7 +59,7 @@ function reduceToDigit(value: number): number {
  * With s the digit sum of the year's last two digits: before 2000, male 10 − s and female s + 5;
  * from 2000, male 9 − s and female s + 6. A man born in 1985 has s = 4, so Kua 6.
  */
-export function getKuaWorking(chineseYear: number, gender: Gender): KuaWorking {
+export function getKuaFormulaTerms(chineseYear: number, gender: Gender): KuaFormulaTerms {
   const { min, max } = KUA_YEAR_RANGE;
   if (!Number.isInteger(chineseYear) || chineseYear < min || chineseYear > max) {
     throw new RangeError(`chineseYear must be from ${min} to ${max}, received ${chineseYear}`);
@@ -75,7 +75,7 @@ export function getKuaWorking(chineseYear: number, gender: Gender): KuaWorking {
 }
 
 export function calculateKua(chineseYear: number, gender: Gender): Kua {
-  return getCyclicItem(KUAS_BY_RESULT[gender], getKuaWorking(chineseYear, gender).result - 1);
+  return getCyclicItem(KUAS_BY_RESULT[gender], getKuaFormulaTerms(chineseYear, gender).result - 1);
 }
 
 export function getKuaGroup(kua: Kua): KuaGroup {

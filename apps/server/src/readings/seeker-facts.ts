@@ -26,7 +26,7 @@ import { summarizePlan } from '@fsf/metaphysics/home';
 import type { Queryable } from '../db/database';
 import { loadSeekerRecords, type SeekerDay, type SeekerRecords } from './seeker-records';
 
-const MAX_KEPT_DATES = 5;
+const MAX_SAVED_DATES = 5;
 
 function getYearFacts(kua: Kua, chineseYear: number): YearFacts {
   return {
@@ -51,14 +51,14 @@ function getFourPillarsFacts(
   };
 }
 
-function listKeptDates({ savedDates = [] }: SeekerRecords, today: CalendarDay) {
+function listSavedDates({ savedDates = [] }: SeekerRecords, today: CalendarDay) {
   return DATE_ACTIVITIES.flatMap((activity) =>
     savedDates
       .filter((saved) => saved.activity === activity && saved.date >= today)
       .map(({ date }) => ({ date, activity })),
   )
     .sort((first, second) => first.date.localeCompare(second.date))
-    .slice(0, MAX_KEPT_DATES);
+    .slice(0, MAX_SAVED_DATES);
 }
 
 export function buildSeekerFacts(records: SeekerRecords, date: CalendarDay): SeekerFacts {
@@ -79,7 +79,7 @@ export function buildSeekerFacts(records: SeekerRecords, date: CalendarDay): See
     luckyNumbers: getLuckyNumbers(profile.birthDate, date),
     cardNumber: records.cardNumber,
     ownedCrystalIds: CRYSTALS.map(({ id }) => id).filter((id) => crystalIds.includes(id)),
-    keptDates: listKeptDates(records, date),
+    savedDates: listSavedDates(records, date),
     doorDirection: (home ?? records.home)?.doorDirection,
     home,
   };

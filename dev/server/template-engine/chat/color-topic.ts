@@ -36,7 +36,7 @@ function formatColors(element: Element): string {
 }
 
 /** The Five Elements tool recommends every missing element, so that outranks its relation. */
-function judgeElement({ chart, elementBalance }: SeekerFacts, element: Element): string {
+function describeElementEffect({ chart, elementBalance }: SeekerFacts, element: Element): string {
   const own = ELEMENT_NAMES[chart.yearElement];
   const relation = getElementRelation(element, chart.yearElement);
   if (elementBalance.missing.includes(element)) {
@@ -55,7 +55,7 @@ function judgeElement({ chart, elementBalance }: SeekerFacts, element: Element):
 }
 
 function describeColor(facts: SeekerFacts, color: string, element: Element): string {
-  return `${capitalize(color)} stands for ${ELEMENT_NAMES[element]}, ${judgeElement(facts, element)}.`;
+  return `${capitalize(color)} stands for ${ELEMENT_NAMES[element]}, ${describeElementEffect(facts, element)}.`;
 }
 
 function answerDoorColor({ question, facts }: ChatInput): Answer {

@@ -57,7 +57,7 @@ function answerDateSearch({ dates, facts }: ChatInput, activity: DateActivity): 
         'Each of those days is a breaker, clashes with someone involved, or is one that the almanac advises against.',
     };
   }
-  const keptDate = facts.keptDates.find((kept) => kept.activity === activity);
+  const keptDate = facts.savedDates.find((kept) => kept.activity === activity);
   const isOneMonth = formatMonth(dates.from) === formatMonth(dates.to);
   const runnersUp = nextBest.slice(0, 2).map(formatFullDay);
   const remaining = nextBest.slice(2).map(formatFullDay);

@@ -42,6 +42,6 @@ export function writeChatReply(text: string, context: ChatContext): string {
   if (followUpKind === 'why') return answer.reason ?? NO_REASON_REPLY;
 
   const laterTurns = history.slice(questionIndex);
-  const isUnsaid = (reply: string) => !laterTurns.some((turn) => turn.text === reply);
-  return answer.more?.find(isUnsaid) ?? NO_MORE_REPLY;
+  const isNewReply = (reply: string) => !laterTurns.some((turn) => turn.text === reply);
+  return answer.more?.find(isNewReply) ?? NO_MORE_REPLY;
 }

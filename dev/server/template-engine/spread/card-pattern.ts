@@ -67,17 +67,17 @@ function describeSingleCard(card: Hexagram): string {
   ].join(' ');
 }
 
-export function favorsActing({ counsel }: Hexagram): boolean {
+export function isActionAdvised({ counsel }: Hexagram): boolean {
   return counsel === 'advance' || counsel === 'mend';
 }
 
 function describeChoice(yang: Hexagram, yin: Hexagram): string {
-  if (favorsActing(yang)) {
-    return favorsActing(yin)
+  if (isActionAdvised(yang)) {
+    return isActionAdvised(yin)
       ? `${quoteCardName(yang)} supports acting, and even on the quiet side ${quoteCardName(yin)} will not sit still. The cards lean towards doing something, though the choice stays yours.`
       : `${quoteCardName(yang)} is at ease on the side of acting, and ${quoteCardName(yin)} on the side of letting be. Neither road is a mistake, so take the one whose cost you would sooner pay.`;
   }
-  return favorsActing(yin)
+  return isActionAdvised(yin)
     ? `${quoteCardName(yang)} holds back where you would act, and ${quoteCardName(yin)} stirs where you would rest. When the cards cross like this, look for a third course: a small step that can be undone.`
     : `${quoteCardName(yang)} hesitates even on the side of acting, and ${quoteCardName(yin)} is content to let things be. The cards lean towards leaving it for now, though the choice stays yours.`;
 }

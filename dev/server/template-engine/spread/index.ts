@@ -8,7 +8,7 @@ import { getSpread, getSpreadSections, type Spread, type SpreadId } from '@fsf/l
 import { getItemAt, type DerivedChart } from '@fsf/metaphysics';
 import type { EngineInputs } from '@fsf/server/services';
 import { COUNSEL_ORDER, COUNSEL_VERBS } from './card-groups';
-import { describeCardPattern, favorsActing } from './card-pattern';
+import { describeCardPattern, isActionAdvised } from './card-pattern';
 import { describeChartRelation } from './chart-relation';
 import { getClosingAction } from './closing-actions';
 import { LONG_SPREAD_OPENINGS } from './long-spread-openings';
@@ -24,7 +24,7 @@ const KEY_POSITION_INDEXES: Record<Exclude<SpreadId, 'choice' | 'life'>, number>
 
 /** The index of the position that the seeker can act on. Its card gives the closing action. */
 function getKeyIndex(spreadId: SpreadId, cards: Hexagram[]): number {
-  if (spreadId === 'choice') return favorsActing(getItemAt(cards, 0)) ? 0 : 1;
+  if (spreadId === 'choice') return isActionAdvised(getItemAt(cards, 0)) ? 0 : 1;
   if (spreadId !== 'life') return KEY_POSITION_INDEXES[spreadId];
   // No part of life outranks another, so the card with the most pressing counsel leads.
   const ranks = cards.map(({ counsel }) => COUNSEL_ORDER.indexOf(counsel));

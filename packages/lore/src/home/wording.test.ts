@@ -1,7 +1,7 @@
 import { SECTORS, deriveChart } from '@fsf/metaphysics';
 import {
   findPlanProblems,
-  judgePiece,
+  evaluatePiece,
   listTasks,
   planChangeover,
 } from '@fsf/metaphysics/home/advice';
@@ -43,7 +43,7 @@ test('the advice on any plan has no missing values and no banned terms', () => {
       today: TODAY,
     });
     const text = JSON.stringify([
-      explainPlacement(judgePiece(analysis, getPiece(plan, 'bed')), [], residents, 2026),
+      explainPlacement(evaluatePiece(analysis, getPiece(plan, 'bed')), [], residents, 2026),
       findPlanProblems(analysis).map((problem) => describeProblem(problem, plan)),
       listTasks(analysis).map((task) => [
         describeTask(task.reason, residents, 2026),

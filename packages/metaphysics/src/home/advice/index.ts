@@ -9,4 +9,4 @@ export * from './problems';
 export { locateSector, type SectorLocation } from './sector-location';
 export * from './solver';
 export * from './tasks';
-export { judgePiece, type UserRating, type Verdict } from './verdict';
+export { evaluatePiece, type UserRating, type Verdict } from './verdict';

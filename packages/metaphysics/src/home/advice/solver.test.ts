@@ -6,7 +6,7 @@ import type { RoomSpec } from '../editing';
 import { replacePiece, type FloorPlan, type FurnitureKind } from '../plan';
 import { findCompensations } from './compensation';
 import { solvePiece, type Suggestion } from './solver';
-import { judgePiece } from './verdict';
+import { evaluatePiece } from './verdict';
 
 /** Large enough for a faultless position on every wall, so that directions decide. */
 const LARGE_BEDROOM: RoomSpec = {
@@ -182,7 +182,7 @@ describe('a Kua 1 and Kua 8 couple', () => {
   });
 });
 
-describe('judgePiece', () => {
+describe('evaluatePiece', () => {
   test.each([
     [259, 'blocks_walkway'],
     [260, undefined],
@@ -199,7 +199,7 @@ describe('judgePiece', () => {
       },
     ]);
 
-    expect(judgePiece(analyzePlan(plan), getPiece(plan, 'bed')).fitProblem).toBe(expected);
+    expect(evaluatePiece(analyzePlan(plan), getPiece(plan, 'bed')).fitProblem).toBe(expected);
   });
 
   test('judges a dragged piece at its new position', () => {
@@ -207,7 +207,7 @@ describe('judgePiece', () => {
     const analysis = analyzePlan(plan);
     const bed = getPiece(plan, 'bed');
 
-    expect(judgePiece(analysis, bed).rating).toBe('caution');
-    expect(judgePiece(analysis, { ...bed, x: 60, y: 0 }).rating).toBe('good');
+    expect(evaluatePiece(analysis, bed).rating).toBe('caution');
+    expect(evaluatePiece(analysis, { ...bed, x: 60, y: 0 }).rating).toBe('good');
   });
 });

@@ -14,7 +14,7 @@ import {
   type CandidateGroup,
 } from './ranking';
 import { getRoomContext, type RoomContext } from './room-context';
-import { judgePiece, type Verdict } from './verdict';
+import { evaluatePiece, type Verdict } from './verdict';
 import { isBlockingWalkway } from './walkways';
 
 export interface Suggestion extends Verdict {
@@ -139,7 +139,7 @@ export function solvePiece(analysis: HomeAnalysis, current: Furniture): Solution
 
   const skewedOptions = skewedOrientations.map(findOptions);
   const suggestions = options.map((piece, index) => {
-    const verdict = judgePiece(analysis, piece);
+    const verdict = evaluatePiece(analysis, piece);
     const isRankStable = skewedOptions.every(
       (pieces) => pieces[index] && isSameWall(pieces[index], piece),
     );

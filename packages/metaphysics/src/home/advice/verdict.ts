@@ -67,8 +67,8 @@ function getOverallRating(
   return hasDrawback ? 'neutral' : 'good';
 }
 
-/** Judges `piece` at its own position, which may differ from the one in the analysed plan. */
-export function judgePiece(analysis: HomeAnalysis, piece: Furniture): Verdict {
+/** Evaluates `piece` at its own position, which may differ from the one in the analysed plan. */
+export function evaluatePiece(analysis: HomeAnalysis, piece: Furniture): Verdict {
   const { orientation, residents, chineseYear } = analysis;
   const context = getRoomContext(analysis.contexts, piece.roomId);
   const center = getCenter(getFootprint(piece));

@@ -9,7 +9,7 @@ import { explainPlacement } from '@fsf/lore/home/placement-reasons';
 import { describeProblem } from '@fsf/lore/home/problems';
 import type { Rating } from '@fsf/metaphysics';
 import type { Furniture } from '@fsf/metaphysics/home';
-import { judgePiece, type PlanProblem } from '@fsf/metaphysics/home/advice';
+import { evaluatePiece, type PlanProblem } from '@fsf/metaphysics/home/advice';
 import type { PlanItem } from '@fsf/metaphysics/home/editing';
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -90,7 +90,7 @@ function StatusContent({ item, problems: [problem], onSelect }: Props) {
 
 function LiveVerdict({ piece }: { piece: Furniture }) {
   const { analysis, residents } = useHomePlan();
-  const verdict = judgePiece(analysis, piece);
+  const verdict = evaluatePiece(analysis, piece);
   const hasHeading = piece.kind === 'bed' || piece.kind === 'desk';
   const userNotes = verdict.userRatings.map(
     ({ residentId, mansion }) =>

@@ -26,7 +26,7 @@ import type { CalendarDay, DerivedChart } from '@fsf/metaphysics';
 import { getSideDirection, type Furniture } from '@fsf/metaphysics/home';
 import {
   findCompensations,
-  judgePiece,
+  evaluatePiece,
   listPiecesToPlace,
   planChangeover,
   solvePiece,
@@ -64,7 +64,7 @@ function formatPlanFigure(scene: Scene, size: Size, caption: string): string {
 }
 
 function formatPieceItem(piece: Furniture, { analysis, residents }: Report): string {
-  const verdict = judgePiece(analysis, piece);
+  const verdict = evaluatePiece(analysis, piece);
   const solution = solvePiece(analysis, piece);
   const suggestions = solution.status === 'solved' ? solution.suggestions : [];
   const improvements = suggestions.some(({ isCurrent }) => isCurrent)
