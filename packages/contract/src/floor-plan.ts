@@ -10,6 +10,7 @@ import {
   type Layout,
 } from '@fsf/metaphysics/home';
 import * as z from 'zod';
+import { timestampSchema } from './text';
 
 const DEGREES_MESSAGE = 'Enter a bearing from 0 to 359 degrees.';
 const YEAR_MESSAGE = 'Enter a four-digit year, such as 2008.';
@@ -88,7 +89,7 @@ export const floorPlanSchema = z
     residentIds: z.array(residentIdSchema).max(PLAN_LIMITS.residents),
     priorityResidentId: residentIdSchema.optional(),
     unit: z.enum(LENGTH_UNITS),
-    createdAt: z.iso.datetime(),
+    createdAt: timestampSchema,
   })
   .refine(hasUniqueIds, 'Two parts of the plan have the same id.')
   .refine(hasValidRoomIds, 'Part of the plan belongs to a room that does not exist.');
@@ -98,7 +99,7 @@ export const homeTaskSchema = z.object({
   homeId: z.uuid(),
   key: z.string().regex(/^[\w.]{1,80}$/),
   status: z.enum(['done', 'dismissed']),
-  createdAt: z.iso.datetime(),
+  createdAt: timestampSchema,
 });
 
 export function getFloorPlanId(homeId: string): string {

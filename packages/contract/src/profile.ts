@@ -1,14 +1,14 @@
 import { EARLIEST_BIRTH_DATE, GENDERS, isTimeZone, TIME_BASES } from '@fsf/metaphysics';
 import * as z from 'zod';
 import { MINIMUM_AGE_YEARS, TEXT_LIMITS } from './limits';
-import { createTextSchema, daySchema, timestampSchema } from './text';
+import { createTextSchema, daySchema, timeSchema, timestampSchema } from './text';
 
 const birthDateSchema = daySchema.refine(
   (date) => date >= EARLIEST_BIRTH_DATE,
   'Enter a date from 4 February 1900 onwards.',
 );
 
-const genderSchema = z.enum(GENDERS, 'Choose one. The Kua formula needs it.');
+export const genderSchema = z.enum(GENDERS, 'Choose one. The Kua formula needs it.');
 
 const birthplaceSchema = z.object({
   name: createTextSchema(120, 'Choose a city.'),
@@ -20,10 +20,7 @@ export type Birthplace = z.infer<typeof birthplaceSchema>;
 
 const birthFields = {
   birthDate: birthDateSchema,
-  birthTime: z
-    .string()
-    .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time from 00:00 to 23:59.')
-    .optional(),
+  birthTime: timeSchema.optional(),
   birthplace: birthplaceSchema.optional(),
   timeBasis: z.enum(TIME_BASES).optional(),
 };

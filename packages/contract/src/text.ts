@@ -40,4 +40,7 @@ export const daySchema = z.iso.date({
     /^\d{1,3}-/.test(String(input)) ? 'Enter all four digits of the year.' : 'Enter a real date.',
 });
 
+/** A wall-clock time, `HH:mm`. */
+export const timeSchema = z.iso.time({ precision: -1, error: 'Enter a time from 00:00 to 23:59.' });
+
 export const timestampSchema = z.iso.datetime();

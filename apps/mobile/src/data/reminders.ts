@@ -1,3 +1,4 @@
+import { timeSchema } from '@fsf/contract/text';
 import { DAY_RATING_PHRASES, getDayHeadline } from '@fsf/lore/day-reasons';
 import { addArticle, formatPillar } from '@fsf/lore/names';
 import { addDays, getDayFacts, type YearSign } from '@fsf/metaphysics';
@@ -13,7 +14,6 @@ import { useSeeker } from './seeker';
 import { useToday } from './today';
 
 const REMINDER_TIME_KEY = 'reminderTime';
-export const reminderTimeSchema = z.iso.time({ precision: -1 });
 
 /** iOS keeps at most 64 scheduled notifications. Each launch extends the schedule. */
 const SCHEDULED_DAY_COUNT = 60;
@@ -34,7 +34,7 @@ function createDailyReminders(chart: YearSign, today: string, time: string): Rem
 
 /** The daily reminder's time on this device as `HH:mm`, or undefined when it is off. */
 export function useReminderTime(): string | undefined {
-  return useCachedValue(REMINDER_TIME_KEY, reminderTimeSchema);
+  return useCachedValue(REMINDER_TIME_KEY, timeSchema);
 }
 
 /** Null turns the reminder off. */

@@ -1,5 +1,5 @@
+import { genderSchema } from '@fsf/contract/profile';
 import {
-  GENDERS,
   KUA_YEAR_RANGE,
   getChineseYear,
   parseDay,
@@ -13,7 +13,7 @@ const kuaInputSchema = z.object({
     .string()
     .trim()
     .regex(/^\d{4}$/, { error: 'Enter the year with four digits, such as 1986.', abort: true }),
-  gender: z.enum(GENDERS, 'Choose one. The Kua formula needs it.'),
+  gender: genderSchema,
   isBeforeSpring: z.boolean(),
 });
 

@@ -1,7 +1,8 @@
+import { timeSchema } from '@fsf/contract/text';
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../data/api-error';
-import { reminderTimeSchema, useReminderTime, useSetReminderTime } from '../../data/reminders';
+import { useReminderTime, useSetReminderTime } from '../../data/reminders';
 import { useServices } from '../../services';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -59,14 +60,13 @@ function ReminderControls() {
 }
 
 function ReminderTimeField({ time, onChange }: { time: string; onChange: (time: string) => void }) {
-  const [isValid, setIsValid] = useState(true);
+  const [error, setError] = useState<string>();
 
   function updateTime(typedTime: string | undefined) {
-    const result = reminderTimeSchema.safeParse(typedTime);
-    setIsValid(result.success);
+    const result = timeSchema.safeParse(typedTime);
+    setError(result.error?.issues[0]?.message);
     if (result.success) onChange(result.data);
   }
 
-  const error = isValid ? undefined : 'Enter a time from 00:00 to 23:59.';
   return <TimeField label="Remind me at" value={time} error={error} onChange={updateTime} />;
 }
