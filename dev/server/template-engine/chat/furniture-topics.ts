@@ -31,7 +31,7 @@ interface HeadingAdvice {
   approval: string;
 }
 
-/** Judges the heading that the question or the plan gives, before recommending another. */
+/** Evaluates the heading that the question or the plan gives, before recommending another. */
 function adviseHeading({ question, facts, dates }: ChatInput, advice: HeadingAdvice): Answer {
   const { kua } = facts.chart;
   const namedHeading = findNamedDirection(question);
@@ -45,7 +45,7 @@ function adviseHeading({ question, facts, dates }: ChatInput, advice: HeadingAdv
   const verdict = namedHeading
     ? `${SECTOR_NAMES[heading]} is ${rank}.`
     : `${advice.planPrefix} ${formatSector(heading)}, ${rank}.`;
-  // The planner may have chosen this heading, for want of room or for a housemate's sake.
+  // The planner may have chosen this heading because of limited space or another resident.
   const planNote =
     advice.isMovable &&
     !namedHeading &&
