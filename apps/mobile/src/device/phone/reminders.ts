@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -57,15 +58,11 @@ function addTapListener(onTap: (route: string) => void): () => void {
 
 export function createReminders(): Reminders {
   // Overlapping writes would each cancel and then each schedule, leaving duplicates.
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const mutex = new Mutex();
 
   return {
     requestPermission,
     addTapListener,
-    replaceSchedule(reminders) {
-      const write = lastWrite.then(() => writeSchedule(reminders));
-      lastWrite = Promise.allSettled([write]);
-      return write;
-    },
+    replaceSchedule: (reminders) => mutex.runExclusive(() => writeSchedule(reminders)),
   };
 }
