@@ -27,7 +27,7 @@ export interface Billing {
   getProducts(account: BillingAccount): Promise<Product[]>;
   purchase(account: BillingAccount, productId: string): Promise<PurchaseOutcome>;
   restore(account: BillingAccount): Promise<void>;
-  /** Has the server re-read the store's customer. Call it after `purchase` and `restore`. */
+  /** Has the server re-read the store's customer. Call it after `restore`. */
   checkEntitlements(account: BillingAccount): Promise<void>;
   /**
    * The store's page for cancelling the subscription, or null without one. In the browser this
