@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+
+import journeyConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...journeyConfig,
+  testDir: '.',
+  outputDir: '../../screenshots',
+  timeout: 600_000,
+  use: { ...journeyConfig.use, contextOptions: { reducedMotion: 'reduce' } },
+  webServer: journeyConfig.webServer && { ...journeyConfig.webServer, cwd: '../..' },
+  projects: [
+    { name: 'screens', testMatch: '*.screens.ts' },
+    { name: 'coverage', testMatch: 'route-coverage.ts', dependencies: ['screens'] },
+  ],
+});
