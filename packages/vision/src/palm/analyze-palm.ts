@@ -20,6 +20,8 @@ import { traceLines, type TracedLine } from './trace-lines';
 const VISIBLE_DEPTH = 1.6;
 /** Needed where a line may be absent, so that a minor wrinkle is not reported in its place. */
 const DISTINCT_DEPTH = 3;
+/** The heart line is weaker proof of bare skin, because a glove also folds along it. */
+const HEART_LINE_WEIGHT = 0.6;
 
 interface PalmMeasurements {
   side: 'left' | 'right';
@@ -37,13 +39,11 @@ type PalmAnalysis =
   | ({ status: 'measured' } & PalmMeasurements)
   | { status: 'no_subject'; reason?: QualityFault | PoseFault | 'lines_unclear' };
 
-/**
- * A palm needs two of its three main lines, and a distinct head or life line. The heart line is no
- * proof of bare skin, because a glove also folds where the knuckles bend.
- */
+/** A palm needs two of its three main lines, one of them distinct. */
 function hasMainLines({ heart, head, life }: Record<LineName, TracedLine>): boolean {
   const visibleCount = [heart, head, life].filter(({ depth }) => depth >= VISIBLE_DEPTH).length;
-  return visibleCount >= 2 && Math.max(head.depth, life.depth) >= DISTINCT_DEPTH;
+  const bestDepth = Math.max(heart.depth * HEART_LINE_WEIGHT, head.depth, life.depth);
+  return visibleCount >= 2 && bestDepth >= DISTINCT_DEPTH;
 }
 
 export function analyzePalm(models: Models, photo: Raster): PalmAnalysis {
