@@ -38,6 +38,14 @@ test('the Paywall', async ({ page, context, createSeeker, captureState }) => {
   await captureState('subscription', /^Subscribe for/);
 });
 
+test('unconfirmed purchases', async ({ page, createSeeker, captureState }) => {
+  const failEntitlements = await holdRequests(page, '/entitlements');
+  await openApp(page, await createSeeker(FIRE_TIGER), '/spreads/career');
+  await captureState('checking', 'Checking your purchases');
+  await failEntitlements();
+  await captureState('unconfirmed', 'Connect to confirm your purchases');
+});
+
 test('a spread', async ({ page, context, createSeeker, captureState }) => {
   const seeker = await createSeeker(FIRE_TIGER);
   await buySubscription(seeker);

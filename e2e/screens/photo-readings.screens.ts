@@ -28,8 +28,10 @@ test('taking a palm photo', async ({ page, context, createSeeker, captureState }
 });
 
 test('a palm reading', async ({ page, createSeeker, captureState }) => {
-  await openApp(page, await createSeeker(FIRE_TIGER), '/palm');
+  await openApp(page, await createSeeker({ ...FIRE_TIGER, consents: ['ai'] }), '/palm');
   await submitPhoto(page, await drawPalm());
+  await captureState('consent', 'May we measure your hand?');
+  await pressButton(page, 'I agree');
   await captureState('default', 'Heart line');
   await openTab(page, 'Mounts');
   await pressButton(page, 'Kan palace');

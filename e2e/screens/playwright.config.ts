@@ -7,7 +7,12 @@ export default defineConfig({
   testDir: '.',
   outputDir: '../../screenshots',
   timeout: 600_000,
-  use: { ...journeyConfig.use, contextOptions: { reducedMotion: 'reduce' } },
+  use: {
+    ...journeyConfig.use,
+    contextOptions: { reducedMotion: 'reduce' },
+    // Hinting rounds each glyph's width to a whole pixel, which a phone does not do.
+    launchOptions: { ...journeyConfig.use?.launchOptions, args: ['--font-render-hinting=none'] },
+  },
   webServer: journeyConfig.webServer && { ...journeyConfig.webServer, cwd: '../..' },
   projects: [
     { name: 'screens', testMatch: '*.screens.ts' },

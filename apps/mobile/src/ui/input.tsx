@@ -51,6 +51,6 @@ export function Input({
 }
 
 const styles = StyleSheet.create({
-  text: { minWidth: 0, fontFamily: FONTS.sans, fontSize: 17 },
+  text: { minWidth: 0, flexShrink: 0, fontFamily: FONTS.sans, fontSize: 17 },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

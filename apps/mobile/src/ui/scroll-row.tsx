@@ -1,5 +1,5 @@
 import type { ComponentPropsWithRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { GUTTER, SPACING } from './theme';
 
 type Props = Omit<ComponentPropsWithRef<typeof ScrollView>, 'style'>;
@@ -9,6 +9,8 @@ export function ScrollRow({ contentContainerStyle, ...scrollProps }: Props) {
   return (
     <ScrollView
       horizontal
+      // A mouse cannot swipe, so it needs the scroll bar.
+      showsHorizontalScrollIndicator={Platform.OS === 'web'}
       {...scrollProps}
       style={styles.row}
       contentContainerStyle={[styles.content, contentContainerStyle]}

@@ -20,13 +20,13 @@ export function Segmented<Value extends OptionValue>({
   onChange,
 }: Props<Value>) {
   const { colors } = useTheme();
-  const flexDirection = useLargeText() ? 'column' : 'row';
+  const flexWrap = useLargeText() ? 'wrap' : 'nowrap';
 
   return (
     <View
       role="tablist"
       aria-label={label}
-      style={[styles.track, { flexDirection, backgroundColor: colors.track }]}
+      style={[styles.track, { flexWrap, backgroundColor: colors.track }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -61,7 +61,7 @@ export function Segmented<Value extends OptionValue>({
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: MIN_TARGET_SIZE / 2 },
+  track: { flexDirection: 'row', borderRadius: MIN_TARGET_SIZE / 2 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -38,7 +38,7 @@ export function PillarTable({ pillars, isClassical, highlightedPositions = ['day
               {PILLAR_POSITION_NAMES[position]}
             </Text>
             {!pillar && (
-              <Text variant="note" align="center" style={styles.unknown}>
+              <Text variant="note" size={13} align="center" style={styles.unknown}>
                 Unknown
               </Text>
             )}

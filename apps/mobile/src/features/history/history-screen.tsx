@@ -41,11 +41,7 @@ export function HistoryScreen() {
   const header = (
     <>
       <NavBar title="History" fallbackHref="/oracle" />
-      <ScrollRow
-        role="radiogroup"
-        aria-label="Type of reading"
-        showsHorizontalScrollIndicator={false}
-      >
+      <ScrollRow role="radiogroup" aria-label="Type of reading">
         {FILTER_OPTIONS.map((option) => (
           <Chip
             key={option.value}

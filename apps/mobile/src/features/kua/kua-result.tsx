@@ -16,12 +16,14 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { WhyLink } from '../../ui/why-link';
 import { DirectionList } from './direction-list';
 import { FacingPanel } from './facing-panel';
 import { getKuaYear, type KuaInput } from './kua-input';
 
 export function KuaResult({ input, onEdit }: { input: KuaInput; onEdit: () => void }) {
+  const isNarrow = useIsNarrowScreen();
   const [isCompassOn, setIsCompassOn] = useState(false);
   const compass = useCompassHeading(isCompassOn);
   const heading = compass.status === 'active' ? compass.degrees : undefined;
@@ -77,7 +79,7 @@ export function KuaResult({ input, onEdit }: { input: KuaInput; onEdit: () => vo
         heading={heading}
       />
       {heading !== undefined && <FacingPanel kua={kua} heading={heading} />}
-      <Grid columnCount={2} gap="lg">
+      <Grid columnCount={isNarrow ? 1 : 2} gap="lg">
         <DirectionList kua={kua} rating="good" />
         <DirectionList kua={kua} rating="caution" />
       </Grid>

@@ -6,6 +6,7 @@ import { CardFan } from '../../ui/card-fan';
 import { OracleCard } from '../../ui/oracle-card';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useLargeText } from '../../ui/use-large-text';
 
 /** On a shorter screen the cards would push the prices out of view. */
 const MIN_HEIGHT_FOR_CARDS = 700;
@@ -28,10 +29,11 @@ type Props = { spread: Spread | undefined; allowance: string | undefined; isUnlo
 
 export function PaywallHeading({ spread, allowance = '', isUnlocked }: Props) {
   const { height } = useWindowDimensions();
+  const isLargeText = useLargeText();
   const note = isUnlocked ? undefined : (spread?.description ?? ALLOWANCE_NOTES.get(allowance));
   return (
     <Stack gap="xl">
-      {height >= MIN_HEIGHT_FOR_CARDS && (
+      {height >= MIN_HEIGHT_FOR_CARDS && !isLargeText && (
         <CardFan
           left={<OracleCard number={11} width={96} />}
           right={<OracleCard number={42} width={96} />}

@@ -9,7 +9,7 @@ import {
   type Rect,
 } from '@fsf/metaphysics/home';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { FigureGroup } from '../../../ui/floor-plan/figure-group';
@@ -48,6 +48,7 @@ type Props = {
 
 const PADDING = 12;
 const MAX_ASPECT_RATIO = 1.4;
+const MAX_WINDOW_HEIGHT_RATIO = 0.58;
 
 function describeRooms(plan: FloorPlan): string {
   return summarizePlan(plan)
@@ -60,6 +61,7 @@ export function PlanMap({ scene, targets = [], control }: Props) {
   const [size, setSize] = useState<Size>();
   const { plan, grid, layer } = scene;
   const contentWidth = useContentWidth();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   const bounds = getBounds(plan.rooms);
   const aspectRatio = Math.min(bounds.height / bounds.width, MAX_ASPECT_RATIO);
   const topDirection = getDirectionAtBearing(grid.topBearing);
@@ -77,7 +79,7 @@ export function PlanMap({ scene, targets = [], control }: Props) {
         {control}
       </Row>
       <View
-        style={[styles.canvas, { height: contentWidth * aspectRatio + 2 * PADDING }]}
+        style={[styles.canvas, { height: contentWidth * aspectRatio + 2 * PADDING, maxHeight }]}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
       >
         {size && (

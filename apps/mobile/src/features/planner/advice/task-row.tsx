@@ -61,7 +61,7 @@ export function TaskRow({ task, isSelected, onSelect, onStatusChange }: Props) {
           {task.isCompassSensitive && <CompassNote isSensitive />}
         </Touchable>
         {isSelected && (
-          <Row style={styles.actions}>
+          <Row wrap style={styles.actions}>
             <Text variant="note" style={styles.cost}>
               {task.isFree ? 'Costs nothing' : 'May need a small purchase'}
             </Text>
@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
   },
   summary: { gap: 2, paddingVertical: 10 },
   done: { textDecorationLine: 'line-through' },
-  actions: { marginTop: -10 },
+  actions: { marginTop: -10, rowGap: 0 },
   cost: { flexGrow: 1 },
 });

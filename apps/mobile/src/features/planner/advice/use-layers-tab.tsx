@@ -57,7 +57,7 @@ export function useLayersTab(): TabContent {
       </Stack>
     ),
     footer: (
-      <ScrollRow showsHorizontalScrollIndicator={false}>
+      <ScrollRow>
         <Row role="radiogroup" aria-label="Layer">
           {layers.map(({ id, name }) => (
             <Chip

@@ -1,3 +1,4 @@
+import { clamp } from '@fsf/metaphysics';
 import { getCenter, type FloorPlan } from '@fsf/metaphysics/home';
 import {
   findItem,
@@ -33,11 +34,16 @@ import { ViewPanel } from './view-panel';
 
 /** The dock is as high without a selection as with one, so selecting never resizes the canvas. */
 const INSPECTOR_HEIGHT = 144;
+const MAX_INSPECTOR_HEIGHT = 216;
 
 export function EditorScreen() {
   const { homeId, plan } = useHomePlan();
   const { applyEdit, undo, redo } = useUndoHistory();
-  const fontScale = useFontScale();
+  const inspectorHeight = clamp(
+    INSPECTOR_HEIGHT * useFontScale(),
+    INSPECTOR_HEIGHT,
+    MAX_INSPECTOR_HEIGHT,
+  );
   const goBack = useGoBack(`/planner/${homeId}`);
   const canvasRef = useRef<EditorCanvasHandle>(null);
   const [selectedId, setSelectedId] = useState<string>();
@@ -96,11 +102,7 @@ export function EditorScreen() {
       }
       dockFooter={<Toolbar onOpen={setTool} />}
       dock={
-        <Stack
-          gap="md"
-          justify="center"
-          style={[styles.inspector, { minHeight: INSPECTOR_HEIGHT * Math.max(1, fontScale) }]}
-        >
+        <Stack gap="md" justify="center" style={[styles.inspector, { minHeight: inspectorHeight }]}>
           {item && selectedId ? (
             <Inspector
               item={item}

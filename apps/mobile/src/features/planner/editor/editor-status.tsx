@@ -22,10 +22,13 @@ import { Text } from '../../../ui/text';
 import { RATING_COLORS } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useAnnouncement } from '../../../ui/use-announcement';
+import { useLargeText } from '../../../ui/use-large-text';
 import { WhyLink } from '../../../ui/why-link';
 import { useHomePlan } from '../home-plan';
 
 const HEIGHT = 66;
+/** Large text wraps to more lines. */
+const LARGE_TEXT_HEIGHT = 101;
 
 type Props = {
   /** The selected item, at its current position during a drag. */
@@ -36,10 +39,10 @@ type Props = {
 
 /** Its height is constant, because the canvas below must not move while a finger is on it. */
 export function EditorStatus(props: Props) {
-  const fontScale = useFontScale();
+  const height = (useLargeText() ? LARGE_TEXT_HEIGHT : HEIGHT) * useFontScale();
 
   return (
-    <View role="status" style={{ height: HEIGHT * fontScale }}>
+    <View role="status" style={{ height }}>
       <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
         <StatusContent {...props} />
       </ScrollView>
