@@ -57,13 +57,20 @@ export function createPagedQuery<Kind extends RecordKind>(
   });
 }
 
-/** Includes unmounted queries, so that a form never opens with outdated values. */
+/**
+ * Includes unmounted queries, so that a form never opens with outdated values. `refetchQueries`
+ * would skip those that have only initial data.
+ */
 export async function refreshRecordQueries(queryClient: QueryClient, kind: string): Promise<void> {
-  const queryKey = getRecordsQueryKey(kind);
-  const isFetching = queryClient.isFetching({ queryKey }) > 0;
-  await queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
-  // The first refetch joined a read that may have started before the write.
-  if (isFetching) await queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
+  const queries = queryClient.getQueryCache().findAll({ queryKey: getRecordsQueryKey(kind) });
+  // A failed read stays in its query's state, from where the screen shows it.
+  await Promise.allSettled(
+    queries.map(async (query) => {
+      // `fetch` joins a read in progress, which may have started before the write.
+      if (query.state.fetchStatus === 'fetching') await query.fetch();
+      await query.fetch();
+    }),
+  );
 }
 
 /** Loads what Today reads, so that it renders without suspending. */

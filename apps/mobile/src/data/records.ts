@@ -21,8 +21,9 @@ export function useRecord<Kind extends RecordKind>(
     ...createRecordQuery(records, kind, id),
     // A loaded list already holds the answer, so the screen opens without suspending.
     initialData: () => {
-      const list = queryClient.getQueryData(createListQuery(records, kind).queryKey);
-      return list && (list.find((record) => record.id === id)?.data ?? null);
+      const list = queryClient.getQueryState(createListQuery(records, kind).queryKey);
+      if (!list?.data || list.fetchStatus === 'fetching') return undefined;
+      return list.data.find((record) => record.id === id)?.data ?? null;
     },
   }).data;
 }
