@@ -27,21 +27,20 @@ interface HomeChange {
   homeId: string;
   home: Omit<RecordData<'home'>, 'doorDirection'>;
   plan: FloorPlan;
+  /** The home before this change. An unchanged home is not written. */
+  previousHome?: RecordData<'home'>;
 }
 
 /** A mutation that writes a plan, and keeps its home's door direction, which Bagua reads, in step. */
 export function useSaveHomePlan() {
-  const { findRecord, writeRecords } = useClient().records;
+  const { writeRecords } = useClient().records;
 
   return useMutation({
-    // Mutations that share a scope run in order, so an older edit never overwrites a newer one.
-    scope: { id: 'floorPlan' },
-    mutationFn: async ({ homeId, home, plan }: HomeChange) => {
+    mutationFn: async ({ homeId, home, plan, previousHome }: HomeChange) => {
       const data = { ...plan, homeId, createdAt: home.createdAt };
       const writes: RecordWrite[] = [{ kind: 'floorPlan', id: getFloorPlanId(homeId), data }];
       const doorDirection = getDoorDirection(plan);
-      const storedHome = await findRecord('home', homeId);
-      if (storedHome?.name !== home.name || storedHome.doorDirection !== doorDirection) {
+      if (previousHome?.name !== home.name || previousHome.doorDirection !== doorDirection) {
         writes.push({ kind: 'home', id: homeId, data: { ...home, doorDirection } });
       }
       await writeRecords(writes);

@@ -1,5 +1,6 @@
 import { getFloorPlanId } from '@fsf/contract/floor-plan';
 import { getChineseYear } from '@fsf/metaphysics';
+import { getDoorDirection } from '@fsf/metaphysics/home';
 import { analyzeHome } from '@fsf/metaphysics/home/advice';
 import { alignFacingWithDoor, removeResident } from '@fsf/metaphysics/home/editing';
 import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
@@ -41,10 +42,15 @@ export function HomeLayout() {
       hasSaveFailed,
       analysis: analyzeHome(plan, residents, chineseYear),
       savePlan(changedPlan, name = home.name) {
-        const change = { home: { ...home, name }, plan: alignFacingWithDoor(changedPlan) };
+        const alignedPlan = alignFacingWithDoor(changedPlan);
+        const doorDirection = getDoorDirection(alignedPlan);
+        const change = { home: { ...home, name, doorDirection }, plan: alignedPlan };
         setUnsaved(change);
         // Of several pending calls, only the last one runs its callback.
-        saveChange({ homeId, ...change }, { onSuccess: () => setUnsaved(undefined) });
+        saveChange(
+          { homeId, ...change, previousHome: home },
+          { onSuccess: () => setUnsaved(undefined) },
+        );
       },
     };
   }, [homeId, home, latestPlan, people, chineseYear, saveChange, hasSaveFailed]);
