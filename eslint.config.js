@@ -16,6 +16,14 @@ export default defineConfig(
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text|Reading/]) > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native rejects a string outside Text. Prettier can insert this one.',
+        },
+      ],
     },
   },
   { files: ['*/mobile/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
