@@ -168,7 +168,7 @@ test('acceptance check 12: deletion returns to Welcome and the account is gone',
   createSeeker,
 }) => {
   const seeker = await createSeeker();
-  await seeker.post('/dev/purchases', { productId: 'spread.career' });
+  await seeker.buyProduct('spread.career');
   await seeker.post('/reading', { kind: 'spread', spreadId: 'career', inputs: {} });
   await openApp(page, seeker);
 

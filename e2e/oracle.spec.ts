@@ -11,7 +11,7 @@ const DAY_MS = 86_400_000;
 const QUESTION = 'What would help us talk?';
 
 async function drawLoveSpread(page: Page, seeker: Seeker, question = QUESTION) {
-  await seeker.post('/dev/purchases', { productId: 'spread.love' });
+  await seeker.buyProduct('spread.love');
   await openApp(page, seeker, '/spreads/love');
   await getField(page, 'Your question (optional)').fill(question);
   await pressButton(page, 'Draw the cards');
@@ -128,7 +128,7 @@ test('a pending spread past its lease shows as failed, and Retry reads the same 
   createSeeker,
 }) => {
   const seeker = await createSeeker();
-  await seeker.post('/dev/purchases', { productId: 'spread.love' });
+  await seeker.buyProduct('spread.love');
   const pastTime = new Date(Date.now() - 1000).toISOString();
   const abandonedRow = {
     kind: 'reading',
@@ -167,7 +167,7 @@ test('a pending spread past its lease shows as failed, and Retry reads the same 
 
 test('a saved reading can be reported', async ({ page, createSeeker }) => {
   const seeker = await createSeeker();
-  await seeker.post('/dev/purchases', { productId: 'spread.answer' });
+  await seeker.buyProduct('spread.answer');
   await seeker.post('/reading', { kind: 'spread', spreadId: 'answer' });
   await openApp(page, seeker, '/history');
   await pressButton(page, /^The Pivot/);

@@ -45,7 +45,7 @@ test('cancelled, failed and pending purchases each show their state, and approva
 
   await page.reload();
   await expect(getButton(page, 'Check again')).toBeEnabled();
-  await seeker.post('/dev/purchases', { productId: 'spread.love' });
+  await seeker.buyProduct('spread.love');
   await pressButton(page, 'Check again');
   await pressButton(page, 'Continue');
   await expect(getButton(page, 'Draw the cards')).toBeVisible();
@@ -166,7 +166,7 @@ test('cached purchases hold for 24 hours without the server, and not after the c
   createSeeker,
 }) => {
   const seeker = await createSeeker();
-  await seeker.post('/dev/purchases', { productId: 'spread.love' });
+  await seeker.buyProduct('spread.love');
   await openApp(page, seeker, '/oracle');
   await getSpreadRow(page, 'Love', 'Yours').click();
   await expect(getButton(page, 'Draw the cards')).toBeVisible();

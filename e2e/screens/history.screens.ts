@@ -1,11 +1,11 @@
 import { test } from './support/capture';
-import { buySubscription, FIRE_TIGER } from './support/sample-data';
+import { FIRE_TIGER } from './support/sample-data';
 import { addPerson, getButton, pressButton } from '../support/actions';
 import { openApp } from '../support/fixtures';
 
 test('History', async ({ page, createSeeker, captureState }) => {
   const seeker = await createSeeker(FIRE_TIGER);
-  await buySubscription(seeker);
+  await seeker.buyProduct('subscription');
   const inputs = { question: 'Should I ask for the bigger role?' };
   await seeker.post('/reading', { kind: 'daily' });
   await seeker.post('/reading', { kind: 'spread', spreadId: 'career', inputs });

@@ -1,6 +1,6 @@
 import { test } from './support/capture';
 import { holdRequests } from './support/network';
-import { buySubscription, FIRE_TIGER } from './support/sample-data';
+import { FIRE_TIGER } from './support/sample-data';
 import { getField, openTab, pressButton } from '../support/actions';
 import { openApp } from '../support/fixtures';
 import { attemptPurchase, getSpreadRow } from '../support/oracle';
@@ -48,7 +48,7 @@ test('unconfirmed purchases', async ({ page, createSeeker, captureState }) => {
 
 test('a spread', async ({ page, context, createSeeker, captureState }) => {
   const seeker = await createSeeker(FIRE_TIGER);
-  await buySubscription(seeker);
+  await seeker.buyProduct('subscription');
   await openApp(page, seeker, '/spreads/love');
   await captureState('empty', 'Draw the cards');
   await getField(page, 'Your question (optional)').fill('What would help us talk?');

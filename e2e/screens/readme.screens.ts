@@ -1,5 +1,5 @@
 import { test } from './support/capture';
-import { buySubscription, FIRE_TIGER, saveSharedHome } from './support/sample-data';
+import { FIRE_TIGER, saveSharedHome } from './support/sample-data';
 import { openApp } from '../support/fixtures';
 
 test.use({ deviceScaleFactor: 2 });
@@ -7,7 +7,7 @@ test.use({ deviceScaleFactor: 2 });
 // scripts/generate-readme-picture.ts joins these.
 test('the screens in the README', async ({ page, createSeeker, captureState }) => {
   const seeker = await createSeeker(FIRE_TIGER);
-  await buySubscription(seeker);
+  await seeker.buyProduct('subscription');
   const { homeId } = await saveSharedHome(seeker);
 
   await openApp(page, seeker);

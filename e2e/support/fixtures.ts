@@ -8,6 +8,8 @@ import { storeSession } from './session';
 export interface Seeker extends ReadySeeker {
   /** Posts to the API as this seeker and returns the response body. */
   post(path: string, body?: object): Promise<unknown>;
+  /** Records a purchase in the sandbox store. */
+  buyProduct(productId: string): Promise<unknown>;
   /** Stores records on the server, as another of the seeker's devices would. */
   saveRecords(rows: { kind: string; id?: string; data: object }[]): Promise<void>;
 }
@@ -41,6 +43,7 @@ export const test = base.extend<Fixtures>({
       return {
         ...account,
         post,
+        buyProduct: (productId) => post('/dev/purchases', { productId }),
         async saveRecords(rows) {
           const changes = rows.map(({ kind, id = randomUUID(), data }, index) => ({
             kind,

@@ -6,10 +6,6 @@ import type { Seeker } from '../../support/fixtures';
 
 export const FIRE_TIGER = { birthDate: '1986-09-12', gender: 'female' } as const;
 
-export async function buySubscription(seeker: Seeker) {
-  await seeker.post('/dev/purchases', { productId: 'subscription' });
-}
-
 /** Saves a one-bedroom flat that the seeker shares with a Kua 8 partner. */
 export async function saveSharedHome(seeker: Seeker) {
   const homeId = randomUUID();
