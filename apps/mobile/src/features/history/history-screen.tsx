@@ -10,6 +10,7 @@ import { HistoryIcon } from '../../ui/icons';
 import { ListScreen } from '../../ui/list-screen';
 import { NavBar } from '../../ui/nav-bar';
 import { ScrollRow } from '../../ui/scroll-row';
+import { SPACING } from '../../ui/theme';
 import { DeleteReadingDialog } from './delete-reading-dialog';
 import { HistoryRow } from './history-row';
 
@@ -41,7 +42,11 @@ export function HistoryScreen() {
   const header = (
     <>
       <NavBar title="History" fallbackHref="/oracle" />
-      <ScrollRow role="radiogroup" aria-label="Type of reading">
+      <ScrollRow
+        role="radiogroup"
+        aria-label="Type of reading"
+        contentContainerStyle={{ paddingBottom: SPACING.sm }}
+      >
         {FILTER_OPTIONS.map((option) => (
           <Chip
             key={option.value}
