@@ -32,12 +32,18 @@ function getKeyIndex(spreadId: SpreadId, cards: Hexagram[]): number {
 }
 
 /** A medical, legal or financial question gets a referral, and no verdict. */
-function answerQuestion(question: string, card: Hexagram, position: SpreadPosition): string {
+function answerQuestion(
+  question: string,
+  spread: Spread,
+  keyIndex: number,
+  keyCard: Hexagram,
+): string | undefined {
   const [field] = findProfessionalFields(question);
-  return (
-    field?.notice ??
-    `The nearest thing to an answer is ${quoteCardName(card)}, which shows ${position.subject}. It would have you ${COUNSEL_VERBS[card.counsel]}.`
-  );
+  if (field) return field.notice;
+  // The comparison of a decision's two cards is already its answer.
+  if (spread.id === 'choice') return undefined;
+  const { subject } = getItemAt(spread.positions, keyIndex);
+  return `That is the background. The nearest thing to an answer is ${quoteCardName(keyCard)}, which shows ${subject}. It would have you ${COUNSEL_VERBS[keyCard.counsel]}.`;
 }
 
 function describePosition(
@@ -69,12 +75,13 @@ export function composeSpread(
   const keyCard = getItemAt(cards, keyIndex);
   const keyPosition = getItemAt(spread.positions, keyIndex);
   const pattern = describeCardPattern(spreadId, cards);
+  const answer = question && answerQuestion(question, spread, keyIndex, keyCard);
   const questionTheme = getQuestionTheme(question);
   const texts = [
     ...spread.positions.map((position, index) =>
       describePosition(spread, position, getItemAt(cards, index), questionTheme),
     ),
-    question ? `${pattern}\n\n${answerQuestion(question, keyCard, keyPosition)}` : pattern,
+    answer ? `${pattern}\n\n${answer}` : pattern,
     describeChartRelation(chart, cards, keyCard),
     getClosingAction(spreadId === 'life' ? keyPosition.theme : spread.theme, keyCard),
   ];
