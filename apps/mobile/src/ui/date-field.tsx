@@ -38,6 +38,8 @@ export function DateField({ label, hint, error, value = '', onChange, inputRef }
   const parts = joinDate(typedParts) === value ? typedParts : splitDate(value);
   const monthIndex = Number(parts.month) - 1;
   const isInvalid = Boolean(error);
+  // A picked month cannot be cleared, so on its own it counts as no date.
+  const hasOnlyMonth = value === '' && parts.month !== '';
 
   function updateParts(change: Partial<DateParts>) {
     const nextParts = { ...parts, ...change };
@@ -51,7 +53,11 @@ export function DateField({ label, hint, error, value = '', onChange, inputRef }
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field
+      label={label}
+      hint={hasOnlyMonth ? 'Add the day and year. A month alone isn’t saved.' : hint}
+      error={error}
+    >
       <Stack gap="sm" style={isRow && styles.row}>
         <Input
           inputRef={inputRef}
