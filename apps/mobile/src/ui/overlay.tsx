@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayOutlet } from './overlay-portal';
@@ -37,8 +37,8 @@ export function Overlay({ isOpen, label, justify, onClose, children }: Props) {
         navigationBarTranslucent
         animationType="fade"
         aria-label={label}
-        // Only react-native-web reads this. A phone hides a covered modal by itself.
-        aria-hidden={isCovered}
+        // A phone hides a covered modal by itself, and there the upper one is its child.
+        aria-hidden={Platform.OS === 'web' && isCovered}
         onRequestClose={onClose}
       >
         <KeyboardAvoidingView
