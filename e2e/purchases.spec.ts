@@ -141,7 +141,7 @@ for (const [event, productId] of [
     createSeeker,
   }) => {
     const seeker = await createSeeker();
-    await seeker.post('/dev/purchases', { productId });
+    await seeker.buyProduct(productId);
     await seeker.post('/reading', { kind: 'spread', spreadId: 'love' });
     await openApp(page, seeker, '/oracle');
     await getSpreadRow(page, 'Love', 'Yours').click();
