@@ -38,5 +38,5 @@ await sharp({
   },
 })
   .composite(await Promise.all(SCREENSHOT_FILES.map(createLayer)))
-  .webp({ quality: 80, effort: 6, smartSubsample: true })
+  .webp({ quality: 72, effort: 6, smartSubsample: true })
   .toFile(path.join(ROOT_DIRECTORY, 'docs/screens.webp'));

@@ -6,6 +6,7 @@ import { expect, type CDPSession, type Page } from '@playwright/test';
 import {
   findOverflowingText,
   findSmallTargets,
+  getDrawnColorScheme,
   measureScrollableHeight,
   waitForStableLayout,
 } from './layout';
@@ -47,11 +48,22 @@ const VARIANTS: Variant[] = [
   { name: 'large-text-full', ...PHONE, colorScheme: 'light', fontScale: 2, isFullHeight: true },
 ];
 
+/** Chromium drops the change event if a render reads the media query first, so this retries. */
+async function applyColorScheme(page: Page, colorScheme: Variant['colorScheme']) {
+  if ((await page.evaluate(getDrawnColorScheme)) === colorScheme) return;
+
+  await expect(async () => {
+    for (const scheme of [colorScheme === 'dark' ? 'light' : 'dark', colorScheme] as const) {
+      await page.emulateMedia({ colorScheme: scheme });
+      await page.evaluate(waitForStableLayout);
+    }
+    expect(await page.evaluate(getDrawnColorScheme)).toBe(colorScheme);
+  }).toPass({ timeout: 20_000 });
+}
+
 async function applyVariant(page: Page, devTools: CDPSession, variant: Variant) {
   const { width, height, colorScheme, fontScale = 1, isFullHeight } = variant;
-  // Chromium can drop the color scheme's change event if a resize comes in the same frame.
-  await page.emulateMedia({ colorScheme });
-  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await applyColorScheme(page, colorScheme);
   await Promise.all([
     page.setViewportSize({ width, height }),
     // This is the browser's own font size setting.

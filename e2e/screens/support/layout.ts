@@ -18,6 +18,13 @@ export async function waitForStableLayout() {
   await Promise.allSettled(images.map((image) => image.decode()));
 }
 
+export function getDrawnColorScheme(): 'light' | 'dark' {
+  const screen = [...document.querySelectorAll('main')].findLast((main) => main.checkVisibility());
+  if (!screen) throw new Error('No visible main element');
+  const redChannel = Number(/\d+/.exec(getComputedStyle(screen).backgroundColor));
+  return redChannel < 128 ? 'dark' : 'light';
+}
+
 /** The height of the content that only scrolling reveals, in the top dialog or else the screen. */
 export function measureScrollableHeight(): number {
   const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;

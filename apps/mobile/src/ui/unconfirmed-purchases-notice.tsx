@@ -1,11 +1,11 @@
+import { Button } from './button';
 import { Notice } from './notice';
-import { Skeleton } from './skeleton';
 
 type Props = { isRefreshing: boolean; onRetry: () => void };
 
 /** Replaces the Paywall for a seeker whose purchases could not be checked. */
 export function UnconfirmedPurchasesNotice({ isRefreshing, onRetry }: Props) {
-  if (isRefreshing) return <Skeleton label="Checking your purchases" />;
+  if (isRefreshing) return <Button label="Checking your purchases" isBusy onPress={onRetry} />;
   return (
     <Notice
       kind="offline"
