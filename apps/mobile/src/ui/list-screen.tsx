@@ -1,4 +1,5 @@
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { memo } from 'react';
+import { FlatList, StyleSheet, type FlatListProps, type ListRenderItemInfo } from 'react-native';
 
 import { LIST_KEYBOARD_PROPS } from './list-keyboard-props';
 import { CONTENT_COLUMN, ScreenFrame, type ScreenFrameProps } from './screen-frame';
@@ -7,11 +8,22 @@ import { useScrollEdges } from './use-scroll-edges';
 
 type Props<Item> = Pick<ScreenFrameProps, 'header' | 'footer'> & FlatListProps<Item>;
 
+function ListCell<Item>({
+  renderItem,
+  ...info
+}: Pick<FlatListProps<Item>, 'renderItem'> & ListRenderItemInfo<Item>) {
+  return renderItem?.(info);
+}
+
+/** A list renders its mounted cells again with every batch that it adds. */
+const MemoizedListCell = memo(ListCell) as typeof ListCell;
+
 /** A screen whose content is a virtualized list. */
 export function ListScreen<Item>({
   header,
   footer,
   contentContainerStyle,
+  renderItem,
   ...listProps
 }: Props<Item>) {
   const { edges, scrollProps } = useScrollEdges();
@@ -21,7 +33,9 @@ export function ListScreen<Item>({
       <FlatList
         {...LIST_KEYBOARD_PROPS}
         {...scrollProps}
+        windowSize={5}
         {...listProps}
+        renderItem={(info) => <MemoizedListCell renderItem={renderItem} {...info} />}
         contentContainerStyle={[CONTENT_COLUMN, styles.content, contentContainerStyle]}
       />
     </ScreenFrame>

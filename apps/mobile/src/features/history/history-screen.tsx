@@ -71,7 +71,6 @@ export function HistoryScreen() {
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         initialNumToRender={12}
-        windowSize={5}
         ListEmptyComponent={
           isLoading ? null : (
             <EmptyState

@@ -1,5 +1,6 @@
 import { HEXAGRAMS, type Hexagram } from '@fsf/lore/hexagrams';
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCardDrawCounts } from '../../data/card-draw-counts';
@@ -19,7 +20,13 @@ import { useContentWidth } from '../../ui/use-content-width';
 
 const COLUMN_COUNT = 3;
 
-function DeckCard({ hexagram: { number, name }, isMet }: { hexagram: Hexagram; isMet: boolean }) {
+const DeckCard = memo(function DeckCard({
+  hexagram: { number, name },
+  isMet,
+}: {
+  hexagram: Hexagram;
+  isMet: boolean;
+}) {
   const router = useRouter();
   const width = Math.floor((useContentWidth() - (COLUMN_COUNT - 1) * SPACING.md) / COLUMN_COUNT);
 
@@ -38,7 +45,7 @@ function DeckCard({ hexagram: { number, name }, isMet }: { hexagram: Hexagram; i
       </Row>
     </Touchable>
   );
-}
+});
 
 export function DeckScreen() {
   const drawCounts = useCardDrawCounts();
@@ -68,9 +75,8 @@ export function DeckScreen() {
       keyExtractor={({ number }) => String(number)}
       numColumns={COLUMN_COUNT}
       columnWrapperStyle={styles.row}
-      initialNumToRender={3}
+      initialNumToRender={4}
       maxToRenderPerBatch={3}
-      windowSize={5}
       renderItem={({ item }) => (
         <DeckCard hexagram={item} isMet={drawCounts?.has(item.number) ?? false} />
       )}
