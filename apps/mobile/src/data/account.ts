@@ -79,9 +79,6 @@ async function wipeLocalData({ cache, database, device, queryClient }: Client): 
   await cache.deleteAllValues();
   queryClient.clear();
   device.sharing.deleteSharedFiles?.();
-  await Promise.all([
-    device.photos.cache.retainOnly([]),
-    device.photos.deletePickedPhotos(),
-    device.reminders?.replaceSchedule([]),
-  ]);
+  await Promise.all([device.photos.cache.retainOnly([]), device.photos.deletePickedPhotos()]);
+  await device.reminders?.replaceSchedule([]);
 }

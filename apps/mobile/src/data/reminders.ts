@@ -4,7 +4,6 @@ import { addArticle, formatPillar } from '@fsf/lore/names';
 import { addDays, getDayFacts, type YearSign } from '@fsf/metaphysics';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import * as z from 'zod';
 
 import type { Reminder } from '../device/device';
 import { useServices } from '../services';

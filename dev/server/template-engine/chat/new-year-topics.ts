@@ -1,7 +1,7 @@
 import type { SeekerFacts, YearFacts } from '@fsf/contract/seeker-facts';
 import { formatDay, formatFullDay } from '@fsf/lore/dates';
 import { GLOSSARY } from '@fsf/lore/glossary';
-import { ANIMAL_NAMES, formatPillar, formatSector } from '@fsf/lore/names';
+import { ANIMAL_NAMES, formatPillar } from '@fsf/lore/names';
 import { STAR_LORE } from '@fsf/lore/stars';
 import {
   getAnnualStarSector,

@@ -3,7 +3,7 @@ import { getItemAt } from '@fsf/metaphysics';
 import { normalizeSearchText } from '../normalize-search-text';
 import { CITY_ALIASES } from './city-aliases';
 
-export interface City {
+interface City {
   name: string;
   /** The division and country, such as "California, United States". */
   region: string;
