@@ -19,6 +19,9 @@ const CREASE_RADIUS = 4;
 const SHARED_START_X = 84;
 /** A tail shallower than this share of the line's core is a wrinkle that continues it. */
 const MIN_TAIL_DEPTH_RATIO = 0.2;
+const GAP_STEP_COUNT = 2;
+/** The fate line must bridge the masked head line, which it crosses. */
+const FATE_GAP_STEP_COUNT = 4;
 
 export interface TracedLine {
   /** In template coordinates. */
@@ -81,15 +84,15 @@ function swapCrossedStarts(head: Point[], life: Point[]): { head: Point[]; life:
   };
 }
 
-/** Cuts `tail` at its first gap of two steps that are shallower than `minDepth`. */
-function trimTail(tail: PathStep[], minDepth: number): PathStep[] {
+/** Cuts `tail` at its first run of `gapStepCount` steps that are shallower than `minDepth`. */
+function trimTail(tail: PathStep[], minDepth: number, gapStepCount: number): PathStep[] {
   const gapIndex = tail.findIndex((_, index) =>
-    tail.slice(index, index + 2).every(({ depth }) => depth < minDepth),
+    tail.slice(index, index + gapStepCount).every(({ depth }) => depth < minDepth),
   );
   return gapIndex === -1 ? tail : tail.slice(0, gapIndex);
 }
 
-function createTracedLine({ steps }: Path): TracedLine {
+function createTracedLine({ steps }: Path, gapStepCount = GAP_STEP_COUNT): TracedLine {
   const coreIndex = steps.findIndex(({ isCore }) => isCore);
   const core = steps.filter(({ isCore }) => isCore);
   const depth = getQuantile(
@@ -97,8 +100,8 @@ function createTracedLine({ steps }: Path): TracedLine {
     0.5,
   );
   const minDepth = depth * MIN_TAIL_DEPTH_RATIO;
-  const before = trimTail(steps.slice(0, coreIndex).reverse(), minDepth).reverse();
-  const after = trimTail(steps.slice(coreIndex + core.length), minDepth);
+  const before = trimTail(steps.slice(0, coreIndex).reverse(), minDepth, gapStepCount).reverse();
+  const after = trimTail(steps.slice(coreIndex + core.length), minDepth, gapStepCount);
 
   const vertices = [...before, ...core, ...after].flatMap(({ from, to }, index) =>
     index === 0 ? [from, to] : [to],
@@ -123,6 +126,6 @@ export function traceLines(getDepth: CreaseMap): Record<LineName, TracedLine> {
     heart: createTracedLine(heart),
     head: { ...headLine, points: uncrossed.head },
     life: { ...lifeLine, points: uncrossed.life },
-    fate: createTracedLine(fate),
+    fate: createTracedLine(fate, FATE_GAP_STEP_COUNT),
   };
 }

@@ -36,8 +36,8 @@ export function RoomPhoto({
           {view.map((band) => (
             <SectorBand key={band.direction} {...band} photoWidth={width} />
           ))}
-          {items.map((item) => (
-            <ItemMark key={item.furnishing} {...item} width={width} height={width / aspectRatio} />
+          {layOutItemMarks(items, width, width / aspectRatio).map((mark) => (
+            <ItemMark key={mark.furnishing} {...mark} />
           ))}
         </>
       )}
@@ -66,27 +66,42 @@ function SectorBand({
   );
 }
 
-/** `width` and `height` are those of the photo. */
-function ItemMark({
-  furnishing,
-  box,
-  width,
-  height,
-}: RoomItem & { width: number; height: number }) {
-  if (!box) return null;
-  const frame = {
-    left: box.x * width,
-    top: box.y * height,
-    width: box.width * width,
-    height: box.height * height,
-  };
-  const tagPosition = {
-    left: clamp(frame.left + (frame.width - TAG_SIZE.width) / 2, 0, width - TAG_SIZE.width),
-    top: Math.min(
+type ItemMarkProps = {
+  furnishing: RoomItem['furnishing'];
+  frame: { left: number; top: number; width: number; height: number };
+  tagPosition: { left: number; top: number };
+};
+
+/** Each tag sits on its frame's lower edge, and moves up until it covers no earlier tag. */
+function layOutItemMarks(items: RoomItem[], width: number, height: number): ItemMarkProps[] {
+  const marks: ItemMarkProps[] = [];
+  const isCovered = (left: number, top: number) =>
+    marks.some(
+      ({ tagPosition }) =>
+        Math.abs(tagPosition.left - left) < TAG_SIZE.width &&
+        Math.abs(tagPosition.top - top) < TAG_SIZE.height,
+    );
+
+  for (const { furnishing, box } of items) {
+    if (!box) continue;
+    const frame = {
+      left: box.x * width,
+      top: box.y * height,
+      width: box.width * width,
+      height: box.height * height,
+    };
+    const left = clamp(frame.left + (frame.width - TAG_SIZE.width) / 2, 0, width - TAG_SIZE.width);
+    let top = Math.min(
       height - TAG_SIZE.height - SPACING.sm,
       frame.top + frame.height - TAG_SIZE.height / 2,
-    ),
-  };
+    );
+    while (isCovered(left, top)) top -= SPACING.xs;
+    marks.push({ furnishing, frame, tagPosition: { left, top } });
+  }
+  return marks;
+}
+
+function ItemMark({ furnishing, frame, tagPosition }: ItemMarkProps) {
   return (
     <>
       <View style={[styles.frame, frame]} />
