@@ -48,17 +48,9 @@ const VARIANTS: Variant[] = [
   { name: 'large-text-full', ...PHONE, colorScheme: 'light', fontScale: 2, isFullHeight: true },
 ];
 
-/** Chromium drops the change event if a render reads the media query first, so this retries. */
 async function applyColorScheme(page: Page, colorScheme: Variant['colorScheme']) {
-  if ((await page.evaluate(getDrawnColorScheme)) === colorScheme) return;
-
-  await expect(async () => {
-    for (const scheme of [colorScheme === 'dark' ? 'light' : 'dark', colorScheme] as const) {
-      await page.emulateMedia({ colorScheme: scheme });
-      await page.evaluate(waitForStableLayout);
-    }
-    expect(await page.evaluate(getDrawnColorScheme)).toBe(colorScheme);
-  }).toPass({ timeout: 20_000 });
+  await page.emulateMedia({ colorScheme });
+  await expect.poll(() => page.evaluate(getDrawnColorScheme)).toBe(colorScheme);
 }
 
 async function applyVariant(page: Page, devTools: CDPSession, variant: Variant) {

@@ -1,4 +1,4 @@
-import { use, type ComponentType } from 'react';
+import { memo, use, type ComponentType } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useTheme } from '../ui/theme';
@@ -8,7 +8,8 @@ type RouteComponentName = Extract<keyof LoadedApp['modules'], `${string}${'Scree
 
 /** A route for a component of `deferred-modules.ts`, which it gives access to the data layer. */
 export function createDeferredRoute(name: RouteComponentName) {
-  return function DeferredRoute() {
+  // The router renders every mounted route again on each navigation.
+  return memo(function DeferredRoute() {
     const app = use(LoadedAppContext);
     const { colors } = useTheme();
     if (!app)
@@ -27,5 +28,5 @@ export function createDeferredRoute(name: RouteComponentName) {
         <Component />
       </ClientProvider>
     );
-  };
+  });
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 
 import { OracleCard, OracleCardBack } from './oracle-card';
@@ -17,8 +17,12 @@ export function FlipCard({ number, width, isFaceUp }: Props) {
   const [progress] = useState(() => new Animated.Value(isFaceUp ? 1 : 0));
   const [visibleLineCount] = useState(() => new Animated.Value(isFaceUp ? LINE_COUNT : 0));
 
+  const wasFaceUp = useRef(isFaceUp);
+
   useEffect(() => {
-    const animation = Animated.sequence([
+    if (wasFaceUp.current === isFaceUp) return;
+    wasFaceUp.current = isFaceUp;
+    Animated.sequence([
       Animated.timing(progress, {
         toValue: isFaceUp ? 1 : 0,
         duration: isReducedMotion ? REDUCED_MOTION_FADE_MS : FLIP_MS,
@@ -30,9 +34,7 @@ export function FlipCard({ number, width, isFaceUp }: Props) {
         easing: Easing.linear,
         useNativeDriver: HAS_NATIVE_DRIVER,
       }),
-    ]);
-    animation.start();
-    return () => animation.stop();
+    ]).start();
   }, [isFaceUp, isReducedMotion, progress, visibleLineCount]);
 
   function getSideStyle([startOpacity, endOpacity]: [number, number], angles: [string, string]) {

@@ -1,4 +1,5 @@
 import type { Rating } from '@fsf/metaphysics';
+import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { mixColors } from './mix-colors';
@@ -38,6 +39,13 @@ function createTheme(colors: Palette, isDark: boolean) {
 const LIGHT_THEME = createTheme(LIGHT_COLORS, false);
 const DARK_THEME = createTheme(DARK_COLORS, true);
 
-export function useTheme() {
+export const ThemeContext = createContext(LIGHT_THEME);
+
+/** For the root only: Chromium drops the change event if a render reads the color scheme first. */
+export function useSystemTheme() {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+export function useTheme() {
+  return use(ThemeContext);
 }

@@ -27,6 +27,7 @@ export function PeopleScreen() {
         people.length > 0 && <Button label="Add a person" icon={PlusIcon} onPress={addPerson} />
       }
       data={people}
+      initialNumToRender={12}
       ListEmptyComponent={
         <EmptyState
           icon={UsersIcon}

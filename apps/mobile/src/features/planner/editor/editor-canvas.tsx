@@ -1,18 +1,23 @@
 import type { FloorPlan } from '@fsf/metaphysics/home';
-import { findPlanProblems } from '@fsf/metaphysics/home/advice';
+import { findPlanProblems, type PlanProblem } from '@fsf/metaphysics/home/advice';
 import { findItem } from '@fsf/metaphysics/home/editing';
-import { useImperativeHandle, useMemo, useState, type Ref } from 'react';
+import { useDeferredValue, useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { FigureGroup } from '../../../ui/floor-plan/figure-group';
 import type { Size } from '../../../ui/floor-plan/viewport';
 import { Stack } from '../../../ui/stack';
-import { GUTTER } from '../../../ui/theme';
+import { GUTTER, useTheme } from '../../../ui/theme';
 import { useHomePlan } from '../home-plan';
+import { drawSelection } from './draw-editor';
 import { EditorDrawing } from './editor-drawing';
+import { EditorLayer } from './editor-layer';
 import { EditorStatus } from './editor-status';
 import { GestureSurface } from './gesture-surface';
 import { useViewport } from './use-viewport';
+
+const NO_PROBLEMS: PlanProblem[] = [];
 
 export type EditorCanvasHandle = Pick<ReturnType<typeof useViewport>, 'zoomBy' | 'fitPlan'>;
 
@@ -30,16 +35,21 @@ export function EditorCanvas({ ref, selectedId, onSelect, onEdit }: Props) {
   const [draft, setDraft] = useState<FloorPlan>();
   const { viewport, setViewport, zoomBy, fitPlan } = useViewport(plan.rooms, size);
   const savedProblems = useMemo(() => findPlanProblems(analysis), [analysis]);
-  const problems = draft ? [] : savedProblems;
+  // The selection follows the finger at once. The rest follows in the time that a frame has left.
+  const deferredDraft = useDeferredValue(draft);
+  const drawnDraft = draft && deferredDraft;
+  const problems = drawnDraft ? NO_PROBLEMS : savedProblems;
+  const selectedItem = findItem(draft ?? plan, selectedId);
+  const statusItem = useMemo(
+    () => findItem(drawnDraft ?? plan, selectedId),
+    [drawnDraft, plan, selectedId],
+  );
+  const drawingStyle = { colors: useTheme().colors, pointSize: viewport.pointSize };
   useImperativeHandle(ref, () => ({ zoomBy, fitPlan }));
 
   return (
     <Stack flex>
-      <EditorStatus
-        item={findItem(draft ?? plan, selectedId)}
-        problems={problems}
-        onSelect={onSelect}
-      />
+      <EditorStatus item={statusItem} problems={problems} onSelect={onSelect} />
       <GestureHandlerRootView
         style={styles.canvas}
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
@@ -47,12 +57,17 @@ export function EditorCanvas({ ref, selectedId, onSelect, onEdit }: Props) {
         {size.width > 0 && (
           <EditorDrawing
             plan={plan}
-            draft={draft}
+            draft={drawnDraft}
             selectedId={selectedId}
             problems={problems}
             viewport={viewport}
             size={size}
           />
+        )}
+        {size.width > 0 && selectedItem && (
+          <EditorLayer viewport={viewport} size={size}>
+            <FigureGroup figures={drawSelection(draft ?? plan, selectedItem, drawingStyle)} />
+          </EditorLayer>
         )}
         <GestureSurface
           plan={plan}

@@ -1,18 +1,16 @@
 import type { FloorPlan, Furniture } from '@fsf/metaphysics/home';
 import type { PlanProblem } from '@fsf/metaphysics/home/advice';
-import { findItem } from '@fsf/metaphysics/home/editing';
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 
 import { drawPiece } from '../../../ui/floor-plan/draw-furniture';
 import { drawRoomName, listLabelObstacles } from '../../../ui/floor-plan/draw-labels';
 import { drawFloors, drawStructure } from '../../../ui/floor-plan/draw-structure';
 import { drawHighlight, type DrawingStyle } from '../../../ui/floor-plan/figure';
 import { FigureGroup } from '../../../ui/floor-plan/figure-group';
-import { formatViewBox, type Size, type Viewport } from '../../../ui/floor-plan/viewport';
+import { type Size, type Viewport } from '../../../ui/floor-plan/viewport';
 import { useTheme } from '../../../ui/theme';
-import { drawGridPaper, drawSelection } from './draw-editor';
+import { drawGridPaper } from './draw-editor';
+import { EditorLayer } from './editor-layer';
 import { getVisibleArea } from './use-viewport';
 
 type Props = {
@@ -29,16 +27,21 @@ const Piece = memo(function Piece({ piece, style }: { piece: Furniture; style: D
   return <FigureGroup figures={drawPiece(piece, style)} />;
 });
 
-/** Each part is memoised on the lists that it draws, so a drag redraws only what it changes. */
-export function EditorDrawing({ plan, draft, selectedId, problems, viewport, size }: Props) {
+/** Everything but the selection. Each part is memoised on the lists that it draws, so a drag redraws only what it changes. */
+export const EditorDrawing = memo(function EditorDrawing({
+  plan,
+  draft,
+  selectedId,
+  problems,
+  viewport,
+  size,
+}: Props) {
   const { colors } = useTheme();
   const style = useMemo(
     () => ({ colors, pointSize: viewport.pointSize }),
     [colors, viewport.pointSize],
   );
-  const shownPlan = draft ?? plan;
-  const { rooms, openings, furniture } = shownPlan;
-  const selectedItem = findItem(shownPlan, selectedId);
+  const { rooms, openings, furniture } = draft ?? plan;
   const draggedId = draft && selectedId;
 
   const gridFigures = useMemo(
@@ -59,22 +62,16 @@ export function EditorDrawing({ plan, draft, selectedId, problems, viewport, siz
   const problemAreas = problems.flatMap(({ areas }) => areas);
 
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width={size.width} height={size.height} viewBox={formatViewBox(viewport, size)}>
-        <FigureGroup figures={gridFigures} />
-        <FigureGroup figures={structureFigures} />
-        {roomNames.map(
-          ({ id, figures }) => id !== draggedId && <FigureGroup key={id} figures={figures} />,
-        )}
-        {furniture.map(
-          (piece) =>
-            piece.id !== selectedId && <Piece key={piece.id} piece={piece} style={style} />,
-        )}
-        <FigureGroup
-          figures={problemAreas.map((area) => drawHighlight(area, colors.fire, style))}
-        />
-        {selectedItem && <FigureGroup figures={drawSelection(shownPlan, selectedItem, style)} />}
-      </Svg>
-    </View>
+    <EditorLayer viewport={viewport} size={size}>
+      <FigureGroup figures={gridFigures} />
+      <FigureGroup figures={structureFigures} />
+      {roomNames.map(
+        ({ id, figures }) => id !== draggedId && <FigureGroup key={id} figures={figures} />,
+      )}
+      {furniture.map(
+        (piece) => piece.id !== selectedId && <Piece key={piece.id} piece={piece} style={style} />,
+      )}
+      <FigureGroup figures={problemAreas.map((area) => drawHighlight(area, colors.fire, style))} />
+    </EditorLayer>
   );
-}
+});

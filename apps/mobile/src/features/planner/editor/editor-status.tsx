@@ -38,7 +38,7 @@ type Props = {
 };
 
 /** Its height is constant, because the canvas below must not move while a finger is on it. */
-export function EditorStatus(props: Props) {
+export const EditorStatus = memo(function EditorStatus(props: Props) {
   const height = (useLargeText() ? LARGE_TEXT_HEIGHT : HEIGHT) * useFontScale();
 
   return (
@@ -48,7 +48,7 @@ export function EditorStatus(props: Props) {
       </ScrollView>
     </View>
   );
-}
+});
 
 function getProblemItemId(problem: PlanProblem): string | undefined {
   if (problem.rule === 'no_front_door') return undefined;
