@@ -1,4 +1,4 @@
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { getOffsetAtClockTime, isTimeZone } from './time-zone';
 
 function getOffset(zone: string, clockTime: string): number {
@@ -33,6 +33,7 @@ test.each([
   ['America/Ciudad_Juarez', '2005-01-15T12:00', -7],
 ])('%s resolves on a device that lacks the zone', (zone, clockTime, expectedHours) => {
   vi.stubGlobal('Intl', undefined);
+  onTestFinished(() => void vi.unstubAllGlobals());
 
   expect(getOffset(zone, clockTime)).toBe(expectedHours * 3600);
 });
