@@ -1,6 +1,6 @@
 import { getItemAt } from '../../cycle';
 import { getAnnualStars, rateStar } from '../../flying-stars';
-import { MANSIONS } from '../../kua';
+import { MANSIONS, type Mansion } from '../../kua';
 import { RATINGS } from '../../rating';
 import { containsRect, getCenter, inflateRect, type Point, type Side } from '../geometry';
 import type { Furniture, Room } from '../plan';
@@ -78,13 +78,21 @@ function getPriorityIds(
   return priorityResidentId ? [priorityResidentId] : [];
 }
 
+/** For sleep, Tian Yi comes before Sheng Qi. */
+const BED_MANSIONS: readonly Mansion[] = [
+  'tianYi',
+  ...MANSIONS.filter((mansion) => mansion !== 'tianYi'),
+];
+
 /** In order: cautions for `priorityIds`, all cautions, the worst rank and the sum of ranks. */
 function getHeadingCosts(
+  piece: Furniture,
   userRatings: readonly UserRating[],
   priorityIds: readonly string[],
 ): number[] {
   const cautions = userRatings.filter(({ rating }) => rating === 'caution');
-  const ranks = userRatings.map(({ mansion }) => MANSIONS.indexOf(mansion));
+  const bestFirst = piece.kind === 'bed' ? BED_MANSIONS : MANSIONS;
+  const ranks = userRatings.map(({ mansion }) => bestFirst.indexOf(mansion));
   return [
     cautions.filter(({ residentId }) => priorityIds.includes(residentId)).length,
     cautions.length,
@@ -133,7 +141,7 @@ export function rankCandidates(
       );
       const groupCosts = [
         getNatalCost(current, room, orientation, chineseYear),
-        ...getHeadingCosts(userRatings, priorityIds),
+        ...getHeadingCosts(current, userRatings, priorityIds),
       ];
       return candidates.map((candidate) => {
         const { piece, center, faultCounts, isFreestanding } = candidate;

@@ -34,6 +34,13 @@ describe('solvePiece', () => {
     expect(headings).toEqual(['E', 'S', 'W']);
   });
 
+  test('a bed prefers Tian Yi to Sheng Qi: north-west to south-west for Kua 8', () => {
+    const plan = buildCouplePlan([LARGE_BEDROOM], 135);
+    const partnerPlan = replacePiece(plan, { ...getPiece(plan, 'bed'), userIds: ['partner'] });
+
+    expect(getBestSuggestion(partnerPlan).heading).toBe('NW');
+  });
+
   test('a serious fault of form outranks the best direction', () => {
     const plan = buildPlan([
       {
