@@ -14,6 +14,7 @@ import { refreshRecordQueries } from './record-queries';
 import { createRecordStore } from './record-store';
 import type { Session } from './session';
 import { createSync } from './sync';
+import { advanceEditCounter } from './sync-store';
 
 /** Loads the local data and resumes the stored session. It sends no request. */
 export async function createClient(
@@ -21,6 +22,7 @@ export async function createClient(
   connection: SqlDatabase,
 ): Promise<Client> {
   const database = await createDatabase(connection);
+  await advanceEditCounter(database);
   const cache = await createCacheStore(database);
   const session = proxy<Session>({ account: null, profile: null, endReason: null });
 

@@ -46,6 +46,11 @@ export async function rotateDeviceId(database: Database): Promise<boolean> {
   return updatedRows.length > 0;
 }
 
+/** Until the id rotates, this keeps new edits above every number used since such a backup. */
+export async function advanceEditCounter(database: Database): Promise<void> {
+  await database.query('UPDATE sync_state SET last_edit = max(last_edit, ?)', [Date.now()]);
+}
+
 export function deleteOwnerAndRecords(database: Database): Promise<void> {
   return database.runTransaction((transaction) =>
     transaction.execAsync('DELETE FROM records; DELETE FROM sync_state; DELETE FROM holidays;'),

@@ -88,6 +88,25 @@ test('a phone restored from its own backup loses no later edit', async () => {
   expect(await seeker.pullRecords('home')).toEqual([oldHome, newHome]);
 });
 
+test('a phone restored with an unsent edit loses no later edit', async () => {
+  const { client, seeker } = await launchSignedInClient(server);
+  const [unsentHome, laterHome, newHome] = [
+    'Unsent in the backup',
+    'After the backup',
+    'After the restore',
+  ].map((name) => createHomeRow(name));
+  await client.records.writeRecords([unsentHome, laterHome]);
+  await client.sync.synchronize();
+  await client.database.query('UPDATE records SET edit = 1 WHERE id = ?', [unsentHome.id]);
+  await client.database.query('UPDATE sync_state SET last_edit = 1, cursor = 1');
+
+  const restoredClient = await launchClient(server.url, client.device);
+  await restoredClient.records.writeRecords([newHome]);
+  await restoredClient.sync.synchronize();
+
+  expect(await seeker.pullRecords('home')).toContainEqual(newHome);
+});
+
 test('an edit of two records, killed at any step, reaches the server whole or not at all', async () => {
   const homes = [createHomeRow('Flat'), createHomeRow('Loft')];
   async function saveHomes({ records, sync }: Client) {
