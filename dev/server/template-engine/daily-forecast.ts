@@ -13,24 +13,34 @@ import { getCyclicItem } from '@fsf/metaphysics';
 
 /** The day's animal and the day's officer both recur after twelve days. */
 const ROUND_LENGTH = 12;
+const STEM_COUNT = 10;
 
-function listNeutralOpenings({ chart, day, fourPillars }: SeekerFacts): string[] {
-  const { stem, branch } = day.almanac.pillar;
-  return [
-    STEM_OPENINGS[chart.yearElement][stem],
-    TEN_GOD_OPENINGS[fourPillars.tenGodOfDay](ELEMENT_NAMES[day.dayElement]),
-    NEUTRAL_OPENINGS[branch](ANIMAL_NAMES[chart.zodiac]),
-  ];
+/** A stem has six days in sixty. It opens two of them, each in another way. */
+function writeStemOpening(facts: SeekerFacts, dayIndex: number): string | undefined {
+  const { chart, day, fourPillars } = facts;
+  const occurrence = (Math.floor(dayIndex / STEM_COUNT) + (dayIndex % STEM_COUNT)) % 6;
+  if (occurrence === 0) return STEM_OPENINGS[chart.yearElement][day.almanac.pillar.stem];
+  if (occurrence === 3)
+    return TEN_GOD_OPENINGS[fourPillars.tenGodOfDay](ELEMENT_NAMES[day.dayElement]);
+  return undefined;
 }
 
-// The indexes include `round`, since dayIndex alone would tie each animal to one sentence.
+/**
+ * Each animal has at least five openings and advances by one a round, so none returns within 60
+ * days. Its offset in the round keeps consecutive days from using the same sentence pattern.
+ */
 function writeOpening(facts: SeekerFacts, dayIndex: number, round: number): string {
   const { rule, dayBranch, zodiac } = facts.day.dayRating.reason;
-  if (rule === 'neutral') return getCyclicItem(listNeutralOpenings(facts), dayIndex + round);
-  const pairOpening = ANIMAL_OPENINGS[zodiac][dayBranch];
-  if (pairOpening && round % 2 === 0) return pairOpening;
-  const writeSentence = getCyclicItem(RELATION_OPENINGS[rule], dayIndex + Math.floor(round / 2));
-  return writeSentence(ANIMAL_NAMES[dayBranch], ANIMAL_NAMES[zodiac]);
+  const stemOpening = rule === 'neutral' && writeStemOpening(facts, dayIndex);
+  if (stemOpening) return stemOpening;
+  const ownAnimal = ANIMAL_NAMES[zodiac];
+  const openings = [
+    ANIMAL_OPENINGS[zodiac][dayBranch] ?? NEUTRAL_OPENINGS[dayBranch](ownAnimal),
+    ...RELATION_OPENINGS[rule].map((writeSentence) =>
+      writeSentence(ANIMAL_NAMES[dayBranch], ownAnimal),
+    ),
+  ];
+  return getCyclicItem(openings, round + (dayIndex % ROUND_LENGTH));
 }
 
 /**

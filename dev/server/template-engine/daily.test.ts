@@ -27,6 +27,14 @@ test('over 200 profiles and 60 days, readings use two facts, contradict none, ne
   expect(readingsBySeeker.flatMap(checkDailyReadings)).toEqual([]);
 });
 
+test('no seeker is given the same opening sentence twice in 60 days', () => {
+  const openingCounts = readingsBySeeker.map(
+    (readings) => new Set(readings.map(({ forecast }) => forecast.split('. ')[0])).size,
+  );
+
+  expect(Math.min(...openingCounts)).toBe(60);
+});
+
 test('no seeker is given the same closing action twice in 60 days', () => {
   const actionCounts = readingsBySeeker.map(
     (readings) => new Set(readings.map(({ forecast }) => forecast.split('. ').at(-1))).size,

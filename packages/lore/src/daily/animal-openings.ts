@@ -91,14 +91,16 @@ export const ANIMAL_OPENINGS: Record<Branch, Partial<Record<Branch, string>>> = 
 
 type RelationSentence = (dayAnimal: string, ownAnimal: string) => string;
 
-/** These alternate with `ANIMAL_OPENINGS`, which would otherwise return every twelve days. */
-export const RELATION_OPENINGS: Record<
-  Exclude<BranchRelation, 'neutral'>,
-  readonly RelationSentence[]
-> = {
+/**
+ * An animal has five days in sixty, and one sentence of its own, so each list needs at least four.
+ * Every sentence names the day's animal, so two animals never share an opening.
+ */
+export const RELATION_OPENINGS: Record<BranchRelation, readonly RelationSentence[]> = {
   sixHarmony: [
     (day, own) => `${day} days pair with your ${own} year, so help tends to come quietly.`,
     (day, own) => `Of all twelve, the ${day} day is the closest companion to your ${own} year.`,
+    (day, own) => `This ${day} day fits your ${own} year as a lid fits its teapot.`,
+    (day, own) => `What your ${own} year tends to forget, the ${day} day remembers for you.`,
   ],
   trine: [
     (day, own) => `${day} days side with your ${own} year, so the wind is at your back.`,
@@ -110,10 +112,31 @@ export const RELATION_OPENINGS: Record<
   clash: [
     (day, own) => `${day} days sit opposite your ${own} year, so expect a slight headwind.`,
     (day, own) => `One day in twelve clashes with your ${own} year, and this ${day} day is it.`,
+    (day, own) => `This ${day} day cuts across the grain of your ${own} year, so work it slowly.`,
+    (day, own) =>
+      `Your ${own} year and this ${day} day want different things, and neither need win.`,
   ],
   same: [
     (day, own) => `This ${day} day holds a mirror to your ${own} year, habits and all.`,
     (day, own) => `The ${day} day shares your ${own} year’s strengths, and its blind spots.`,
+    (day, own) => `The ${day} day has come round again, and your ${own} year is on home ground.`,
+    (day, own) =>
+      `This ${day} day speaks your ${own} year’s language, and may agree with you too readily.`,
+  ],
+  neutral: [
+    (day, own) => `This ${day} day has no quarrel with your ${own} year, and owes it no favours.`,
+    (day, own) => `Between the ${day} day and your ${own} year, the road is level.`,
+    (day, own) => `The ${day} day hands your ${own} year a blank page.`,
+    (day, own) => `Your ${own} year meets still air on this ${day} day, so you go where you row.`,
+    (day, own) => `The ${day} day nods to your ${own} year like a neighbour, and walks on.`,
+    (day, own) =>
+      `Nothing in this ${day} day tugs at your ${own} year, so habit will do the steering.`,
+    (day, own) => `The ${day} day leaves the casting vote to your ${own} year.`,
+    (day, own) =>
+      `For your ${own} year, this ${day} day is plain rice: good with whatever you bring.`,
+    (day, own) =>
+      `This ${day} day gives your ${own} year a fair price, and returns what you put in.`,
+    (day, own) => `Your ${own} year shares a bench with the ${day} day, in comfortable silence.`,
   ],
 };
 
