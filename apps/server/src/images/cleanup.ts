@@ -17,7 +17,11 @@ function selectReadings(tx: Transaction, userId: string, condition: SQL) {
 }
 
 /** Expires the images and deletes the hand traits that no reading of the account uses any more. */
-export async function releasePhotoData(tx: Transaction, userId: string, expiresAt = sql`now()`): Promise<void> {
+export async function releasePhotoData(
+  tx: Transaction,
+  userId: string,
+  expiresAt = sql`now()`,
+): Promise<void> {
   const usesImage = sql`${records.data}->>'imageRef' = ${images.id}::text`;
   await tx
     .update(images)
