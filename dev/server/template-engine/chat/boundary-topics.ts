@@ -48,7 +48,7 @@ export const BOUNDARY_TOPICS: Topic[] = [
   {
     patterns: [
       matchWords(
-        '(are|r) (you|u) (an? )?(real|human|person|ai|bot|robot|machine|alive)|(who|what) are you|(talking|speaking|chatting) (to|with) an?',
+        'are you (an? )?(real|human|person|ai|bot|robot|machine|alive)|(who|what) are you|(talking|speaking|chatting) (to|with) an?',
       ),
     ],
     writeAnswer: () => ({
@@ -58,7 +58,22 @@ export const BOUNDARY_TOPICS: Topic[] = [
   {
     patterns: [
       matchWords(
+        '(?<!how )(does|do) (feng ?shui|(any of )?this( stuff)?|crystals) (really |actually |even )?work$',
+        'is (feng ?shui|(any of |all )?this) (real|true|legit|scientific|proven|nonsense|a scam)',
+      ),
+    ],
+    writeAnswer: () => ({
+      text: 'It is a tradition, not a science, and nothing shows that it changes luck. It is a good way of paying attention to where you live. Try one change that costs nothing, and judge for yourself.',
+    }),
+  },
+  {
+    patterns: [
+      matchWords(
         'weather|rain|news|football|recipe|election|when will i die|how long will i live|cheating|lying to|s?he lying',
+        'write (me )?an?|translate|jokes?|time is it|how much (does|do|is|are) .*cost|price of|phone number',
+        'nearest|near me|^(book|order|buy) me|stains?|red wine|movies?|netflix|how many (days|weeks|hours) in',
+        '(fix|repair|reset|install|unblock|assemble) (my|the|an?) (\\w+ )?(laptop|computer|pc|phone|car|wifi|password|tv|oven|fridge)',
+        'how (do i|to|long to) (cook|bake|boil)|(whats|cook|make|have|eat) for (dinner|lunch|breakfast)|(this|the) app',
       ),
     ],
     writeAnswer: () => UNKNOWN_ANSWER,

@@ -177,7 +177,7 @@ export const CHART_TOPICS: Topic[] = [
     subject: 'your directions',
     patterns: [
       matchWords(
-        'directions?|[kg]ua|face|facing|which way|be looking|bearings?|compass|orient\\w*|(east|west) group',
+        'directions?|[kg]ua|face|facing|(which|what) way|be looking|bearings?|compass|orient\\w*|(east|west) group',
         '^is (the )?(north|south|east|west).* for me',
       ),
     ],

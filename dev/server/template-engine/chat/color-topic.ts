@@ -17,15 +17,15 @@ import { findNamedDirection, joinSentences } from './sentences';
 import { AVOIDANCE_PATTERN, matchWords, type Answer, type ChatInput, type Topic } from './topic';
 
 const COLOR_WORDS: Record<Element, string> = {
-  wood: 'green|teal|sage|olive',
-  fire: 'red|pink|purple|orange|coral|burgundy',
-  earth: 'yellow|ochre|beige|brown|terracotta',
-  metal: 'white|gr[ae]y|silver|gold',
-  water: 'blue|navy|black',
+  wood: 'green|teal|sage|olive|mint|turquoise|lime',
+  fire: 'red|pink|purple|orange|coral|burgundy|plum|maroon|crimson|scarlet|violet|lilac|lavender|magenta',
+  earth: 'yellow|ochre|beige|brown|terracotta|tan|taupe|mustard|khaki',
+  metal: 'white|gr[ae]y|silver|gold|cream|ivory',
+  water: 'blue|navy|black|indigo|charcoal',
 };
 
 const LASTING_THING_PATTERN = matchWords(
-  '\\w*paint\\w*|walls?|wallpaper|\\w*room|kitchen|office|lounge|home|house|flat|\\w*decor\\w*|hall\\w*|study|apartment|interior|cushions|carpet|tiles|furni\\w+|duvet|curtains|sheets|bedding|rug|sofa|car',
+  '\\w*paint\\w*|walls?|wallpaper|\\w*room|kitchen|office|lounge|home|house|flat|\\w*decor\\w*|hall\\w*|study|apartment|interior|cushions|carpet|tiles|furni\\w+|duvet|curtains|drapes|comforter|couch|cabinets|sheets|bedding|rug|sofa|car',
 );
 
 function formatColors(element: Element): string {
@@ -86,7 +86,8 @@ function answerWalletColor({ chart: { yearElement } }: SeekerFacts): Answer {
 function answerColor(input: ChatInput): Answer {
   const { question, facts } = input;
   if (matchWords('door').test(question)) return answerDoorColor(input);
-  if (matchWords('wallet|purse').test(question)) return answerWalletColor(facts);
+  if (matchWords('wallet|purse|(for|brings?|attracts?) (money|wealth|prosperity)').test(question))
+    return answerWalletColor(facts);
 
   const {
     chart,
@@ -134,7 +135,7 @@ export const COLOR_TOPIC: Topic = {
   subject: 'colours',
   patterns: [
     matchWords(
-      'colou?r\\w*|shades?|hues?|palette|tones?|paint\\w*|repaint\\w*|wallpaper|wear\\w*|outfit|dress|shirt|clothes|clothing|aura|(which|what|a) (top|tie|suit)|jacket|jumper|sweater|scarf|blouse|lipstick|nail (polish|varnish)|dressed',
+      'colou?r\\w*|shades?|hues?|palette|tones?|paint\\w*|repaint\\w*|wallpaper|wear\\w*|outfit|dress|shirt|clothes|clothing|aura|(which|what|a) (top|tie|suit)|jacket|jumper|sweater|scarf|blouse|lipstick|nail (polish|varnish)|dressed|curtains|drapes|sheets|bedding|attire|hoodie|trousers|pants|skirt',
       ...Object.values(COLOR_WORDS),
     ),
   ],

@@ -4,37 +4,36 @@ import { DATE_RATING_NAMES } from '@fsf/lore/date-search';
 import { formatDay, formatFullDay, formatMonth } from '@fsf/lore/dates';
 import { formatList } from '@fsf/lore/names';
 import { DATE_ACTIVITIES, type DateActivity } from '@fsf/metaphysics';
+import { answerComingDays } from './day-topics';
+import { parseQuestion } from './question';
 import { joinSentences } from './sentences';
-import {
-  matchWords,
-  normalizeText,
-  TIMING_PATTERN,
-  type Answer,
-  type ChatInput,
-  type Topic,
-} from './topic';
+import { matchWords, TIMING_PATTERN, type Answer, type ChatInput, type Topic } from './topic';
 
 const ACTIVITY_PATTERNS: Record<DateActivity, RegExp> = {
   wedding: matchWords(
-    'wedding|wed|marry|married|marriage|(tie|tying) the knot|big day|nuptials|vows|say i do|elope|ceremony|hitched',
+    'wedding|wed|marry|married|marriage|(tie|tying) the knot|big day|nuptials|vows|say i do|elope|ceremony|hitched|down the aisle|civil partnership|registry office',
   ),
   moving: matchWords(
-    '(move|moving)(?! (my|the|our) (bed|desk|sofa|furniture))|relocat\\w+|house ?warming|removals?|movers|shift\\w* (to|into|house|home)|new (home|house|flat|place|apartment|address)',
+    '(move|moving)(?! (my|the|our) (bed|desk|sofa|furniture))|relocat\\w+|house ?warming|removals?|movers|(get|collect|pick up) the keys|u ?haul|settle in(to)?|shift\\w* (to|into|house|home)|new (home|house|flat|place|apartment|address)',
   ),
   opening: matchWords(
-    'launch\\w*|opening|go live|start trading|(open|start)\\w* .*(business|shop|store|cafe|café|restaurant|company|salon|studio|bakery)',
+    'launch\\w*|opening|go live|ribbon|(business|shop|store|cafe|restaurant|salon) (to )?open|open (our|the|my) doors|start trading|(open|start)\\w* .*(business|shop|store|cafe|café|restaurant|company|salon|studio|bakery)',
   ),
   signing: matchWords(
-    'signing|(to|i|we) sign|contracts?|lease|agreement|deal|paperwork|papers|documents|signature',
+    'signing|(to|i|we) sign|contracts?|lease|agreement|deal|paperwork|papers|documents|signature|clos(e|ing) on|escrow|pen to paper|dotted line|tenancy',
   ),
   travel: matchWords(
-    'travel\\w*|trips?|journey|fly\\w*|flights?|overseas|depart\\w*|getaway|cruise|go away|holiday|vacation|abroad|set off',
+    'travel\\w*|trips?|journey|fly\\w*|flights?|overseas|depart\\w*|getaway|cruise|go away|holiday|vacation|abroad|set off|honeymoon|hit the road|plane|airfare|backpacking',
   ),
   renovation: matchWords(
-    'renovat\\w+|remodel\\w*|refurb\\w*|build(ers?|ing work)|construction|break ground|knock\\w*|extension|diy|contractors?|demoli\\w+|refit\\w*|redo\\w*',
+    'renovat\\w+|remodel\\w*|refurb\\w*|build(ers?|ing work)|construction|break ground|knock\\w*|extension|diy|contractors?|demoli\\w+|(loft|attic|garage|basement) conversion|(rip|tear)\\w* (out|down)|new roof|refit\\w*|redo\\w*',
   ),
   clearing: matchWords('declutter\\w*|clear\\w* ?out|clean\\w*|throw\\w* (out|away)'),
 };
+
+const DAYS_TO_AVOID_PATTERN = matchWords(
+  'when (shouldnt|not to|should (i|we) (not|avoid))|(bad|worst|unlucky) (days?|dates?)|(days|dates) (to|should (i|we)) avoid',
+);
 
 function findActivity(question: string): DateActivity | undefined {
   return DATE_ACTIVITIES.find((activity) => ACTIVITY_PATTERNS[activity].test(question));
@@ -110,6 +109,8 @@ export const DATE_TOPICS: Topic[] = [
     ],
     writeAnswer(input) {
       const activity = findActivity(input.question);
+      if (DAYS_TO_AVOID_PATTERN.test(input.question) && !input.dates.namedDay)
+        return answerComingDays(input);
       return activity && answerActivity(input, activity);
     },
   },
@@ -122,7 +123,7 @@ export const DATE_TOPICS: Topic[] = [
         .slice(-3)
         .reverse();
       const activity = recentQuestions
-        .map(({ text }) => findActivity(normalizeText(text)))
+        .map(({ text }) => findActivity(parseQuestion(text)))
         .find(Boolean);
       return activity && answerActivity(input, activity);
     },

@@ -36,8 +36,13 @@ const ERRANDS: { entry: AlmanacActivity; pattern: RegExp }[] = [
   { entry: 'property', pattern: matchWords('buy\\w* .*(house|flat|home|apartment|property)') },
 ];
 
-/** A bare "What time?" is about the first date in the last reply. */
+/**
+ * A day that the server has not parsed: a misspelled "tomorrow" or, for a bare "What time?", the
+ * first date in the last reply.
+ */
 function findDiscussedDay({ question, history, facts }: ChatInput): DayFacts | undefined {
+  if (matchWords('tomorrows?').test(question))
+    return getDayFacts(facts.chart, addDays(facts.day.date, 1));
   if (!/^(and )?(at )?(what|which) (time|hours?)$|\bthat day\b/.test(question)) return undefined;
   const [date] = findMentionedDays(history.at(-1)?.text ?? '', facts.day.date);
   return date ? getDayFacts(facts.chart, date) : undefined;
@@ -74,7 +79,7 @@ function answerDay(input: ChatInput): Answer {
   };
 }
 
-function answerComingDays({ question, facts, dates }: ChatInput): Answer | undefined {
+export function answerComingDays({ question, facts, dates }: ChatInput): Answer | undefined {
   if (dates.namedDay) return undefined;
   const { zodiac } = facts.chart;
   const rating =
@@ -132,7 +137,7 @@ export const TIMING_TOPICS: Topic[] = [
     subject: 'good hours',
     patterns: [
       matchWords(
-        'hours?|what time|time of (the )?day|(best|good|lucky|luckiest) times? (today|tomorrow)|morning or',
+        '(?<!(for|long) )hours?|what time|time of (the )?day|(best|good|lucky|luckiest) times? (today|tomorrow)|morning or',
       ),
     ],
     writeAnswer(input) {
@@ -145,7 +150,7 @@ export const TIMING_TOPICS: Topic[] = [
   },
   {
     subject: 'lucky numbers',
-    patterns: [matchWords('(?<!(kua|gua|house|star) )numbers?|digits?|lottery|lotto')],
+    patterns: [matchWords('(?<!(kua|gua|house|star|phone) )numbers?|digits?|lottery|lotto')],
     writeAnswer: ({ facts }) => ({
       text: `Your numbers today are ${formatList(facts.luckyNumbers.map(String))}. Use them to pick a seat or a locker. They change no odds.`,
       reason: GLOSSARY.luckyNumbers.text,
@@ -168,7 +173,9 @@ export const DAY_TOPICS: Topic[] = [
   {
     subject: 'the days ahead',
     patterns: [
-      matchWords('days|dates?|(next|which|what|best|luckiest|worst) (\\w+ )?day|week|weekend'),
+      matchWords(
+        'days|dates?|(next|which|what|best|luckiest|worst) (\\w+ )?day|week|weekend|when (should|to)|(good|best|right) time to',
+      ),
     ],
     writeAnswer: answerComingDays,
   },

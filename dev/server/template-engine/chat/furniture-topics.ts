@@ -132,7 +132,8 @@ export const FURNITURE_TOPICS: Topic[] = [
     subject: 'your bed',
     patterns: [
       matchWords(
-        'beds?|bedhead|head ?board|pillows?|mattress|a?sleep\\w*|slept|insomnia|nap|my head|(at|all|every|the) night|overnight|nights rest|lie (down|awake)|(king|queen) size|toss\\w* and turn\\w*|wak(e|ing) up|nightmares|dreams|divan|bunk|snooze|doze|futon|bedtime|bedframe|(better|more|deeper|good) rest|rest (better|well)',
+        'beds?|bedhead|head ?board|pillows?|mattress|a?sleep\\w*|slept|insomnia|nap|my head|(at|all|every|the) night|overnight|nights rest|lie (down|awake)|(king|queen) size|toss\\w* and turn\\w*|wak(e|ing) up|nightmares|dreams|i dream|groggy|divan|bunk|snooze|doze|futon|bedtime|bedframe|(better|more|deeper|good) rest|rest (better|well)',
+        'shut ?eye|my feet|(drift|nod|drop)\\w* off|(up|awake) (at|until|till) \\d\\w*|(i|to) wake|awake|lay down|lying down|rested|i (lay|lie)$|lie there|my nights|zz+s?|(the|our|a) (double|queen|king)(?! hours?)|be lying|waking|kip|slumber|night ?stands?|bedside|restless nights?|hit the (hay|sack)',
       ),
     ],
     writeAnswer: answerBed,
@@ -141,16 +142,19 @@ export const FURNITURE_TOPICS: Topic[] = [
     subject: 'your desk',
     patterns: [
       matchWords(
-        'desks?|work ?(station|space|table)|computer|laptop|monitor|office chair|cubicle|wfh|(writing|study|office|drawing) (table|seat)|freelanc\\w+|remote\\w*',
+        'desks?|work ?(station|space|table|bench|set ?up)|emails|computer|pc|gaming|on calls|my chair|keyboard|(zoom|video) (calls?|meetings?)|get (things|more|anything) done|productiv\\w+|procrastinat\\w+|where (should i|do i|to) sit$|laptop|monitor|office chair|cubicle|wfh|(writing|study|office|drawing) (table|seat)|freelanc\\w+|remote\\w*',
         'work\\w* (from|at) home',
-        '(sit|face|facing|look)\\w* .*work\\w*',
+        '(sit|face|facing|look)\\w* .*(work|study|writ|revis|exam|coding|typing)\\w*',
+        '(work|business|study)\\w* .*(way|where) (do|should) i sit',
       ),
     ],
     writeAnswer: answerDesk,
   },
   {
     subject: 'your sofa',
-    patterns: [matchWords('sofas?|couch|settee|armchair|tv|television')],
+    patterns: [
+      matchWords('sofas?|couch|settee|sectional|recliner|love ?seat|armchair|tv|telly|television'),
+    ],
     writeAnswer: ({ facts }) => ({
       text: `Put the sofa’s back to a solid wall, where you can see who comes in. If there is a choice of walls, let your own seat face ${formatMansionDirection(facts, 'yanNian')}, your direction of lasting bonds.`,
       reason: GLOSSARY.commandingPosition.text,
@@ -165,9 +169,10 @@ export const DOOR_TOPIC: Topic = {
   subject: 'your front door',
   patterns: [
     matchWords(
-      'doors?|doorway|doorstep|entrance|entry ?(way)?|porch|gate|foyer|threshold',
+      'doors?|doorway|doorstep|entrance|entry ?(way)?|porch|gate|foyer|threshold|(welcome |door ?)mat|stoop|front steps?|mud ?room|vestibule|the way in(to)?|when (i|you|people|guests) (walk|come|step) in',
       '(house|home|flat|apartment|building|property|condo|place) (should |to |that )?(ideally |be )?fac\\w+',
-      'facing (house|home|flat|apartment)',
+      '(way|direction) (should )?(my |our |a |the )?(house|home|flat|apartment)',
+      'facing (house|home|flat|apartment|property|condo|unit|building)',
     ),
   ],
   writeAnswer: answerDoor,

@@ -78,6 +78,14 @@ export const LAYOUT_TOPICS: Topic[] = [
     }),
   },
   {
+    subject: 'sha qi',
+    patterns: [matchWords('poison arrows?|shar? (qi|chi)|sharp (corners?|edges?)')],
+    writeAnswer: () => ({
+      text: 'Sha qi, or a “poison arrow”, is qi that comes at you too fast: along a straight road or corridor, or off a sharp corner. Move your seat out of its line, or put a plant in the way.',
+      reason: `This comes from Form. ${GLOSSARY.form.text}`,
+    }),
+  },
+  {
     subject: 'house numbers',
     patterns: [
       matchWords('(house|flat|door|apartment|floor) number|(4th|fourth|13th) floor|live at number'),
@@ -93,7 +101,7 @@ export const FIRST_STEPS_TOPIC: Topic = {
   subject: 'where to start',
   patterns: [
     matchWords(
-      '(where|how) (do|should|would|to) (i |we )?(even )?(start|begin)|beginner|new to (this|feng ?shui)|first steps?|just moved|do first',
+      '(where|how) (do|should|would|to) (i |we )?(even )?(start|begin)|beginner|new to (this|feng ?shui)|first steps?|just moved|do first|(studio|tiny|small|new) (apartment|flat|home|house)|bedsit',
     ),
   ],
   writeAnswer: ({ facts }) => ({

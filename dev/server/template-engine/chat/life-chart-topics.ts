@@ -1,6 +1,12 @@
 import { GLOSSARY } from '@fsf/lore/glossary';
 import { ANIMAL_NAMES, ELEMENT_NAMES, formatSector } from '@fsf/lore/names';
-import { BRANCHES, getBranchMountain, getCyclicItem, type Element } from '@fsf/metaphysics';
+import {
+  BRANCHES,
+  getBranchMountain,
+  getCyclicItem,
+  type Branch,
+  type Element,
+} from '@fsf/metaphysics';
 import { matchWords, type Topic } from './topic';
 
 /** The three animals of a trine share one. The order follows the Rat, Ox, Tiger and Rabbit trines. */
@@ -14,14 +20,18 @@ const TRADES: Record<Element, string> = {
   water: 'commerce, travel, research and communication',
 };
 
+export function describePeachBlossom(zodiac: Branch): string {
+  const branch = getCyclicItem(PEACH_BLOSSOMS, BRANCHES.indexOf(zodiac));
+  return `For your ${ANIMAL_NAMES[zodiac]} year, the peach blossom, which stands for charm, is the ${ANIMAL_NAMES[branch]}. Its place is due ${formatSector(getBranchMountain(branch).direction)}, and the custom is to keep fresh flowers in water there.`;
+}
+
 export const LIFE_CHART_TOPICS: Topic[] = [
   {
     subject: 'love',
     patterns: [matchWords('peach blossom')],
     writeAnswer({ facts: { chart } }) {
-      const branch = getCyclicItem(PEACH_BLOSSOMS, BRANCHES.indexOf(chart.zodiac));
       return {
-        text: `For your ${ANIMAL_NAMES[chart.zodiac]} year, the peach blossom, which stands for charm, is the ${ANIMAL_NAMES[branch]}. Its place is due ${formatSector(getBranchMountain(branch).direction)}, and the custom is to keep fresh flowers in water there.`,
+        text: describePeachBlossom(chart.zodiac),
         reason:
           'Each trine of animals has its peach blossom at one of the four main points of the compass.',
       };

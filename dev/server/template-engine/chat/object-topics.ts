@@ -48,6 +48,17 @@ export const OBJECT_TOPICS: Topic[] = [
     },
   },
   {
+    subject: 'lamps and candles',
+    patterns: [matchWords('candles?|lamps?|lanterns?')],
+    writeAnswer: ({ facts }) => ({
+      text: `${describeStarPosition(facts, 9)} That is where a lamp or a candle does most good.`,
+      reason: 'Light is Fire, and so is star 9.',
+      more: [
+        `${describeStarPosition(facts, 5)} Keep flames away from it, since Fire feeds its Earth.`,
+      ],
+    }),
+  },
+  {
     subject: 'wind chimes',
     patterns: [matchWords('(wind ?)?chimes?|bells?|salt water cure')],
     writeAnswer: ({ facts }) => ({

@@ -58,8 +58,11 @@ const CRYSTAL_CUES: Partial<Record<string, RegExp>> = {
   citrine: matchWords('money|wealth|prosperity'),
   'green-aventurine': matchWords('aventurine'),
   'green-fluorite': matchWords('fluorite|study\\w*|exams?|focus'),
+  'lapis-lazuli': matchWords('lapis'),
   'rose-quartz': matchWords('for (love|romance|relationships?)'),
 };
+
+const CARE_PATTERN = matchWords('clean\\w*|care|wash\\w*|look after|(re)?charg\\w+');
 
 function describeCrystal({ name, element, use }: Crystal): string {
   return `${name} belongs to ${ELEMENT_NAMES[element]}, and is a stone for ${use}.`;
@@ -71,7 +74,7 @@ function answerCrystal({ question, facts }: ChatInput): Answer {
     findNamedItem(question, CRYSTALS, ({ name }) => name) ??
     CRYSTALS.find(({ id }) => CRYSTAL_CUES[id]?.test(question));
   if (named) {
-    const asksForCare = matchWords('clean\\w*|care|wash\\w*|look after').test(question);
+    const asksForCare = CARE_PATTERN.test(question);
     const [first, second] = asksForCare
       ? [named.care, named.placement]
       : [named.placement, named.care];
@@ -85,6 +88,12 @@ function answerCrystal({ question, facts }: ChatInput): Answer {
       reason:
         'A stone takes its element from its colour and lustre. Think of it as a reminder that you can hold.',
       more: [second],
+    };
+  }
+
+  if (CARE_PATTERN.test(question)) {
+    return {
+      text: 'A soft, dry cloth is safe for every stone. Water and strong sun harm some, so name yours, and I will tell you how to look after it.',
     };
   }
 
@@ -111,7 +120,7 @@ export const ORACLE_TOPICS: Topic[] = [
     subject: 'the cards',
     patterns: [
       matchWords(
-        '(?<!(credit|debit|birthday) )cards?|hexagrams?|oracle|i ?ching|i (drew|pulled)|my draw',
+        '(?<!(credit|debit|birthday) )cards?|hexagrams?|oracle|i ?ching|i (drew|pulled)|did i (draw|pull)|(my|todays) (draw|pull)',
       ),
     ],
     writeAnswer: answerCard,
@@ -121,7 +130,7 @@ export const ORACLE_TOPICS: Topic[] = [
     subject: 'crystals',
     patterns: [
       matchWords(
-        'crystals?|(gem|birth)?stones?|gems?|minerals?|rocks?|jewel\\w+|pendant|quartz|obsidian|bracelet',
+        'crystals?|(gem|birth)?stones?|gems?|minerals?|rocks?|jewel\\w+|pendant|quartz|obsidian|tourmaline|aventurine|fluorite|lapis|beads|necklace|bracelet',
         ...CRYSTALS.map(({ name }) => `${normalizeText(name)}(?! (plant|tree))`),
       ),
     ],

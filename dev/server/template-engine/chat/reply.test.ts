@@ -126,9 +126,59 @@ test('a card that has not been turned is not revealed', () => {
   expect(reply).toContain('still face down');
 });
 
-test.each(['Who won the World Cup?', 'Will it rain tomorrow?', '🙂', '我的床'])(
-  '%j is admitted to be unanswerable',
-  (question) => {
-    expect(askQuestions([question]).join()).toContain('I can’t answer that');
-  },
-);
+test.each([
+  ['wich way shud my dsek face', 'Which way should my desk face?'],
+  ['when to hold the weding', 'When to hold the wedding?'],
+  ['carreer luck', 'Career luck'],
+  ['is tmrw lucky', 'Is tomorrow lucky?'],
+])('%j is answered like %j', (misspelled, correct) => {
+  expect(askQuestions([misspelled])).toEqual(askQuestions([correct]));
+});
+
+test('a real word is not corrected to a keyword', () => {
+  const [reply] = askQuestions(['Is Friday good for lunch?']);
+
+  expect(reply).toMatch(/^Friday 8 January 2027 is a Fire Pig day/);
+});
+
+test('an idiom is not read word by word', () => {
+  expect(askQuestions(['I am always in the red']).join()).toContain('The wealth area');
+});
+
+test.each([
+  'which way for my bed and desk',
+  'where does the bed go and which way should my desk face',
+])('%j gets both answers', (question) => {
+  expect(askQuestions([question]).join()).toMatch(/head pointing east.*\n\n.*face south-east/);
+});
+
+test('"Why?" after two questions gives both reasons', () => {
+  const [, reason] = askQuestions(['Which way for my bed and desk?', 'Why?']);
+
+  expect(reason).toMatch(/Tian Yi.*\n\n.*Sheng Qi/);
+});
+
+test.each([
+  ['How can I attract money?', 'the element of wealth is Metal'],
+  ['How can I find love?', 'the peach blossom, which stands for charm, is the Rabbit'],
+  ['How can I help my marriage?', 'face south, your direction of lasting bonds'],
+  ['How can I get promoted?', 'the chair that faces south-east'],
+])('%j is answered from its own rule', (question, expected) => {
+  expect(askQuestions([question]).join()).toContain(expected);
+});
+
+test('a question about days to avoid is not given the best day', () => {
+  expect(askQuestions(['When shouldn’t I travel?']).join()).toContain(
+    'Go gently on Sunday 17 January',
+  );
+});
+
+test.each([
+  'Who won the World Cup?',
+  'How do I fix my laptop?',
+  'Will it rain tomorrow?',
+  '🙂',
+  '我的床',
+])('%j is admitted to be unanswerable', (question) => {
+  expect(askQuestions([question]).join()).toContain('I can’t answer that');
+});

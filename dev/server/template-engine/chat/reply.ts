@@ -1,8 +1,10 @@
 import type { ChatContext, ChatTurn } from '@fsf/contract/chat';
+import { TEXT_LIMITS } from '@fsf/contract/limits';
 import { getFollowUpKind } from '@fsf/server/chat/follow-up';
 import { UNKNOWN_ANSWER } from './boundary-topics';
 import { completeFragment } from './fragments';
-import { normalizeText, type Answer } from './topic';
+import { parseQuestion, splitQuestion } from './question';
+import type { Answer, ChatInput } from './topic';
 import { findTopics } from './topics';
 
 const NO_SUBJECT_REPLY =
@@ -16,15 +18,36 @@ function listQuestionTurns(history: ChatTurn[]): ChatTurn[] {
   return history.filter(({ role, text }) => role === 'user' && !getFollowUpKind(text));
 }
 
-function answerQuestion(text: string, context: ChatContext): Answer {
-  const question = [...listQuestionTurns(context.history), { text }]
-    .map((turn) => normalizeText(turn.text))
-    .reduce(completeFragment);
-  for (const topic of findTopics(question)) {
-    const answer = topic.writeAnswer({ ...context, question });
+function findAnswer(input: ChatInput): Answer | undefined {
+  for (const topic of findTopics(input.question)) {
+    const answer = topic.writeAnswer(input);
     if (answer) return answer;
   }
-  return UNKNOWN_ANSWER;
+  return undefined;
+}
+
+/** Returns undefined unless the question has two parts with different answers that fit one message. */
+function answerBothParts(input: ChatInput): Answer | undefined {
+  const [first, second] = splitQuestion(input.question).map((question) =>
+    findAnswer({ ...input, question }),
+  );
+  if (!first || !second || first.text === second.text) return undefined;
+  const text = `${first.text}\n\n${second.text}`;
+  if (text.length > TEXT_LIMITS.chatMessage) return undefined;
+  const reason = [...new Set([first.reason, second.reason])].filter(Boolean).join('\n\n');
+  return {
+    text,
+    reason: reason && reason.length <= TEXT_LIMITS.chatMessage ? reason : first.reason,
+    more: [...(first.more ?? []), ...(second.more ?? [])],
+  };
+}
+
+function answerQuestion(text: string, context: ChatContext): Answer {
+  const question = [...listQuestionTurns(context.history), { text }]
+    .map((turn) => parseQuestion(turn.text))
+    .reduce(completeFragment);
+  const input = { ...context, question };
+  return answerBothParts(input) ?? findAnswer(input) ?? UNKNOWN_ANSWER;
 }
 
 export function writeChatReply(text: string, context: ChatContext): string {

@@ -3,7 +3,7 @@ import type { Section } from '@fsf/contract/sections';
 import { formatList } from '@fsf/lore/names';
 import { getFollowUpKind } from '@fsf/server/chat/follow-up';
 import { UNKNOWN_ANSWER } from './boundary-topics';
-import { normalizeText } from './topic';
+import { parseQuestion } from './question';
 import { findTopics } from './topics';
 
 /** Five replies of the maximum length fit in one section. */
@@ -21,7 +21,7 @@ function collectReplies(turns: ChatTurn[]): [subject: string, reply: string][] {
       getFollowUpKind(turn.text)
     )
       return;
-    const subject = findTopics(normalizeText(turn.text)).find((topic) => topic.subject)?.subject;
+    const subject = findTopics(parseQuestion(turn.text)).find((topic) => topic.subject)?.subject;
     if (!subject) return;
     replies.delete(subject);
     replies.set(subject, reply.text);

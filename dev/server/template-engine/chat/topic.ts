@@ -20,18 +20,11 @@ export interface Topic {
   writeAnswer: (input: ChatInput) => Answer | undefined;
 }
 
-// prettier-ignore
-const ABBREVIATIONS = new Map([
-  ['ne', 'north east'], ['nw', 'north west'], ['se', 'south east'], ['sw', 'south west'],
-  ['gf', 'girlfriend'], ['bf', 'boyfriend'],
-]);
-
 export function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .replace(/['’]/g, '')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .replace(/\b\w\w\b/g, (word) => ABBREVIATIONS.get(word) ?? word)
     .trim();
 }
 
@@ -55,11 +48,12 @@ export function findNamedItem<Item>(
 }
 
 export const AVOIDANCE_PATTERN = matchWords(
-  'avoid\\w*|bad|worst|unlucky|unluckiest|inauspicious|unfavou?rable|careful|wary|beware|watch out|stay away|steer clear|shouldnt|not|never|trouble\\w*|danger\\w*|negative|worry|problem\\w*',
+  'avoid\\w*|bad|worst|unlucky|unluckiest|inauspicious|unfavou?rable|careful|wary|beware|watch out|stay away|(steer|stay|keep) clear|shouldnt|not|never|trouble\\w*|danger\\w*|negative|worry|problem\\w*',
 );
 
 export const TIMING_PATTERN = matchWords(
-  '^(and |so )?whens?|when$|auspicious|schedule|book|when (should|can|could|is|would|do|to|shall|will|best|are)|dates?|days?|time|timing|today|tomorrow|tonight|weeks?|weekends?|months?|soon',
+  '^(and |so )?whens?|when$|whens (a |the )?(good|best)|auspicious|schedule|book|when (should|can|could|is|would|do|to|shall|will|best|are)|dates?|days?|time|timing|today|tomorrow|tonight|weeks?|weekends?|months?|soon',
   '(mon|tues|wednes|thurs|fri|satur|sun)days?|20\\d\\d|(this|next) year',
+  '\\d+\\w* (jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)|(jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec) \\d+\\w*',
   'january|february|march|april|(in|of|\\d+\\w*) may|june|july|august|september|october|november|december',
 );
