@@ -5,6 +5,7 @@ const THURSDAY = '2027-01-07';
 
 test.each([
   ['How is tomorrow?', '2027-01-08'],
+  ['is 2day lucky', THURSDAY],
   ['Can I sign on Monday?', '2027-01-11'],
   ['Is 14 May good?', '2027-05-14'],
   ['Is March 3rd good?', '2027-03-03'],

@@ -77,8 +77,10 @@ function isPeriodPhrase({ start, text }: ParsedResult, hasWeekdayFilter: boolean
 
 function findNamedPeriod(text: string, today: CalendarDay, hasWeekdayFilter: boolean) {
   const { year, month, day } = parseDay(today);
+  // The parser reads "2day" as two days from now.
+  const normalizedText = text.replace(/\b2day\b/gi, 'today');
   const result = britishDateParser
-    .parse(text, new Date(year, month - 1, day, 12), { forwardDate: true })
+    .parse(normalizedText, new Date(year, month - 1, day, 12), { forwardDate: true })
     .find((candidate) => isPeriodPhrase(candidate, hasWeekdayFilter));
   if (result) return toPeriod(result, today);
   const namedYear = /\b20\d\d\b/.exec(text)?.[0];
