@@ -17,6 +17,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: '100%',
   // With an empty transform cache, the first test of a file also compiles React Native.
   testTimeout: 180_000,
 };

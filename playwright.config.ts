@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions, PHONE_CONTEXT } from './scripts/chromium';
@@ -11,7 +13,7 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.min(availableParallelism(), 3),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
