@@ -22,6 +22,8 @@ export default defineConfig({
     ...PHONE_CONTEXT,
     baseURL,
     launchOptions: getLaunchOptions(),
+    // Fades are shorter than slides and flips, for which every click would wait.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     // Precaching the whole app is wasted on journeys that never reload offline.
     serviceWorkers: 'block',

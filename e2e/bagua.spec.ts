@@ -1,5 +1,6 @@
 import { getField, getVisibleText, openTab, pressButton } from './support/actions';
 import { expect, openApp, test } from './support/fixtures';
+import { restartApp } from './support/restart';
 
 test('a home is mapped to its door, saved, edited and deleted', async ({ page, createSeeker }) => {
   const areas = page.getByRole('group', { name: 'Bagua map' }).getByRole('button');
@@ -33,7 +34,7 @@ test('a home is mapped to its door, saved, edited and deleted', async ({ page, c
     await page.getByRole('radio', { name: 'North', exact: true }).click();
     await pressButton(page, 'Save');
     await expect(page.getByRole('heading', { name: 'Canal flat' })).toBeVisible();
-    await page.reload();
+    await restartApp(page);
     await expect(getVisibleText(page, 'Moved the lamp')).toBeVisible();
     await expect(areas.nth(7)).toContainText('Career');
   });

@@ -8,6 +8,7 @@ import {
   pressButton,
 } from './support/actions';
 import { expect, openApp, test } from './support/fixtures';
+import { restartApp } from './support/restart';
 
 test.beforeEach(async ({ page, createSeeker }) => {
   await openApp(page, await createSeeker({ birthDate: '1990-06-15' }));
@@ -39,7 +40,7 @@ test('the result is saved to History', async ({ page }) => {
   await addPerson(page, '  小明 🐉 ', '1984-06-15');
   await expect(getButton(page, 'Edit person')).toBeVisible();
 
-  await page.goto('/history');
+  await restartApp(page, '/history');
 
   await expect(page.getByText(/小明 🐉/)).toBeVisible();
 });

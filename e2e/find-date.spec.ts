@@ -9,6 +9,7 @@ import {
   pressButton,
 } from './support/actions';
 import { expect, openApp, test } from './support/fixtures';
+import { restartApp } from './support/restart';
 
 test.beforeEach(async ({ page, createSeeker }) => {
   await page.clock.install({ time: '2027-04-01T12:00:00' });
@@ -45,7 +46,7 @@ test('a couple chooses a Saturday wedding, keeps it and exports it', async ({ pa
   expect(calendarFile).toContain('DTSTART;VALUE=DATE:20270417');
   expect(calendarFile).toContain(String.raw`SUMMARY:Mei\, Jun\; 囍`);
 
-  await page.goto('/');
+  await restartApp(page, '/');
   await expect(getButton(page, /^Mei, Jun; 囍 In 16 days/)).toBeVisible();
   await openTab(page, 'Tools');
   await pressButton(page, /^Lucky/);

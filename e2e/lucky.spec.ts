@@ -1,5 +1,6 @@
 import { getField, getVisibleText, openTab, pressButton } from './support/actions';
 import { expect, openApp, test } from './support/fixtures';
+import { restartApp } from './support/restart';
 
 // At noon here it is still the previous date in UTC.
 test.use({ timezoneId: 'Pacific/Kiritimati' });
@@ -51,7 +52,7 @@ test('the lottery pool and count are validated, and survive a reload', async ({ 
   await expect(picks).toHaveCount(5);
   const expectedPicks = await picks.allTextContents();
 
-  await page.reload();
+  await restartApp(page);
   await openTab(page, 'Numbers');
   await expect(picks).toHaveText(expectedPicks);
 });

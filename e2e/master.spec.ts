@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getButton, getField, getVisibleText, openTab, pressButton } from './support/actions';
 import { expect, openApp, test, type Seeker } from './support/fixtures';
 import { attemptPurchase } from './support/oracle';
+import { restartApp } from './support/restart';
 
 const FIRE_TIGER = { birthDate: '1986-09-12', gender: 'female' } as const;
 const QUESTION = 'Where should my desk go?';
@@ -73,7 +74,7 @@ test('a failed message survives a restart and is charged once when resent', asyn
   await sendMessage(page, QUESTION);
   await expect(getVisibleText(page, 'Not sent')).toBeVisible();
   await page.unroute('**/chat');
-  await page.reload();
+  await restartApp(page);
 
   await pressButton(page, 'Resend');
 

@@ -11,12 +11,13 @@ import {
   waitForPrecache,
 } from './support/actions';
 import { expect, openApp, test } from './support/fixtures';
+import { restartApp } from './support/restart';
 
 test.use({ serviceWorkers: 'allow' });
 
 /** Loads the app anew, as a restart does. */
 async function openTool(page: Page, name: string) {
-  await page.goto('/tools');
+  await restartApp(page, '/tools');
   await pressButton(page, new RegExp(`^${name}`));
 }
 

@@ -6,6 +6,10 @@ import sharp from 'sharp';
 import { getButton, getField, getVisibleText, pressButton } from './support/actions';
 import { expect, openApp, test, type Seeker } from './support/fixtures';
 import { dropResponses } from './support/oracle';
+import { restartApp } from './support/restart';
+
+// The card flip and the sheets run with their full animations here.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
 const DAY_MS = 86_400_000;
 const QUESTION = 'What would help us talk?';
@@ -37,11 +41,11 @@ test('acceptance check 4: the free card is fixed for the day, and the next day h
   await expect(getButton(page, 'Read its meaning')).toBeVisible();
   const [cardName] = await listTurnedCardNames(page);
 
-  await page.reload();
+  await restartApp(page);
   await expect(getButton(page, `Open today’s card: ${cardName}`)).toBeVisible();
 
   await page.clock.setSystemTime(Date.now() + DAY_MS);
-  await page.reload();
+  await restartApp(page);
   await pressButton(page, 'Turn today’s card');
   await pressButton(page, 'History');
   await expect(getButton(page, /Daily card ·/)).toHaveCount(2);
@@ -95,7 +99,7 @@ test('a spread that could not be sent keeps its cards and question over a restar
   const cardNames = await listTurnedCardNames(page);
 
   await page.unroute('/reading');
-  await page.reload();
+  await restartApp(page);
   await pressButton(page, 'Read the cards');
 
   expect(cardNames).toHaveLength(3);
@@ -113,13 +117,13 @@ test('a spread that finished after the app was cut off is in History once, also 
   await expect(getButton(page, 'Retry')).toBeVisible();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 
-  await page.goto('/history');
+  await restartApp(page, '/history');
   await expect(getButton(page, /Love ·/)).toHaveCount(1);
 
-  await page.goto('/spreads/love');
+  await restartApp(page, '/spreads/love');
   await pressButton(page, 'Read the cards');
   await expect(getCardHeadings(page)).toHaveCount(3);
-  await page.goto('/history');
+  await restartApp(page, '/history');
   await expect(getButton(page, /Love ·/)).toHaveCount(1);
 });
 

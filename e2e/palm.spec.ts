@@ -5,6 +5,7 @@ import { drawChair } from '../packages/vision/test/drawn-room';
 import { getButton, getVisibleText, openTab, pressButton } from './support/actions';
 import { expect, openApp, test, type Seeker } from './support/fixtures';
 import { pickPhoto, submitPhoto } from './support/photos';
+import { restartApp } from './support/restart';
 
 async function openPalmTool(page: Page, seeker: Seeker) {
   await openApp(page, seeker);
@@ -79,7 +80,7 @@ test('a palm goes from photo to History, opens offline, and takes its photo alon
   await pressButton(page, 'Confirm Wood');
   await expect(getVisibleText(page, 'You are a Fire Tiger with a Wood hand')).toBeVisible();
 
-  await page.goto('/history');
+  await restartApp(page, '/history');
   await expect(getButton(page, /Palm reading ·/)).toHaveCount(1);
   await context.setOffline(true);
   await pressButton(page, /Palm reading ·/);

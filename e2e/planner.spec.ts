@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 import { getButton, getField, getVisibleText, openTab, pressButton } from './support/actions';
 import { expect, openApp, test, type Seeker } from './support/fixtures';
 import { dragOnPlan, locatePlanPoint, swipe } from './support/planner';
+import { restartApp } from './support/restart';
 
 const KUA_1_PROFILE = { birthDate: '1986-09-12', gender: 'female' } as const;
 
@@ -140,7 +141,7 @@ test('a plan is drawn from nothing by touch, and survives a reload', async ({
 
   await tapButtons(page, 'Back');
   await expect(getButton(page, 'Keep this')).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await openTab(page, 'To do');
   await expect(
     getVisibleText(page, 'Bedroom · The door opens straight onto the bed'),

@@ -1,6 +1,7 @@
 import { getButton, getVisibleText, openTab, pressButton } from './support/actions';
 import { expect, openApp, test } from './support/fixtures';
 import { attemptPurchase, dropResponses, getAdSlot, getSpreadRow } from './support/oracle';
+import { restartApp } from './support/restart';
 
 const HOUR_MS = 3_600_000;
 const PRICE_PATTERN = String.raw`\$\d\.\d\d`;
@@ -43,7 +44,7 @@ test('cancelled, failed and pending purchases each show their state, and approva
   await attemptPurchase(page, 'Leave pending');
   await expect(getVisibleText(page, 'Waiting for the store')).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
   await expect(getButton(page, 'Check again')).toBeEnabled();
   await seeker.buyProduct('spread.love');
   await pressButton(page, 'Check again');
@@ -77,7 +78,7 @@ test('after closing at the payment sheet, the app asks the store and finds the s
   await expect(page.getByRole('dialog', { name: 'Sandbox store' })).toBeVisible();
 
   const storeCheck = page.waitForResponse('/entitlements/refresh');
-  await page.reload();
+  await restartApp(page);
 
   expect((await storeCheck).status()).toBe(200);
   await expect(getButton(page, 'Buy for $1.99')).toBeEnabled();
@@ -109,7 +110,7 @@ test('a purchase cut off before its confirmation is not sold again, and unlocks 
   await expect(getButton(page, /^Buy for/)).toHaveCount(0);
 
   await page.unrouteAll();
-  await page.goto('/oracle');
+  await restartApp(page, '/oracle');
   await expect(getSpreadRow(page, 'Love', 'Yours')).toBeVisible();
 });
 
@@ -173,7 +174,7 @@ test('cached purchases hold for 24 hours without the server, and not after the c
   await page.route('/entitlements', (route) => route.abort());
   async function restartAfterHours(hourCount: number) {
     await page.clock.setSystemTime(Date.now() + hourCount * HOUR_MS);
-    await page.reload();
+    await restartApp(page);
   }
 
   await restartAfterHours(23.9);

@@ -1,5 +1,6 @@
 import { fillDate, getField, getVisibleText, pressButton } from './support/actions';
 import { expect, openApp, test } from './support/fixtures';
+import { restartApp } from './support/restart';
 
 const FIRE_TIGER = { birthDate: '1986-09-12' };
 
@@ -30,7 +31,7 @@ test('the stored reading is shown when the server is unreachable', async ({
   await expect(page.getByText(forecast)).toBeVisible();
 
   await page.route(/\/(reading|sync)$/, (route) => route.abort());
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByText(forecast)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { readFile, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { generateSW } from 'workbox-build';
@@ -49,6 +50,8 @@ async function addServiceWorker(outputDirectory: string): Promise<void> {
 export async function exportWebApp(options: WebExportOptions): Promise<void> {
   const { projectDirectory, outputDirectory, environment } = options;
   const args = ['export', '--platform', 'web', '--output-dir', outputDirectory];
+  // On two cores Metro would otherwise use one.
+  args.push('--max-workers', String(availableParallelism()));
   await runExpo(projectDirectory, args, environment);
   await addServiceWorker(outputDirectory);
 }

@@ -9,7 +9,6 @@ export default defineConfig({
   timeout: 600_000,
   use: {
     ...journeyConfig.use,
-    contextOptions: { reducedMotion: 'reduce' },
     // Hinting rounds each glyph's width to a whole pixel, which a phone does not do.
     launchOptions: { ...journeyConfig.use?.launchOptions, args: ['--font-render-hinting=none'] },
   },

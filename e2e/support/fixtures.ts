@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ReadySeeker, SeekerOptions } from '@fsf/dev-server/seekers';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
+import { trackWorkerRequests } from './restart';
 import { storeSession } from './session';
 
 export interface Seeker extends ReadySeeker {
@@ -25,6 +26,7 @@ export const test = base.extend<Fixtures>({
   page: async ({ page }, use) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await trackWorkerRequests(page);
     await use(page);
     expect(uncaughtErrors).toEqual([]);
   },
@@ -62,7 +64,9 @@ export const test = base.extend<Fixtures>({
     await use(async () => {
       const context = await browser.newContext();
       contexts.push(context);
-      return context.newPage();
+      const page = await context.newPage();
+      await trackWorkerRequests(page);
+      return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
