@@ -79,6 +79,7 @@ async function wipeLocalData({ cache, database, device, queryClient }: Client): 
   await cache.deleteAllValues();
   queryClient.clear();
   device.sharing.deleteSharedFiles?.();
-  await Promise.all([device.photos.cache.retainOnly([]), device.photos.deletePickedPhotos()]);
+  device.photos.deletePickedPhotos();
+  await device.photos.cache.retainOnly([]);
   await device.reminders?.replaceSchedule([]);
 }
