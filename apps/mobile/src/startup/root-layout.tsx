@@ -1,7 +1,7 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAppFonts } from '../ui/fonts';
 import { useTheme } from '../ui/theme';
@@ -13,7 +13,8 @@ import { LoadedAppContext, useStartup } from './startup';
 export function RootLayout() {
   const { colors, isDark } = useTheme();
   const areFontsLoaded = useAppFonts();
-  const { status, app } = useStartup(areFontsLoaded);
+  const [hasShownScreen, setHasShownScreen] = useState(false);
+  const { status, app } = useStartup(hasShownScreen);
   const isVisible = areFontsLoaded && status !== 'starting' && status !== 'resuming';
 
   useEffect(() => app?.modules.startSyncTriggers(app.client), [app]);
@@ -28,7 +29,7 @@ export function RootLayout() {
   return (
     <LoadedAppContext value={app}>
       <ThemeProvider value={{ ...DefaultTheme, dark: isDark, colors: navigationColors }}>
-        <RootNavigator client={app?.client} />
+        <RootNavigator client={app?.client} onScreenMount={() => setHasShownScreen(true)} />
         <ToastHost />
         <StatusBar />
       </ThemeProvider>

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { subscribe } from 'valtio';
 
 import type { Client } from '../data/client-context';
@@ -24,13 +24,25 @@ function useSessionStage(client: Client | undefined) {
   return useSyncExternalStore(subscribeToStage, () => getSessionStage(client));
 }
 
+function MountListener({ onMount, children }: { onMount: () => void; children: ReactNode }) {
+  useEffect(() => onMount(), [onMount]);
+  return children;
+}
+
+type Props = { client: Client | undefined; onScreenMount: () => void };
+
 /** When a guard closes the current screen, the router opens the first screen that is allowed. */
-export function RootNavigator({ client }: { client: Client | undefined }) {
+export function RootNavigator({ client, onScreenMount }: Props) {
   const stage = useSessionStage(client);
   const screenOptions = useStackOptions();
 
   return (
-    <Stack screenOptions={screenOptions}>
+    <Stack
+      screenOptions={screenOptions}
+      screenLayout={({ children }) => (
+        <MountListener onMount={onScreenMount}>{children}</MountListener>
+      )}
+    >
       <Stack.Protected guard={stage === 'seeker'}>
         <Stack.Screen name="(seeker)" />
       </Stack.Protected>

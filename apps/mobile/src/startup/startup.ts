@@ -27,12 +27,12 @@ async function loadApp(services: Services, onDatabaseBlocked: () => void): Promi
   return { modules, client: await modules.createClient(services, connection) };
 }
 
-/** Loads the app: at once to resume a session, but for a guest only after Welcome can be drawn. */
-export function useStartup(areFontsLoaded: boolean): Startup {
+/** Loads the app: at once to resume a session, but for a guest only after the first screen. */
+export function useStartup(hasShownScreen: boolean): Startup {
   const services = useServices();
   const [startup, setStartup] = useState<Startup>({ status: 'starting' });
   const shouldLoadApp =
-    startup.status === 'resuming' || (startup.status === 'guest' && areFontsLoaded);
+    startup.status === 'resuming' || (startup.status === 'guest' && hasShownScreen);
 
   useEffect(() => {
     services.device.sessionStorage.read().then(
