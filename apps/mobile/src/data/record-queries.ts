@@ -57,6 +57,22 @@ export function createPagedQuery<Kind extends RecordKind>(
   });
 }
 
+/** A record's data from an up-to-date list or page: null if absent, undefined if unknown. */
+export function findLoadedRecord<Kind extends RecordKind>(
+  queryClient: QueryClient,
+  store: RecordStore,
+  kind: Kind,
+  id: string,
+) {
+  if (queryClient.isFetching({ queryKey: getRecordsQueryKey(kind) }) > 0) return undefined;
+
+  const list = queryClient.getQueryData(createListQuery(store, kind).queryKey);
+  if (list) return list.find((record) => record.id === id)?.data ?? null;
+
+  const pages = queryClient.getQueryData(createPagedQuery(store, kind, undefined).queryKey)?.pages;
+  return pages?.flatMap((page) => page.records).find((record) => record.id === id)?.data;
+}
+
 /**
  * Includes unmounted queries, so that a form never opens with outdated values. `refetchQueries`
  * would skip those that have only initial data.

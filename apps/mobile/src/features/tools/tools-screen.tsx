@@ -1,6 +1,10 @@
+import { parseDay } from '@fsf/metaphysics';
 import { useRouter } from 'expo-router';
 
 import { useEntitlements } from '../../data/entitlements';
+import { usePrefetchHolidays } from '../../data/holidays';
+import { useSeeker } from '../../data/seeker';
+import { useToday } from '../../data/today';
 import { Grid } from '../../ui/grid';
 import { IconButton } from '../../ui/icon-button';
 import { HistoryIcon } from '../../ui/icons';
@@ -29,6 +33,7 @@ const TOOLS = [
 export function ToolsScreen() {
   const router = useRouter();
   const { isSubscribed, freeRemaining } = useEntitlements();
+  usePrefetchHolidays(useSeeker().profile.country, parseDay(useToday()).year);
 
   function getBadge(toolId: keyof typeof TOOL_GLYPHS): string | undefined {
     if (isSubscribed || (toolId !== 'palm' && toolId !== 'room')) return undefined;
