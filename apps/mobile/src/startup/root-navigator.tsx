@@ -25,7 +25,11 @@ function useSessionStage(client: Client | undefined) {
 }
 
 function MountListener({ onMount, children }: { onMount: () => void; children: ReactNode }) {
-  useEffect(() => onMount(), [onMount]);
+  useEffect(() => {
+    // An effect can run in the task that mounts the screen. A timer waits for that task to end.
+    const timer = setTimeout(onMount);
+    return () => clearTimeout(timer);
+  }, [onMount]);
   return children;
 }
 
