@@ -38,3 +38,12 @@ test('acceptance check 2: a woman born in 2003 is Kua 9, East group', async ({ p
     /^South\s*Fu Wei/,
   ]);
 });
+
+test('a switch to dark mode keeps what was typed', async ({ page }) => {
+  await getField(page, 'Birth year').fill('1985');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(18, 22, 21)');
+  await expect(getField(page, 'Birth year')).toHaveValue('1985');
+});
