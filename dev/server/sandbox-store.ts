@@ -5,7 +5,7 @@ import type { Database } from '@fsf/server/db/database';
 import type { App } from '@fsf/server/dependencies';
 import { prepareEntitlementStatus } from '@fsf/server/entitlements/entitlement-status';
 import { PRODUCT_IDS, refreshEntitlements } from '@fsf/server/entitlements/refresh-entitlements';
-import type { ErasureDependencies } from '@fsf/server/privacy/account-deletion';
+import type { ErasureDependencies } from '@fsf/server/privacy/erasures';
 import type { StorePurchase, StoreService } from '@fsf/server/services';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';

@@ -6,6 +6,7 @@ import * as z from 'zod';
 import type { S3Settings } from './settings';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const MARKER_PREFIX = 'deleted-accounts/';
 
 const listingSchema = z.object({
   ListBucketResult: z.object({
@@ -49,12 +50,19 @@ export function createS3ImageStore(settings: S3Settings): ImageStore {
     throw new Error(`S3 ${method} failed with status ${response.status} and code ${errorCode}`);
   }
 
-  async function deleteUserImages(userId: string): Promise<void> {
-    const query = new URLSearchParams({ 'list-type': '2', prefix: getUserPrefix(userId) });
+  /** Resolves to at most 1,000 keys, in ascending order. */
+  async function listKeys(prefix: string, afterName = '') {
+    const query = new URLSearchParams({ 'list-type': '2', prefix });
+    if (afterName) query.set('start-after', `${prefix}${afterName}`);
     const body = await sendRequest('GET', `?${query.toString()}`);
     const listing = listingSchema.parse(body && parseXml(body)).ListBucketResult;
-    for (const { Key } of listing.Contents) await sendRequest('DELETE', Key);
-    if (listing.IsTruncated) await deleteUserImages(userId);
+    return { keys: listing.Contents.map(({ Key }) => Key), isTruncated: listing.IsTruncated };
+  }
+
+  async function deleteUserImages(userId: string): Promise<void> {
+    const { keys, isTruncated } = await listKeys(getUserPrefix(userId));
+    for (const key of keys) await sendRequest('DELETE', key);
+    if (isTruncated) await deleteUserImages(userId);
   }
 
   return {
@@ -69,5 +77,16 @@ export function createS3ImageStore(settings: S3Settings): ImageStore {
       await sendRequest('DELETE', getImageKey(userId, imageId));
     },
     deleteUserImages,
+    async putDeletionMarker(name) {
+      await sendRequest('PUT', `${MARKER_PREFIX}${name}`);
+    },
+    async listDeletionMarkers(afterName) {
+      const { keys } = await listKeys(MARKER_PREFIX, afterName);
+      // A console or a copy tool may have stored the prefix itself as a key, whose name is empty.
+      return keys.map((key) => key.slice(MARKER_PREFIX.length)).filter(Boolean);
+    },
+    async deleteDeletionMarker(name) {
+      await sendRequest('DELETE', `${MARKER_PREFIX}${name}`);
+    },
   };
 }

@@ -13,6 +13,7 @@ import { registerSecurityHeaders } from './http/security-headers';
 import { registerValidation } from './http/validation';
 import { registerWebApp } from './http/web-app';
 import { startMaintenance } from './maintenance';
+import { repairRestoredDatabase } from './privacy/restored-database';
 import { createGuardedEngine } from './readings/guarded-engine';
 import type { ServerSettings, Services } from './services';
 
@@ -46,6 +47,12 @@ export async function createServer(services: Services): Promise<App> {
     db: connectDatabase(settings.databaseUrl, settings.databasePoolSize),
     engine: createGuardedEngine(services.engine, monitoring, settings.generationTimeoutMs),
   };
+  await repairRestoredDatabase(dependencies).catch(async (error: unknown) => {
+    await dependencies.db.$client.end();
+    throw new Error('The database was restored, and its deletion markers could not be applied', {
+      cause: error,
+    });
+  });
   const stopMaintenance = startMaintenance(dependencies);
   // Close hooks run in reverse order, so this one follows the request drain.
   app.addHook('onClose', async () => {

@@ -2,7 +2,7 @@ import { lt, sql } from 'drizzle-orm';
 import { attemptCounters, challenges, sessions } from './db/schema';
 import type { Dependencies } from './dependencies';
 import { deleteExpiredImages } from './images/cleanup';
-import { retryErasures } from './privacy/account-deletion';
+import { deleteExpiredMarkers, retryErasures } from './privacy/erasures';
 
 const DEFAULT_INTERVAL_MS = 60_000;
 
@@ -13,7 +13,7 @@ async function deleteExpiredRows({ db }: Pick<Dependencies, 'db'>): Promise<void
 }
 
 /** Each task can be repeated, so every process runs them without coordination. */
-const TASKS = { deleteExpiredRows, deleteExpiredImages, retryErasures };
+const TASKS = { deleteExpiredRows, deleteExpiredImages, retryErasures, deleteExpiredMarkers };
 
 /** Runs the tasks now and then periodically. The returned function stops them and awaits a run. */
 export function startMaintenance(dependencies: Dependencies): () => Promise<void> {

@@ -55,9 +55,24 @@ export function describeImageStore(
       expect(await store.getImage(unrelated.userId, unrelated.id)).toEqual(unrelated.bytes);
     });
 
+    test('lists the deletion markers after a name, in ascending order', async () => {
+      for (const name of ['order-c', 'order-a', 'order-b']) await store.putDeletionMarker(name);
+
+      expect(await store.listDeletionMarkers('order-a')).toEqual(['order-b', 'order-c']);
+    });
+
+    test('no longer lists a deletion marker that was deleted', async () => {
+      await store.putDeletionMarker('deleted');
+
+      await store.deleteDeletionMarker('deleted');
+
+      expect(await store.listDeletionMarkers('')).not.toContain('deleted');
+    });
+
     test('deleting what does not exist succeeds', async () => {
       await expect(store.deleteImage(randomUUID(), randomUUID())).resolves.toBeUndefined();
       await expect(store.deleteUserImages(randomUUID())).resolves.toBeUndefined();
+      await expect(store.deleteDeletionMarker('missing')).resolves.toBeUndefined();
     });
   });
 }

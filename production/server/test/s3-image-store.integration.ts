@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 
 import { describeImageStore } from '../../../apps/server/test/image-store-suite';
+import { describeRestoreAfterDeletion } from '../../../apps/server/test/restore-suite';
 import { createS3ImageStore } from '../s3-image-store';
 import { startSeaweedFs } from './seaweedfs';
 
@@ -11,6 +12,7 @@ const store = createS3ImageStore(settings);
 afterAll(close);
 
 describeImageStore('the S3 image store', async () => store);
+describeRestoreAfterDeletion(store);
 
 test('deletes more images than one listing of 1,000 keys holds', async () => {
   const userId = randomUUID();

@@ -10,7 +10,7 @@ import { getFreeBucket, isCounted } from '../allowances/allowance-rules';
 import { accounts, allowanceUses, entitlements } from '../db/schema';
 import { ApiError } from '../http/api-error';
 import { findLocalDate, getUtcDate } from '../http/request-headers';
-import type { ErasureDependencies } from '../privacy/account-deletion';
+import type { ErasureDependencies } from '../privacy/erasures';
 import { isActive } from './entitlement-check';
 import { refreshEntitlements } from './refresh-entitlements';
 

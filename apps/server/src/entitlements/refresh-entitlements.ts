@@ -4,7 +4,7 @@ import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
 import { runTransaction, type Transaction } from '../db/database';
 import { accounts, entitlements } from '../db/schema';
 import { callService } from '../outside-service';
-import { repeatErasure, type ErasureDependencies } from '../privacy/account-deletion';
+import { repeatErasure, type ErasureDependencies } from '../privacy/erasures';
 import type { StorePurchase } from '../services';
 
 export const PRODUCT_IDS: string[] = [

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { App } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { localDateHeadersSchema } from '../http/request-headers';
-import type { ErasureDependencies } from '../privacy/account-deletion';
+import type { ErasureDependencies } from '../privacy/erasures';
 import { prepareEntitlementStatus } from './entitlement-status';
 import { refreshEntitlements } from './refresh-entitlements';
 

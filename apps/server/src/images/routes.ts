@@ -15,7 +15,7 @@ import { accounts, images } from '../db/schema';
 import type { App, Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { callService } from '../outside-service';
-import { repeatErasure } from '../privacy/account-deletion';
+import { repeatErasure } from '../privacy/erasures';
 import { unusedImageExpiry } from './cleanup';
 import { assertImageExists, readImage } from './image-access';
 import { normalizeJpeg } from './normalize-jpeg';

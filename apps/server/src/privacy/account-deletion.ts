@@ -1,96 +1,28 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { createAttemptLimiter } from '../accounts/attempt-limiter';
 import { runAccountTransaction } from '../db/account-transaction';
-import { getOnlyRow, type Queryable } from '../db/database';
-import { accounts, challenges, identities, pendingErasures, type Identity } from '../db/schema';
-import type { Dependencies } from '../dependencies';
-import { callService } from '../outside-service';
+import { getOnlyRow, type Transaction } from '../db/database';
+import { accounts, challenges, identities } from '../db/schema';
+import { attemptErasure, insertErasure, type ErasureDependencies } from './erasures';
 
-const ERASURES_PER_RUN = 50;
-
-export type ErasureDependencies = Pick<
-  Dependencies,
-  'db' | 'identityProviders' | 'imageStore' | 'monitoring' | 'settings' | 'store'
->;
-
-type Erasure = typeof pendingErasures.$inferSelect;
-
-function insertErasure(
-  db: Queryable,
-  userId: string,
-  linkedIdentities: Identity[],
-): Promise<Erasure> {
-  return db
-    .insert(pendingErasures)
-    .values({ userId, identities: linkedIdentities })
-    .returning()
-    .then(getOnlyRow);
+/** Also records the work that remains outside the database. `tx` must hold the account's lock. */
+export async function deleteAccountRows(tx: Transaction, userId: string) {
+  const linkedIdentities = await tx.select().from(identities).where(eq(identities.userId, userId));
+  const { email } = getOnlyRow(
+    await tx.delete(accounts).where(eq(accounts.id, userId)).returning(),
+  );
+  await tx.delete(challenges).where(eq(challenges.email, email));
+  return { email, erasure: await insertErasure(tx, userId, linkedIdentities) };
 }
 
-/** Every step can be repeated. The erasure's row stays until all of them succeed in one attempt. */
-async function attemptErasure(dependencies: ErasureDependencies, erasure: Erasure): Promise<void> {
-  const { db, identityProviders, imageStore, monitoring, settings, store } = dependencies;
-  const results = await Promise.allSettled([
-    callService(settings, 'images', () => imageStore.deleteUserImages(erasure.userId)),
-    callService(settings, 'store', (signal) => store.deleteCustomer(erasure.userId, signal)),
-    ...erasure.identities.map(({ provider, grant }) =>
-      callService(settings, 'identity', async () => {
-        if (grant)
-          await identityProviders[provider]?.grants?.revokeToken(
-            grant.refreshToken,
-            grant.clientId,
-          );
-      }),
-    ),
-  ]);
-  const failures = results.filter((result) => result.status === 'rejected');
-  for (const failure of failures)
-    monitoring.captureError(failure.reason, { task: 'erase_account' });
-
-  const isThisErasure = eq(pendingErasures.id, erasure.id);
-  if (failures.length === 0) await db.delete(pendingErasures).where(isThisErasure);
-  else
-    await db
-      .update(pendingErasures)
-      .set({ attemptedAt: sql`now()` })
-      .where(isThisErasure);
-}
-
-/** Deletes the rows and records the outside work in one transaction, then attempts that work. */
 export async function deleteAccount(
   dependencies: ErasureDependencies,
   userId: string,
 ): Promise<void> {
-  const { email, erasure } = await runAccountTransaction(dependencies.db, userId, async (tx) => {
-    const linkedIdentities = await tx
-      .select()
-      .from(identities)
-      .where(eq(identities.userId, userId));
-    const account = getOnlyRow(
-      await tx.delete(accounts).where(eq(accounts.id, userId)).returning(),
-    );
-    await tx.delete(challenges).where(eq(challenges.email, account.email));
-    return { email: account.email, erasure: await insertErasure(tx, userId, linkedIdentities) };
-  });
+  const { email, erasure } = await runAccountTransaction(dependencies.db, userId, (tx) =>
+    deleteAccountRows(tx, userId),
+  );
   await createAttemptLimiter(dependencies, 'codesPerHour').clearAttempts(email);
   await createAttemptLimiter(dependencies, 'failedSignInsPerHour').clearAttempts(email);
   await attemptErasure(dependencies, erasure);
-}
-
-/** For a request that wrote to an outside service while its account was being deleted. */
-export async function repeatErasure(
-  dependencies: ErasureDependencies,
-  userId: string,
-): Promise<void> {
-  await attemptErasure(dependencies, await insertErasure(dependencies.db, userId, []));
-}
-
-/** Finishes the deletions that a crash or an outage interrupted. */
-export async function retryErasures(dependencies: ErasureDependencies): Promise<void> {
-  const erasures = await dependencies.db
-    .select()
-    .from(pendingErasures)
-    .orderBy(pendingErasures.attemptedAt)
-    .limit(ERASURES_PER_RUN);
-  await Promise.all(erasures.map((erasure) => attemptErasure(dependencies, erasure)));
 }

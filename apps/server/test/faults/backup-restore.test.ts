@@ -2,22 +2,11 @@ import { readdir, readFile } from 'node:fs/promises';
 import type { SessionResponse } from '@fsf/contract/auth';
 import { isRecordKind, RECORD_SCHEMAS } from '@fsf/contract/records';
 import type { SyncResponse } from '@fsf/contract/sync';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createApiClient } from '../api-client';
-import {
-  dumpDatabase,
-  FIXTURE_CREDENTIALS,
-  FIXTURE_DIRECTORY,
-  restoreDatabase,
-} from '../database-dump';
+import { dumpDatabase, FIXTURE_CREDENTIALS, FIXTURE_DIRECTORY } from '../database-dump';
 import { createHomeRow, SPREAD_REQUEST } from '../sample-data';
-import { startServerForTest, startSuiteServer } from '../suite-server';
-
-async function startRestoredServer(dump: string) {
-  const database = await restoreDatabase(dump);
-  onTestFinished(() => database.drop());
-  return startServerForTest({ database });
-}
+import { startRestoredServer, startServerForTest, startSuiteServer } from '../suite-server';
 
 const { database, createSeeker } = await startSuiteServer();
 
