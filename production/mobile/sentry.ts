@@ -34,11 +34,13 @@ function redactEvent(event: ErrorEvent): ErrorEvent {
   };
 }
 
-/** Also installs Sentry's handlers for crashes and unhandled rejections. */
+/** Also installs Sentry's handlers for uncaught JavaScript errors and unhandled rejections. */
 export function startSentry(dsn: string): Monitoring {
   init({
     dsn,
-    // Native crashes bypass beforeSend, so the native SDKs must collect no breadcrumbs either.
+    // Native reports bypass `beforeSend`. Those of crashes quote exception messages and, on iOS,
+    // strings found in memory. Those of hangs hold no text as long as there are no breadcrumbs.
+    enableNativeCrashHandling: false,
     maxBreadcrumbs: 0,
     sendDefaultPii: false,
     enableAutoSessionTracking: false,

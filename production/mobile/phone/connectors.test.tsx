@@ -1,6 +1,6 @@
 import type { IdentityProvider } from '@fsf/mobile/services';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { close as closeSentry } from '@sentry/react-native';
+import { close as closeSentry, getClient } from '@sentry/react-native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
 import mobileAds, { AdsConsent } from 'react-native-google-mobile-ads';
@@ -213,5 +213,21 @@ describe('Sentry', () => {
     const envelopes = fetchMock.mock.calls.map(([, request]) => String(request?.body)).join();
     expect(envelopes).toContain('"kind":"chat"');
     expect(envelopes).not.toContain(MARKER);
+  });
+
+  test('turns off every native feature that can hold text, since none passes the allow-list', async () => {
+    startSentry('https://key@sentry.invalid/1');
+    const options = getClient()?.getOptions();
+    await closeSentry();
+
+    expect(options).toMatchObject({ enableNativeCrashHandling: false, maxBreadcrumbs: 0 });
+    for (const name of [
+      'attachScreenshot',
+      'attachViewHierarchy',
+      'enableLogs',
+      'sendDefaultPii',
+    ]) {
+      expect(options).not.toHaveProperty(name, true);
+    }
   });
 });
