@@ -57,15 +57,17 @@ export function createApi(
 }
 
 function createJsonTransport(options: RequestOptions<unknown>): Transport {
-  const { method, body, idempotencyKey, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
-  // ofetch's own timeout stops at the response headers; a signal also covers a slow body.
+  const { method = 'GET', body, idempotencyKey, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+  const isIdempotent = method === 'GET' || idempotencyKey !== undefined;
+  // ofetch's own timeout stops at the response headers. One signal covers the body and the retry.
   return createTransport(timeoutMs, async (url, headers, signal) => {
     const response = await ofetch.raw<unknown>(url, {
       method,
       body,
       headers: { ...headers, ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }) },
       signal,
-      retry: 0,
+      retry: isIdempotent ? 1 : 0,
+      // With this option, ofetch retries only a request that got no response.
       ignoreResponseError: true,
     });
     return { status: response.status, body: response._data };
