@@ -26,3 +26,15 @@ export function createTransport(
     }
   };
 }
+
+/** For a GET whose successful body goes to `readBody` instead of being parsed as JSON. */
+export function createDownloadTransport(
+  timeoutMs: number,
+  readBody: (response: Response) => Promise<unknown>,
+): Transport {
+  return createTransport(timeoutMs, async (url, headers, signal) => {
+    const response = await fetch(url, { headers, signal });
+    const body: unknown = await (response.ok ? readBody(response) : response.json());
+    return { status: response.status, body };
+  });
+}

@@ -59,16 +59,18 @@ export interface Reminders {
   addTapListener(onTap: (route: string) => void): () => void;
 }
 
-interface TextFile {
+interface SharedFile {
   /** With its extension, such as `moving-day.ics`. */
   fileName: string;
   mimeType: 'text/calendar' | 'application/json';
-  text: string;
 }
 
 /** Phones open the share sheet; the browser downloads or prints. Cancelling is not an error. */
 export interface Sharing {
-  shareTextFile(file: TextFile): Promise<void>;
+  shareTextFile(file: SharedFile & { text: string }): Promise<void>;
+  /** Stores the body outside the JavaScript heap, and resolves to the URI for `shareDownload`. */
+  saveDownload(response: Response, fileName: string): Promise<string>;
+  shareDownload(file: SharedFile & { uri: string }): Promise<void>;
   /** Captures the view as a PNG. On Android the view needs `collapsable={false}`. */
   shareViewImage(view: RefObject<View | null>, fileName: string): Promise<void>;
   /** `html` is a complete, self-contained document. */

@@ -64,11 +64,14 @@ async function* iteratePhotos({ db, imageStore, settings }: ExportDependencies, 
   }
 }
 
+/** Indented, because the app saves the document as it is for the seeker to read. */
+const formatJson = (value: unknown) => JSON.stringify(value, null, 2);
+
 /** Emits `prefix` only together with the first item, or with the end of an empty array. */
 async function* serializeArray(prefix: string, items: AsyncIterable<unknown>) {
   let isEmpty = true;
   for await (const item of items) {
-    yield `${isEmpty ? `${prefix}[` : ','}\n${JSON.stringify(item)}`;
+    yield `${isEmpty ? `${prefix}[` : ','}\n${formatJson(item)}`;
     isEmpty = false;
   }
   yield isEmpty ? `${prefix}[]` : '\n]';
@@ -83,9 +86,9 @@ export async function* serializeAccount(
   userId: string,
 ): AsyncGenerator<string> {
   const members = Object.entries(await loadAccountTables(dependencies.db, userId)).map(
-    ([name, value]) => `"${name}":${JSON.stringify(value)},\n`,
+    ([name, value]) => `"${name}": ${formatJson(value)},\n`,
   );
-  yield* serializeArray(`{\n${members.join('')}"photos":`, iteratePhotos(dependencies, userId));
-  yield* serializeArray(',\n"records":', iterateRecords(dependencies.db, userId));
+  yield* serializeArray(`{\n${members.join('')}"photos": `, iteratePhotos(dependencies, userId));
+  yield* serializeArray(',\n"records": ', iterateRecords(dependencies.db, userId));
   yield '\n}\n';
 }

@@ -10,13 +10,19 @@ function downloadUrl(url: string, fileName: string): void {
   link.click();
 }
 
+function downloadObjectUrl(url: string, fileName: string): Promise<void> {
+  downloadUrl(url, fileName);
+  setTimeout(() => URL.revokeObjectURL(url), REVOKE_DELAY_MS);
+  return Promise.resolve();
+}
+
 export const sharing: Sharing = {
-  shareTextFile({ fileName, mimeType, text }) {
-    const url = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    downloadUrl(url, fileName);
-    setTimeout(() => URL.revokeObjectURL(url), REVOKE_DELAY_MS);
-    return Promise.resolve();
-  },
+  shareTextFile: ({ fileName, mimeType, text }) =>
+    downloadObjectUrl(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName),
+
+  saveDownload: async (response) => URL.createObjectURL(await response.blob()),
+
+  shareDownload: ({ uri, fileName }) => downloadObjectUrl(uri, fileName),
 
   async shareViewImage(view, fileName) {
     // The web implementation includes html2canvas, which is too large for the entry chunk.

@@ -203,6 +203,20 @@ describe('sharing', () => {
     expect(await getSharedFile().text()).toBe('BEGIN:VCALENDAR');
   });
 
+  test('shares a download that arrived in chunks', async () => {
+    const body = new ReadableStream({
+      start(controller) {
+        for (const text of ['{"a":', '1}']) controller.enqueue(new TextEncoder().encode(text));
+        controller.close();
+      },
+    });
+
+    const uri = await sharing.saveDownload({ body } as Response, 'data.json');
+    await sharing.shareDownload({ uri, fileName: 'data.json', mimeType: 'application/json' });
+
+    expect(await getSharedFile().text()).toBe('{"a":1}');
+  });
+
   test('shares the decoded bytes of a captured view', async () => {
     getMock(captureRef).mockResolvedValue(btoa('PNG bytes'));
 

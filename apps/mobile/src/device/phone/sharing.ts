@@ -41,6 +41,17 @@ export const sharing: Sharing = {
     await shareAsync(file.uri, { mimeType });
   },
 
+  async saveDownload({ body }, fileName) {
+    if (!body) throw new Error('saveDownload requires a response with a body');
+    const file = prepareSharedFile(fileName);
+    // iOS opens only an existing file for writing.
+    file.create();
+    await body.pipeTo(file.writableStream());
+    return file.uri;
+  },
+
+  shareDownload: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+
   async shareViewImage(view, fileName) {
     const base64 = await captureRef(view, { format: 'png', result: 'base64' });
     const file = prepareSharedFile(fileName);
