@@ -4,13 +4,14 @@ import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { sendJson, startHttpServer } from '../server/test/http-server';
 import { createBilling, type StoreClient } from './billing';
 import { connectWebStore } from './browser/web-billing';
-import { connectPhoneStore } from './phone/store';
+import { connectPhoneStore, disconnectPhoneStore } from './phone/store';
 
 const phoneSdk = vi.hoisted(() => ({
   configure: vi.fn(),
   isConfigured: vi.fn(),
   getAppUserID: vi.fn(),
   logIn: vi.fn(),
+  logOut: vi.fn(),
   getOfferings: vi.fn(),
   purchasePackage: vi.fn(),
   restorePurchases: vi.fn(),
@@ -136,6 +137,14 @@ test('the phone SDK switches account before a purchase', async () => {
 
   expect(phoneSdk.logIn).toHaveBeenCalledWith(ACCOUNT.userId);
   expect(phoneSdk.purchasePackage).toHaveBeenCalledAfter(phoneSdk.logIn);
+});
+
+test('disconnecting logs the phone SDK out, and succeeds offline', async () => {
+  phoneSdk.logOut.mockRejectedValue(new Error('offline'));
+
+  await disconnectPhoneStore();
+
+  expect(phoneSdk.logOut).toHaveBeenCalledOnce();
 });
 
 test('the web SDK switches account before a purchase', async () => {

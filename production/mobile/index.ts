@@ -7,23 +7,23 @@ import { createAds } from './phone/ads';
 import { appleSignIn } from './phone/apple-sign-in';
 import { createGoogleSignIn } from './phone/google-sign-in';
 import { readPhoneSettings } from './phone/settings';
-import { connectPhoneStore } from './phone/store';
+import { connectPhoneStore, disconnectPhoneStore } from './phone/store';
 import { startSentry } from './sentry';
 
 const { apiUrl, operator, sentryDsn, google, revenueCatKey, bannerUnitId } = readPhoneSettings();
 const monitoring = startSentry(sentryDsn);
 const googleSignIn = createGoogleSignIn(google);
+const connectStore = (userId: string) => connectPhoneStore(revenueCatKey, userId);
 
 startApp({
   apiUrl,
   operator,
   monitoring,
   device: createPhoneDevice(),
-  billing: createBilling({
-    apiUrl,
-    monitoring,
-    connectStore: (userId) => connectPhoneStore(revenueCatKey, userId),
-  }),
+  billing: {
+    ...createBilling({ apiUrl, monitoring, connectStore }),
+    forgetAccount: disconnectPhoneStore,
+  },
   ads: createAds(bannerUnitId),
   identityProviders: Platform.OS === 'ios' ? [appleSignIn, googleSignIn] : [googleSignIn],
 });

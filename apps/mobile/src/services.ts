@@ -20,9 +20,9 @@ export interface Product {
 /** `pending` means that the store awaits approval or payment and may complete the purchase later. */
 export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending' | 'failed';
 
-/** Every method except `purchase` rejects when the store or the server is unreachable. */
+/** A method rejects when the store or the server is unreachable, but `purchase` returns `failed`. */
 export interface Billing {
-  /** True if the first call downloads the store's SDK. Then only the Paywall asks for prices. */
+  /** True if the first call downloads the store's SDK. Then prices wait for the first Paywall. */
   isLoadedOnDemand?: boolean;
   getProducts(account: BillingAccount): Promise<Product[]>;
   purchase(account: BillingAccount, productId: string): Promise<PurchaseOutcome>;
@@ -34,6 +34,11 @@ export interface Billing {
    * downloads the store's SDK too, so call it only for a subscriber.
    */
   getManagementUrl(account: BillingAccount): Promise<string | null>;
+  /**
+   * Stops the store's SDK from using the id of a deleted account. It never rejects. Absent if the
+   * SDK sends no requests by itself.
+   */
+  forgetAccount?: () => Promise<void>;
 }
 
 export interface Ads {

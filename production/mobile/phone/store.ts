@@ -22,7 +22,16 @@ async function purchasePackage(storePackage: PurchasesPackage) {
   }
 }
 
-/** Never calls `logOut`, which would create an anonymous customer. */
+/**
+ * The SDK fetches its customer when the app returns to the foreground, which recreates a deleted
+ * one. Do not call this at sign-out: the SDK becomes an anonymous customer, to which RevenueCat
+ * may transfer the purchases of an account that still exists.
+ */
+export async function disconnectPhoneStore(): Promise<void> {
+  // `logOut` rejects if the SDK is unconfigured or anonymous. Offline it drops the id, then rejects.
+  await Promise.allSettled([Purchases.logOut()]);
+}
+
 export async function connectPhoneStore(apiKey: string, userId: string): Promise<StoreClient> {
   if (!(await Purchases.isConfigured())) Purchases.configure({ apiKey, appUserID: userId });
   else if ((await Purchases.getAppUserID()) !== userId) await Purchases.logIn(userId);

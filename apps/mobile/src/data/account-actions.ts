@@ -1,11 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import * as z from 'zod';
 
+import { useServices } from '../services';
 import { deleteAccount, flushEdits, signOut } from './account';
 import { useClient } from './client-context';
 import { getLocalDate } from './local-date';
+import { createDownloadTransport } from './transport';
 
-const EXPORT_TIMEOUT_MS = 120_000;
+/** The export includes every photo. */
+const EXPORT_TIMEOUT_MS = 300_000;
 
 /** Unless `discardEdits` is set, it stays signed in and returns `hasUnsentEdits` if any remain. */
 export function useSignOut() {
@@ -21,7 +24,11 @@ export function useSignOut() {
 
 export function useDeleteAccount() {
   const client = useClient();
-  return useMutation({ mutationFn: () => deleteAccount(client) });
+  const { billing } = useServices();
+  return useMutation({
+    mutationFn: () => deleteAccount(client),
+    onSuccess: () => void billing.forgetAccount?.(),
+  });
 }
 
 export function useExportAccount() {
@@ -29,15 +36,12 @@ export function useExportAccount() {
   return useMutation({
     mutationFn: async () => {
       await sync.pushEdits();
-      const accountData = await api.request('/account/export', {
-        schema: z.looseObject({}),
-        timeoutMs: EXPORT_TIMEOUT_MS,
-      });
-      await device.sharing.shareTextFile({
-        fileName: `feng-shui-fortune-${getLocalDate()}.json`,
-        mimeType: 'application/json',
-        text: JSON.stringify(accountData, null, 2),
-      });
+      const fileName = `feng-shui-fortune-${getLocalDate()}.json`;
+      const transport = createDownloadTransport(EXPORT_TIMEOUT_MS, (response) =>
+        device.sharing.saveDownload(response, fileName),
+      );
+      const uri = await api.requestWithTransport('/account/export', transport, z.string());
+      await device.sharing.shareDownload({ uri, fileName, mimeType: 'application/json' });
     },
   });
 }
