@@ -88,14 +88,14 @@ export async function listRecords<Kind extends RecordKind>(
   db: Queryable,
   userId: string,
   kind: Kind,
-  limit?: number,
+  limit: number,
 ): Promise<{ id: string; data: RecordData<Kind> }[]> {
-  const query = db
+  return db
     .select({ id: records.id, data: selectData<Kind>() })
     .from(records)
     .where(matchLiveRecords(userId, kind))
-    .orderBy(desc(records.seq));
-  return limit === undefined ? query : query.limit(limit);
+    .orderBy(desc(records.seq))
+    .limit(limit);
 }
 
 export async function getProfile(db: Queryable, userId: string): Promise<Profile> {

@@ -20,19 +20,7 @@ export async function findHandTraits(
   return row?.traits;
 }
 
-/** Keeps the traits that are already stored, if there are any. */
-export async function addHandTraits(
-  tx: Transaction,
-  hand: HandKey,
-  traits: HandTraits,
-): Promise<void> {
-  await tx
-    .insert(handTraits)
-    .values({ ...hand, traits })
-    .onConflictDoNothing();
-}
-
-export async function replaceHandTraits(
+export async function saveHandTraits(
   tx: Transaction,
   hand: HandKey,
   traits: HandTraits,
@@ -49,5 +37,5 @@ export async function confirmHandShape(
   shape: Element,
 ): Promise<void> {
   const traits = await findHandTraits(tx, hand);
-  if (traits) await replaceHandTraits(tx, hand, { ...traits, shape, isShapeConfirmed: true });
+  if (traits) await saveHandTraits(tx, hand, { ...traits, shape, isShapeConfirmed: true });
 }

@@ -4,7 +4,7 @@ import { KUA_PALACES, PALM_LINES, type Element, type HandTraits } from '@fsf/met
 import type { Dependencies } from '../../dependencies';
 import { assertPalmConsent } from '../../privacy/consents';
 import type { ReadingContext, ReadingPlan, ReadingResult, RequestOfKind } from '../reading-plan';
-import { addHandTraits, confirmHandShape, findHandTraits, replaceHandTraits } from './hand-traits';
+import { confirmHandShape, findHandTraits, saveHandTraits } from './hand-traits';
 import { planCorrection, planPhotoReading } from './photo-plan';
 
 type PalmDependencies = Pick<
@@ -65,8 +65,14 @@ function planMeasurement(
 
     const result = await generatePalmText(dependencies, context, { ...request, facts }, jpeg);
     if (result.status === 'no_subject' || !isOwnHand) return result;
-    const saveTraits = hand === 'afresh' ? replaceHandTraits : addHandTraits;
-    return { ...result, onSave: (tx) => saveTraits(tx, handKey, traits) };
+    return {
+      ...result,
+      async onSave(tx) {
+        // Looked up again under the lock: another reading may have stored traits meanwhile.
+        if (hand === 'own' && (await findHandTraits(tx, handKey))) return;
+        await saveHandTraits(tx, handKey, traits);
+      },
+    };
   });
 }
 
