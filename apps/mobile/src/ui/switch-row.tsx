@@ -1,24 +1,26 @@
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
-import { Row } from './row';
 import { Text } from './text';
 import { MIN_TARGET_SIZE, SEAL_COLORS, SPACING, useTheme } from './theme';
 
 type Props = { label: string; hint?: string; value: boolean; onChange: (value: boolean) => void };
 
+const SWITCH_COLUMN_WIDTH = 72;
+
 // react-native-web colors the thumb of a switch that is on from its own `activeThumbColor` prop.
 const THUMB_COLORS = { thumbColor: SEAL_COLORS.paper, activeThumbColor: SEAL_COLORS.paper };
 
+/** No platform's switch is a full-size touch target, so the whole row toggles it. */
 export function SwitchRow({ label, hint, value, onChange }: Props) {
   const { colors } = useTheme();
 
   return (
-    <Row gap="md">
+    <View style={styles.row}>
       <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={() => onChange(!value)}
-        style={styles.label}
+        style={styles.target}
       >
         <Text variant="strong">{label}</Text>
         {hint ? <Text variant="note">{hint}</Text> : null}
@@ -33,17 +35,17 @@ export function SwitchRow({ label, hint, value, onChange }: Props) {
         {...THUMB_COLORS}
         style={styles.switch}
       />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  label: {
-    flex: 1,
+  row: { justifyContent: 'center' },
+  target: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
+    paddingRight: SWITCH_COLUMN_WIDTH,
   },
-  // iOS defaults to flex-start.
-  switch: { alignSelf: 'center' },
+  switch: { position: 'absolute', right: 0 },
 });
