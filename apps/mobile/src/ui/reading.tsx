@@ -7,6 +7,8 @@ import { WhySheet } from './why-sheet';
 
 // TalkBack exposes nested text only as a link. A browser gives keyboard activation only to a button.
 const INLINE_ROLE = Platform.OS === 'web' ? 'button' : 'link';
+/** Keeps the link from wrapping to a line of its own. */
+const NO_BREAK_SPACE = '\u00A0';
 
 type Props = { why?: Explanation; align?: 'left' | 'center'; children: ReactNode };
 
@@ -28,7 +30,8 @@ export function Reading({ why, align, children }: Props) {
       <Pressable accessible={false} tabIndex={-1} onPress={openSheet}>
         {({ pressed }) => (
           <Text variant="reading" align={align}>
-            {children}{' '}
+            {children}
+            {NO_BREAK_SPACE}
             <Text
               variant="strong"
               color={pressed ? 'ink' : 'fire'}
