@@ -6,6 +6,7 @@ import { createDatabase } from '../src/data/database';
 import { setOwner, writeServerRows } from '../src/data/sync-store';
 import type { Device } from '../src/device/device';
 import { ServicesContext, type Services } from '../src/services';
+import { AppearanceProvider } from '../src/ui/appearance-provider';
 import { createTestDevice } from './test-device';
 
 const CREATED_AT = '2027-01-07T09:00:00.000Z';
@@ -59,7 +60,11 @@ export async function renderApp(initialUrl: string, options: RenderOptions = {})
 
   renderRouter('./apps/mobile/src/app', {
     initialUrl,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        <AppearanceProvider>{children}</AppearanceProvider>
+      </ServicesContext>
+    ),
   });
   // Start-up is a chain of promises, which an async act() runs to its end.
   await act(async () => undefined);

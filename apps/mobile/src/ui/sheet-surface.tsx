@@ -1,16 +1,22 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, RADII, SPACING, useTheme } from './theme';
+import { useDisplay } from './display';
+import { GUTTER, MAX_CONTENT_WIDTH, RADII, SPACING, useTheme } from './theme';
 
+/** Attached to the bottom edge, except in a wide window, where it floats above that edge. */
 export function SheetSurface({ style, ...viewProps }: ViewProps) {
   const { colors } = useTheme();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
+  const { bottom } = useSafeAreaInsets();
+  const bottomEdgeStyle =
+    useDisplay().sizeClass === 'wide'
+      ? { borderRadius: RADII.sheet, paddingBottom: GUTTER, marginBottom: bottom + SPACING.xl }
+      : { paddingBottom: Math.max(bottom, SPACING.lg) };
 
   return (
     <View
       {...viewProps}
-      style={[styles.surface, { backgroundColor: colors.card, paddingBottom }, style]}
+      style={[styles.surface, { backgroundColor: colors.card }, bottomEdgeStyle, style]}
     />
   );
 }

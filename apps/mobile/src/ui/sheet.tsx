@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 
+import { useDisplay } from './display';
 import { IconButton } from './icon-button';
 import { XIcon } from './icons';
 import { Overlay } from './overlay';
@@ -29,6 +30,7 @@ export function Sheet({ isOpen, ...props }: Props & { isOpen: boolean }) {
 
 function OpenSheet({ title, onClose, footer, isFullHeight, asksBeforeClosing, children }: Props) {
   const { colors, getTint } = useTheme();
+  const justify = useDisplay().sizeClass === 'wide' ? 'center' : 'flex-end';
   const { edges, scrollProps } = useScrollEdges();
   const entrance = useEntrance({ durationMs: 280, offset: 320 });
   const { offset, panHandlers, dismissSheet } = useSheetDismissal(onClose, asksBeforeClosing);
@@ -38,7 +40,7 @@ function OpenSheet({ title, onClose, footer, isFullHeight, asksBeforeClosing, ch
   });
 
   return (
-    <Overlay isOpen label={title} justify="flex-end" onClose={dismissSheet}>
+    <Overlay isOpen label={title} justify={justify} onClose={dismissSheet}>
       <Animated.View style={[styles.container, isFullHeight && styles.fill, { transform }]}>
         <SheetSurface style={isFullHeight && styles.fill}>
           <View {...panHandlers}>

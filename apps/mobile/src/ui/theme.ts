@@ -1,6 +1,5 @@
 import type { Rating } from '@fsf/metaphysics';
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { mixColors } from './mix-colors';
 import { DARK_COLORS, LIGHT_COLORS, TINT_STRENGTH, type Palette } from './palette';
@@ -36,15 +35,10 @@ function createTheme(colors: Palette, isDark: boolean) {
   };
 }
 
-const LIGHT_THEME = createTheme(LIGHT_COLORS, false);
-const DARK_THEME = createTheme(DARK_COLORS, true);
+export const LIGHT_THEME = createTheme(LIGHT_COLORS, false);
+export const DARK_THEME = createTheme(DARK_COLORS, true);
 
 export const ThemeContext = createContext(LIGHT_THEME);
-
-/** For the root only: Chromium drops the change event if a render reads the color scheme first. */
-export function useSystemTheme() {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
-}
 
 export function useTheme() {
   return use(ThemeContext);

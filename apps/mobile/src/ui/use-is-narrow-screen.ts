@@ -1,7 +1,5 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_REGULAR_WIDTH = 360;
+import { useDisplay } from './display';
 
 export function useIsNarrowScreen(): boolean {
-  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  return useDisplay().sizeClass === 'narrow';
 }
