@@ -34,6 +34,10 @@ export function useProducts() {
 /** The store's last known prices, by product id. They are shown offline too. */
 export function usePrices() {
   const { billing } = useServices();
-  useQuery({ ...useProductsQueryOptions(), enabled: !billing.isLoadedOnDemand });
-  return useCachedValue(PRICES_CACHE_KEY, pricesSchema);
+  const prices = useCachedValue(PRICES_CACHE_KEY, pricesSchema);
+  useQuery({
+    ...useProductsQueryOptions(),
+    enabled: !billing.isLoadedOnDemand || prices !== undefined,
+  });
+  return prices;
 }
