@@ -43,13 +43,13 @@ const PRIVACY_POLICY: LegalText = {
         'Our hosting and e-mail providers store your data and deliver your sign-in codes. Google or Apple handles sign-in if you choose them; on the web, their buttons load from their own servers.',
         'Apple, Google or Stripe takes payments, and we never see your card. RevenueCat records your purchases under your account number, with the e-mail address that you give at a web checkout.',
         'On phones, Google AdMob shows ads to people without a purchase. It may use your device’s advertising identifier and IP address, and asks first where the law requires. It never receives your profile or readings.',
-        'When something goes wrong, Sentry receives the kind of error, where in our code it happened, and the app version, device model and operating system. Neither those reports nor our server’s logs include what you typed.',
+        'When something goes wrong, Sentry receives the kind of error, where in our code it happened, and the app version, device model and operating system. If the app freezes on a phone, the report also has a random identifier for that installation and technical details such as free memory, language and time zone. Neither those reports nor our server’s logs include what you typed.',
       ],
     },
     {
       title: 'How long we keep it',
       paragraphs: [
-        'We keep your data until you delete it. “Delete my data” erases your account, everything listed above, your RevenueCat record and our link to your Apple account. Your other devices erase their copies when they next connect. Copies in our backups expire within 30 days.',
+        'We keep your data until you delete it. “Delete my data” erases your account, everything listed above, your RevenueCat record and our link to your Apple account. Your other devices erase their copies when they next connect. Copies in our backups expire within 30 days. We keep your account number, and nothing else, for 35 days, so that restoring a backup cannot bring your account back.',
       ],
     },
     {
