@@ -1,15 +1,12 @@
 import type { SeekerFacts } from '@fsf/contract/seeker-facts';
-import {
-  ANIMAL_OPENINGS,
-  NEUTRAL_OPENINGS,
-  RELATION_OPENINGS,
-} from '@fsf/lore/daily/animal-openings';
+import { ANIMAL_OPENINGS, RELATION_OPENINGS } from '@fsf/lore/daily/animal-openings';
+import { NEUTRAL_OPENINGS } from '@fsf/lore/daily/neutral-openings';
 import { STEM_OPENINGS, TEN_GOD_OPENINGS } from '@fsf/lore/daily/stem-openings';
 import { TERM_THEMES } from '@fsf/lore/daily/term-themes';
 import { CLASH_THEMES, OFFICER_THEMES, type DailyTheme } from '@fsf/lore/daily/themes';
 import { ANIMAL_NAMES, ELEMENT_NAMES } from '@fsf/lore/names';
 import { SOLAR_TERM_LORE } from '@fsf/lore/solar-terms';
-import { getCyclicItem } from '@fsf/metaphysics';
+import { getCyclicItem, type DayRating } from '@fsf/metaphysics';
 
 /** The day's animal and the day's officer both recur after twelve days. */
 const ROUND_LENGTH = 12;
@@ -25,22 +22,27 @@ function writeStemOpening(facts: SeekerFacts, dayIndex: number): string | undefi
   return undefined;
 }
 
+function listAnimalOpenings({ rule, dayBranch, zodiac }: DayRating['reason']): string[] {
+  const ownAnimal = ANIMAL_NAMES[zodiac];
+  if (rule === 'neutral')
+    return NEUTRAL_OPENINGS[dayBranch].map((writeSentence) => writeSentence(ownAnimal));
+  const openings = RELATION_OPENINGS[rule].map((writeSentence) =>
+    writeSentence(ANIMAL_NAMES[dayBranch], ownAnimal),
+  );
+  const pairOpening = ANIMAL_OPENINGS[zodiac][dayBranch];
+  return pairOpening ? [pairOpening, ...openings] : openings;
+}
+
 /**
  * Each animal has at least five openings and advances by one a round, so none returns within 60
  * days. Its offset in the round keeps consecutive days from using the same sentence pattern.
  */
 function writeOpening(facts: SeekerFacts, dayIndex: number, round: number): string {
-  const { rule, dayBranch, zodiac } = facts.day.dayRating.reason;
-  const stemOpening = rule === 'neutral' && writeStemOpening(facts, dayIndex);
-  if (stemOpening) return stemOpening;
-  const ownAnimal = ANIMAL_NAMES[zodiac];
-  const openings = [
-    ANIMAL_OPENINGS[zodiac][dayBranch] ?? NEUTRAL_OPENINGS[dayBranch](ownAnimal),
-    ...RELATION_OPENINGS[rule].map((writeSentence) =>
-      writeSentence(ANIMAL_NAMES[dayBranch], ownAnimal),
-    ),
-  ];
-  return getCyclicItem(openings, round + (dayIndex % ROUND_LENGTH));
+  const { reason } = facts.day.dayRating;
+  const stemOpening = reason.rule === 'neutral' ? writeStemOpening(facts, dayIndex) : undefined;
+  return (
+    stemOpening ?? getCyclicItem(listAnimalOpenings(reason), round + (dayIndex % ROUND_LENGTH))
+  );
 }
 
 /**

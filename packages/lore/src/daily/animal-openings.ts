@@ -95,7 +95,10 @@ type RelationSentence = (dayAnimal: string, ownAnimal: string) => string;
  * An animal has five days in sixty, and one sentence of its own, so each list needs at least four.
  * Every sentence names the day's animal, so two animals never share an opening.
  */
-export const RELATION_OPENINGS: Record<BranchRelation, readonly RelationSentence[]> = {
+export const RELATION_OPENINGS: Record<
+  Exclude<BranchRelation, 'neutral'>,
+  readonly RelationSentence[]
+> = {
   sixHarmony: [
     (day, own) => `${day} days pair with your ${own} year, so help tends to come quietly.`,
     (day, own) => `Of all twelve, the ${day} day is the closest companion to your ${own} year.`,
@@ -123,36 +126,4 @@ export const RELATION_OPENINGS: Record<BranchRelation, readonly RelationSentence
     (day, own) =>
       `This ${day} day speaks your ${own} year’s language, and may agree with you too readily.`,
   ],
-  neutral: [
-    (day, own) => `This ${day} day has no quarrel with your ${own} year, and owes it no favours.`,
-    (day, own) => `Between the ${day} day and your ${own} year, the road is level.`,
-    (day, own) => `The ${day} day hands your ${own} year a blank page.`,
-    (day, own) => `Your ${own} year meets still air on this ${day} day, so you go where you row.`,
-    (day, own) => `The ${day} day nods to your ${own} year like a neighbour, and walks on.`,
-    (day, own) =>
-      `Nothing in this ${day} day tugs at your ${own} year, so habit will do the steering.`,
-    (day, own) => `The ${day} day leaves the casting vote to your ${own} year.`,
-    (day, own) =>
-      `For your ${own} year, this ${day} day is plain rice: good with whatever you bring.`,
-    (day, own) =>
-      `This ${day} day gives your ${own} year a fair price, and returns what you put in.`,
-    (day, own) => `Your ${own} year shares a bench with the ${day} day, in comfortable silence.`,
-  ],
-};
-
-/** For a day that has no relation with the seeker's animal. Keyed by the day's animal. */
-// prettier-ignore
-export const NEUTRAL_OPENINGS: Record<Branch, (ownAnimal: string) => string> = {
-  rat: (own) => `The Rat day is busy with its own hoard, and leaves your ${own} year a free hand.`,
-  ox: (own) => `The Ox day plods beside your ${own} year, neither pulling nor in the way.`,
-  tiger: (own) => `The Tiger day is hunting elsewhere, though your ${own} year may borrow its nerve.`,
-  rabbit: (own) => `The Rabbit day treads softly round your ${own} year, so the pace is yours to set.`,
-  dragon: (own) => `The Dragon day passes high over your ${own} year, and its weather need not be yours.`,
-  snake: (own) => `The Snake day keeps its own counsel, which gives your ${own} year room to think.`,
-  horse: (own) => `The Horse day canters past your ${own} year, and you need not keep up.`,
-  goat: (own) => `The Goat day grazes quietly next to your ${own} year, and makes no demands.`,
-  monkey: (own) => `The Monkey day saves its tricks for others, and lets your ${own} year get on.`,
-  rooster: (own) => `The Rooster day runs to time, and finds no fault with your ${own} year.`,
-  dog: (own) => `The Dog day knows your ${own} year by sight, and lets you through without barking.`,
-  pig: (own) => `The Pig day is easy company for your ${own} year, and has no plans for you.`,
 };
