@@ -89,8 +89,8 @@ const ZODIAC_REASONS: Record<
     text: 'They are one of the six pairs that complete each other.',
     term: 'sixHarmony',
   },
-  trine: { text: 'They stand four years apart, in the same trine of allies.', term: 'trine' },
-  clash: { text: 'They stand six years apart, on opposite sides of the circle.', term: 'clash' },
+  trine: { text: 'They stand four places apart, in the same trine of allies.', term: 'trine' },
+  clash: { text: 'They stand six places apart, on opposite sides of the circle.', term: 'clash' },
   same: { text: 'Sharing an animal is neither a harmony nor a clash.', term: 'zodiac' },
   neutral: { text: 'They neither side with each other nor stand opposite.', term: 'zodiac' },
 };
@@ -144,7 +144,7 @@ function describeAnimals(
     case 'sixHarmony':
       return `You bring ${ownGift}, ${name} brings ${otherGift}, and each is what the other was missing.`;
     case 'trine':
-      return `You and ${name} pull the same way: you with ${ownGift}, they with ${otherGift}.`;
+      return `You bring ${ownGift}, ${name} brings ${otherGift}, and the two pull the same way.`;
     case 'clash':
       return `You prize ${ownGift}; ${name} prizes ${otherGift}. Each can mistake the other’s virtue for a fault.`;
     case 'same':
@@ -157,7 +157,8 @@ function describeAnimals(
 function getElementAdvice(element: Compatibility['element']): string {
   const { source } = orderElements(element);
   if (element.points === 0) return SAME_ELEMENT_ADVICE[source];
-  return element.points > 0 ? GENERATING_ADVICE[source] : CONTROLLING_ADVICE[source];
+  const advice = element.points > 0 ? GENERATING_ADVICE[source] : CONTROLLING_ADVICE[source];
+  return `You are the ${ELEMENT_NAMES[element.first]} in this pair. ${advice}`;
 }
 
 /** The advice for the seeker, who is `first` in `compatibility`, and the person called `name`. */

@@ -1,16 +1,16 @@
-import type { Element, ElementRelation } from '@fsf/metaphysics';
+import type { Element, ElementRelation, PalmLine } from '@fsf/metaphysics';
 
 /** `observation` completes "The heart line …". `epithet` and `act` go into the reading's frame. */
 export const COURSE_MEANINGS = {
   straight: {
     observation: 'runs straight across the palm',
-    meaning: 'That marks affection shown by deeds more than words, and slow to change once given.',
+    meaning: 'Such a heart shows affection by deeds more than words, and is slow to change.',
     epithet: 'steady heart',
     act: 'Tell one person, in plain words, what you usually show by doing things for them.',
   },
   curved: {
     observation: 'curves up towards the fingers',
-    meaning: 'That marks warmth that shows on the face, and a readiness to make the first move.',
+    meaning: 'Such a heart shows its warmth on the face, and is ready to make the first move.',
     epithet: 'open heart',
     act: 'Let someone else go first this week: ask a question, and wait for the whole answer.',
   },
@@ -95,6 +95,22 @@ export const LENGTH_MEANINGS = {
     medium: 'A main thread holds, with room to change course.',
     long: 'One thread runs through many kinds of work.',
   },
+};
+
+export const UNCLEAR_LINE_NOTES: Record<PalmLine, string> = {
+  heart:
+    'That says nothing about the heart: a fine crease often shows only in light from the side.',
+  head: 'That says nothing about the mind: a hand held very flat can smooth a crease away.',
+  life: 'That says nothing about health or years, and usually comes down to the light.',
+  fate: 'Many hands have only a faint one, or none at all, and nothing is read into that.',
+};
+
+/** Each is completed by the subject of the palace in which the line ends. */
+export const LINE_END_MEANINGS: Record<PalmLine, string> = {
+  heart: 'feeling is bound up with',
+  head: 'thought keeps turning to',
+  life: 'strength is drawn from',
+  fate: 'work leads towards',
 };
 
 export const HAND_SHAPE_MEANINGS: Record<Element, string> = {

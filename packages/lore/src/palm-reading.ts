@@ -14,7 +14,9 @@ import {
   HAND_SHAPE_MEANINGS,
   LENGTH_MEANINGS,
   LENGTH_NAMES,
+  LINE_END_MEANINGS,
   SHAPE_RELATION_MEANINGS,
+  UNCLEAR_LINE_NOTES,
 } from './palm-meanings';
 
 function getClearLines({ traits }: MeasuredHand) {
@@ -37,7 +39,7 @@ function describeLine(hand: MeasuredHand, line: PalmLine): string {
   const trait = hand.traits.lines[line];
   const meaning = trait
     ? `${COURSE_MEANINGS[trait.course].meaning} ${LENGTH_MEANINGS[line][trait.length]}`
-    : 'Nothing is read into that: fine lines often show only in light from the side.';
+    : UNCLEAR_LINE_NOTES[line];
   return `${describeMeasurement(hand, line)} ${meaning}`;
 }
 
@@ -53,13 +55,15 @@ function describeOverview(chart: DerivedChart, hand: MeasuredHand): string {
 
   const lineNames = formatList(lines.map(({ line }) => line));
   const epithets = formatList(lines.map(({ epithet }) => addArticle(epithet)));
-  return `${subject}. Its ${lineNames} lines speak of ${epithets}.`;
+  return `${subject}. The ${lineNames} lines speak of ${epithets}.`;
 }
 
 function describeMounts(chart: DerivedChart, hand: MeasuredHand): string {
-  const endPalaces = new Set(getClearLines(hand).map(({ endPalace }) => PALACE_LORE[endPalace]));
-  const endings = [...endPalaces].map(({ name, subject }) => `${name} (${subject})`);
-  const linesText = `Each line feeds the palace where it ends: here, ${formatList(endings)}.`;
+  const endings = getClearLines(hand).map(({ line, endPalace }) => {
+    const { name, subject } = PALACE_LORE[endPalace];
+    return `The ${line} line ends in ${name}, so ${LINE_END_MEANINGS[line]} ${subject}.`;
+  });
+  const linesText = endings.join(' ');
   if (!hand.kuaPalace) return linesText;
   const { name, location } = PALACE_LORE[hand.kuaPalace];
   return `${linesText} As Kua ${chart.kua}, your own palace is ${name}, ${location}.`;

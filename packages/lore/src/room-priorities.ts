@@ -36,14 +36,16 @@ export function describeRoomPriority(priority: RoomPriority): {
     case 'clear_clutter':
       return {
         title: 'Clear one surface',
-        text: `The room looks busy, and qi slows where the eye can’t rest. Begin in the ${formatSector(priority.sector)}, your luckiest sector this year, and stop after ten minutes.`,
+        text: `Qi slows where the eye can’t rest. Begin in the ${formatSector(priority.sector)}, your luckiest sector this year, and stop after ten minutes.`,
       };
     case 'calm_star': {
       const { theme, cure } = STAR_LORE[priority.star];
-      const location = priority.furnishing ? `where the ${priority.furnishing} stands` : 'here';
+      const location = priority.furnishing
+        ? `shares this side with the ${priority.furnishing}`
+        : 'is on this side';
       return {
         title: `Quieten the ${formatSector(priority.sector)}`,
-        text: `Star ${priority.star}, the star of ${theme}, is ${location} until 3 February. ${cure}`,
+        text: `Star ${priority.star}, the star of ${theme}, ${location} until 3 February. ${cure}`,
       };
     }
     case 'face_direction': {

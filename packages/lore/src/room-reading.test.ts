@@ -51,6 +51,17 @@ test('every sector’s section names its annual star', () => {
   }
 });
 
+test('no two sectors of a room are given the same use', () => {
+  for (const { sections } of readings) {
+    const uses = sections.flatMap(
+      ({ text }) => /(?:a place|use it) for ([^.]+)/.exec(text)?.[1] ?? [],
+    );
+
+    expect(uses.length).toBeGreaterThanOrEqual(5);
+    expect(uses).toEqual([...new Set(uses)]);
+  }
+});
+
 test('no reading has a banned term or a missing value', () => {
   const text = [
     ...new Set(

@@ -6,7 +6,6 @@ import {
   SECTOR_LIFE_AREAS,
   type ClutterLevel,
   type DerivedChart,
-  type PhotoRoomType,
   type RoomChart,
   type RoomSector,
 } from '@fsf/metaphysics';
@@ -14,6 +13,7 @@ import { LIFE_AREA_LORE } from './bagua';
 import { ELEMENT_LORE } from './elements';
 import { addArticle, ELEMENT_NAMES, formatList, formatSector, SECTOR_NAMES } from './names';
 import { PHOTO_ROOM_NAMES, PRIORITY_SECTIONS } from './room';
+import { describePlacement } from './room-placements';
 import { describeRoomPriority } from './room-priorities';
 import { STAR_LORE } from './stars';
 
@@ -21,17 +21,6 @@ const CLUTTER_DESCRIPTIONS: Record<ClutterLevel, string> = {
   tidy: 'It looks calm, with space for qi to move.',
   lived_in: 'It looks lived-in, with a few places where qi lingers.',
   crowded: 'It looks busy, so qi has to pick its way through.',
-};
-
-/** What belongs in a sector that suits the seeker, and in one that does not. */
-const PLACEMENTS: Record<PhotoRoomType, { good: string; caution: string }> = {
-  bedroom: { good: 'the bed or a reading chair', caution: 'the wardrobe' },
-  living_room: { good: 'your usual seat', caution: 'shelves or a cabinet' },
-  kitchen: { good: 'the worktop that you use most', caution: 'cupboards and the bin' },
-  dining_room: { good: 'your own chair', caution: 'the sideboard' },
-  office: { good: 'the desk', caution: 'files and the printer' },
-  bathroom: { good: 'the things that you use each morning', caution: 'the laundry basket' },
-  entrance: { good: 'a bench and your keys', caution: 'shoes and umbrellas' },
 };
 
 function describeOverview({ contents, view }: RoomChart): string {
@@ -68,20 +57,7 @@ function describePalette(
   return `${room} colours fill ${palette[strongest]}% of the photo, and bring ${ELEMENT_LORE[strongest].quality}. ${verdict}`;
 }
 
-function describePlacement(
-  roomType: PhotoRoomType,
-  { star, starRating, isGoodDirection }: RoomSector,
-): string {
-  const { cure } = STAR_LORE[star];
-  if (isGoodDirection === undefined) return `Leave the middle of the floor open. ${cure}`;
-  if (!isGoodDirection)
-    return `It isn’t one of your directions, so give it to ${PLACEMENTS[roomType].caution}. ${cure}`;
-  if (starRating === 'caution')
-    return `The direction suits you, but let it rest this year. ${cure}`;
-  return `The direction suits you, so it’s a place for ${PLACEMENTS[roomType].good}. ${cure}`;
-}
-
-function composeSectorSection(roomType: PhotoRoomType, roomSector: RoomSector) {
+function composeSectorSection({ kua }: DerivedChart, room: RoomChart, roomSector: RoomSector) {
   const { sector, element, star, furnishings } = roomSector;
   const lifeArea = LIFE_AREA_LORE[SECTOR_LIFE_AREAS[sector]].name;
   const occupants = [
@@ -91,7 +67,7 @@ function composeSectorSection(roomType: PhotoRoomType, roomSector: RoomSector) {
   return {
     key: sector,
     title: `${SECTOR_NAMES[sector]} · ${lifeArea}`,
-    text: `This ${ELEMENT_NAMES[element]} sector holds ${formatList(occupants)}. ${describePlacement(roomType, roomSector)}`,
+    text: `This ${ELEMENT_NAMES[element]} sector holds ${formatList(occupants)}. ${describePlacement(kua, room, roomSector)}`,
   };
 }
 
@@ -110,6 +86,6 @@ export function composeRoomSections(chart: DerivedChart, room: RoomChart) {
     },
     ...prioritySections,
     { key: 'palette', title: 'Colours and elements', text: describePalette(chart, room) },
-    ...room.sectors.map((sector) => composeSectorSection(room.roomType, sector)),
+    ...room.sectors.map((sector) => composeSectorSection(chart, room, sector)),
   ];
 }
