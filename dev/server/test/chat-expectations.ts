@@ -1,4 +1,4 @@
-import { formatDay } from '@fsf/lore/dates';
+import { formatWeekdayAndDay } from '@fsf/lore/dates';
 import { findDates, getItemAt, type DateActivity } from '@fsf/metaphysics';
 import { FIRE_TIGER, SAMPLE_DATE } from './sample-seekers';
 
@@ -10,7 +10,7 @@ function matchBestDate(activity: DateActivity): RegExp {
     to: '2027-04-06',
     people: [FIRE_TIGER.profile],
   });
-  return new RegExp(` ${formatDay(getItemAt(verdicts, 0).date)}`);
+  return new RegExp(` is ${formatWeekdayAndDay(getItemAt(verdicts, 0).date)}`);
 }
 
 /** The fact that a reply to `FIRE_TIGER` on `SAMPLE_DATE` must state, for each kind of question. */
@@ -42,16 +42,16 @@ const EXPECTED_FACTS = {
   card11: /11 is Peace/,
   elements: /year element is Fire.* Earth is your weakest/,
   sign: /Fire Tiger.* Horse, Dog and Pig/,
-  luckiestSector: /luckiest sector (this year )?is the south-east/,
+  luckiestSector: /luckiest sector is the south-east/,
   sectorOfConcern: /(star 5|Five Yellow).* in the south\./,
   layoutFault: /Tradition advises against that/,
   quietSides: /Tai Sui is in the south, Sui Po in the north, the Three Killings in the north/,
-  nextFiveYellow: /star 5, the star of upsets, moves to the north\./,
+  nextFiveYellow: /From 4 February 2027, (star 5|it is).* in the north\./,
   festival: /6 February 2027/,
   namedColor: /Blue stands for Water, which restrains your Fire but is missing/,
   walletColor: /wealth is Metal/,
   doorColor: /south belongs to Fire, so paint it red/,
-  peachBlossom: /is the Rabbit\. Its place is due east/,
+  peachBlossom: /flowers due east, the “peach blossom”/,
   trades: /whose trades are/,
   rabbitPartner: /Fire Rabbit\. Together you score 50/,
   card48: /48 is The Well/,

@@ -34,7 +34,7 @@ const ELEMENT_MEETINGS: Record<Element, Record<Element, string>> = {
   fire: {
     wood: 'fuel for your Fire. It gives your enthusiasm something to last on.',
     fire: 'a second flame beside your Fire. It will feel like your own idea, so take it at half speed.',
-    earth: 'and your Fire is spent in warming it. Expect slower results than you like.',
+    earth: 'and your Fire is spent in warming it. Give it steady heat rather than one blaze.',
     metal: 'which your Fire can shape. Take its advice, and do it in your own style.',
     water: 'and it cools your Fire. The part that you want to skip is probably the useful one.',
   },
@@ -49,7 +49,8 @@ const ELEMENT_MEETINGS: Record<Element, Record<Element, string>> = {
   metal: {
     wood: 'timber for your Metal. Cut its advice down to the one part that you can finish.',
     fire: 'a forge to your Metal. It asks you to be less sure than usual, for a little while.',
-    earth: 'the ore that your Metal comes from. You can lean on it without checking every detail.',
+    earth:
+      'the ore that your Metal comes from. Its advice should come naturally, and leave you steadier.',
     metal: 'like your Metal. It suits your love of order, so beware of applying it too strictly.',
     water:
       'and it draws on your Metal. It asks you to leave something loose, which takes you more effort than most.',
@@ -71,7 +72,7 @@ const TRIGRAM_GIFTS: Record<Trigram, string> = {
   li: 'your gift for seeing what is really going on',
   zhen: 'your gift for making the first move',
   xun: 'your gift for winning people round slowly',
-  kan: 'your gift for keeping your head in deep water',
+  kan: 'your gift for keeping your head when things are hard',
   gen: 'your gift for knowing when to stop',
   kun: 'your gift for carrying things patiently',
 };

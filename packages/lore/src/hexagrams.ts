@@ -51,7 +51,7 @@ const HEXAGRAM_ROWS: HexagramRow[] = [
   ['Resolve', '噬嗑', 'shì hé', 'mend', ['obstacles', 'justice', 'firmness']],
   ['Adornment', '贲', 'bì', 'mend', ['beauty', 'form', 'simplicity']],
   ['Wearing Away', '剥', 'bō', 'yield', ['erosion', 'endings', 'foundations']],
-  ['Return', '复', 'fù', 'advance', ['turning point', 'recovery', 'fresh start']],
+  ['Return', '复', 'fù', 'wait', ['turning point', 'recovery', 'fresh start']],
   ['Sincerity', '无妄', 'wú wàng', 'advance', ['innocence', 'spontaneity', 'honesty']],
   ['Deep Reserves', '大畜', 'dà xù', 'wait', ['stored strength', 'study', 'self-command']],
   ['Nourishing', '颐', 'yí', 'mend', ['sustenance', 'speech', 'care']],

@@ -135,7 +135,7 @@ export const SPREAD_POSITIONS = {
       'Fourth Line',
       '四',
       'your first steps on new ground',
-      'career',
+      'general',
       [0, 0.25],
     ),
     definePosition('fifth', 'Fifth Line', '五', 'the change at its height', 'general', [1, 0.125]),

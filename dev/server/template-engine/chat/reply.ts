@@ -1,29 +1,19 @@
-import type { ChatContext, ChatTurn } from '@fsf/contract/chat';
+import type { ChatContext } from '@fsf/contract/chat';
 import { TEXT_LIMITS } from '@fsf/contract/limits';
 import { getFollowUpKind } from '@fsf/server/chat/follow-up';
-import { UNKNOWN_ANSWER } from './boundary-topics';
-import { completeFragment } from './fragments';
-import { parseQuestion, splitQuestion } from './question';
+import { resolveQuestions } from './conversation';
+import { splitQuestion } from './question/split-question';
 import type { Answer, ChatInput } from './topic';
-import { findTopics } from './topics';
+import { findTopic } from './topics';
+import { answerUnknown, answerWithTip } from './topics/unknown';
 
 const NO_SUBJECT_REPLY =
   'Ask me something first, such as which way your desk should face, and I will gladly go on from there.';
 const NO_REASON_REPLY =
-  'That is simply how the tradition has it, and I would be inventing if I gave you a deeper reason.';
-const NO_MORE_REPLY =
-  'That is all I have on this. Ask me about something new, and I will look again.';
-
-function listQuestionTurns(history: ChatTurn[]): ChatTurn[] {
-  return history.filter(({ role, text }) => role === 'user' && !getFollowUpKind(text));
-}
+  'There is no calculation behind that one, and I would be inventing if I gave you a deeper reason.';
 
 function findAnswer(input: ChatInput): Answer | undefined {
-  for (const topic of findTopics(input.question)) {
-    const answer = topic.writeAnswer(input);
-    if (answer) return answer;
-  }
-  return undefined;
+  return findTopic(input.question)?.writeAnswer(input);
 }
 
 /** Returns undefined unless the question has two parts with different answers that fit one message. */
@@ -42,29 +32,22 @@ function answerBothParts(input: ChatInput): Answer | undefined {
   };
 }
 
-function answerQuestion(text: string, context: ChatContext): Answer {
-  const question = [...listQuestionTurns(context.history), { text }]
-    .map((turn) => parseQuestion(turn.text))
-    .reduce(completeFragment);
-  const input = { ...context, question };
-  return answerBothParts(input) ?? findAnswer(input) ?? UNKNOWN_ANSWER;
-}
-
 export function writeChatReply(text: string, context: ChatContext): string {
+  const lastQuestion = resolveQuestions([...context.history, { role: 'user', text }]).at(-1);
+  if (!lastQuestion) return NO_SUBJECT_REPLY;
+
+  const { question, turnIndex, isContinuation } = lastQuestion;
+  const input = { ...context, question, history: context.history.slice(0, turnIndex) };
+  const answer = answerBothParts(input) ?? findAnswer(input) ?? answerUnknown(input);
   const followUpKind = getFollowUpKind(text);
-  if (!followUpKind) return answerQuestion(text, context).text;
-
-  const { history } = context;
-  const questionTurn = listQuestionTurns(history).at(-1);
-  if (!questionTurn) return NO_SUBJECT_REPLY;
-  const questionIndex = history.indexOf(questionTurn);
-  const answer = answerQuestion(questionTurn.text, {
-    ...context,
-    history: history.slice(0, questionIndex),
-  });
   if (followUpKind === 'why') return answer.reason ?? NO_REASON_REPLY;
+  if (!followUpKind && !isContinuation) return answer.text;
 
-  const laterTurns = history.slice(questionIndex);
-  const isNewReply = (reply: string) => !laterTurns.some((turn) => turn.text === reply);
-  return answer.more?.find(isNewReply) ?? NO_MORE_REPLY;
+  // The server may have appended a referral to a stored reply.
+  const isNewReply = (reply: string) => !context.history.some((turn) => turn.text.includes(reply));
+  const candidates = followUpKind ? answer.more : [answer.text, ...(answer.more ?? [])];
+  return (
+    candidates?.find(isNewReply) ??
+    `That is all I have on this, so here is something else. ${answerWithTip({ ...context, question }).text}`
+  );
 }

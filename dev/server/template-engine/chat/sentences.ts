@@ -1,5 +1,7 @@
 import type { SeekerFacts, YearFacts } from '@fsf/contract/seeker-facts';
-import { formatDay, formatDayAndMonth } from '@fsf/lore/dates';
+import { formatDayAndMonth, formatFullDay, formatWeekdayAndDay } from '@fsf/lore/dates';
+import { ELEMENT_LORE } from '@fsf/lore/elements';
+import { GLOSSARY, type GlossaryTerm } from '@fsf/lore/glossary';
 import { explainMansion } from '@fsf/lore/kua-reasons';
 import { formatList, formatSector } from '@fsf/lore/names';
 import { STAR_LORE } from '@fsf/lore/stars';
@@ -8,30 +10,36 @@ import {
   getMansionDirection,
   parseDay,
   rateStar,
-  type Direction,
+  type CalendarDay,
+  type Element,
   type Mansion,
   type Sector,
   type Star,
 } from '@fsf/metaphysics';
-import { findSectors, findStars } from '@fsf/lore/mentions';
 import { findRoomName } from '../home-locations';
-import { matchWords } from './topic';
-
-const STAR_NICKNAMES: [star: Star, pattern: RegExp][] = [
-  [5, matchWords('(five|5) yellow|misfortune star')],
-  [2, matchWords('(illness|sickness) star')],
-  [3, matchWords('(quarrel|argument) star')],
-  [4, matchWords('(study|romance|love|academic) star')],
-  [7, matchWords('robbery star')],
-  [8, matchWords('(wealth|money|prosperity) star')],
-];
 
 export function joinSentences(...sentences: (string | false | undefined)[]): string {
   return sentences.filter(Boolean).join(' ');
 }
 
-export function formatMansionDirection(facts: SeekerFacts, mansion: Mansion): string {
-  return formatSector(getMansionDirection(facts.chart.kua, mansion));
+/** A reply to "Why?". A glossary text has no subject of its own, so the term goes first. */
+export function explainTerm(term: GlossaryTerm): string {
+  return `The idea behind it is called “${GLOSSARY[term].title}”. ${GLOSSARY[term].text}`;
+}
+
+export function formatColors(element: Element): string {
+  const names = ELEMENT_LORE[element].colors.map(({ name }) => name);
+  return formatList(names, 'or');
+}
+
+/** Omits the year of a date in the rest of this calendar year. */
+export function formatComingDay({ day }: SeekerFacts, date: CalendarDay): string {
+  const isThisYear = date >= day.date && parseDay(date).year === parseDay(day.date).year;
+  return isThisYear ? formatWeekdayAndDay(date) : formatFullDay(date);
+}
+
+export function formatMansionDirection({ chart }: SeekerFacts, mansion: Mansion): string {
+  return formatSector(getMansionDirection(chart.kua, mansion));
 }
 
 export function formatDirections({ directions }: SeekerFacts, rating: 'good' | 'caution'): string {
@@ -39,12 +47,8 @@ export function formatDirections({ directions }: SeekerFacts, rating: 'good' | '
   return formatList(matching.map(({ direction }) => formatSector(direction)));
 }
 
-export function describeMansion(facts: SeekerFacts, mansion: Mansion): string {
-  return explainMansion(facts.chart.kua, getMansionDirection(facts.chart.kua, mansion)).text;
-}
-
-export function findNamedDirection(question: string): Direction | undefined {
-  return findSectors(question).find((sector) => sector !== 'C');
+export function describeMansion({ chart }: SeekerFacts, mansion: Mansion): string {
+  return explainMansion(chart.kua, getMansionDirection(chart.kua, mansion)).text;
 }
 
 /** "the north-east", or "the north-east, in your study" when the plan has a room there. */
@@ -55,34 +59,21 @@ export function formatSectorAndRoom(facts: SeekerFacts, sector: Sector): string 
   return roomName.includes(sectorName) ? roomName : `the ${sectorName}, in ${roomName}`;
 }
 
-export function findNamedStar(question: string): Star | undefined {
-  const [numberedStar] = findStars(question.replace('number ', ''));
-  return numberedStar ?? STAR_NICKNAMES.find(([, pattern]) => pattern.test(question))?.[0];
-}
-
-export function getAskedYear(question: string, { year, nextYear }: SeekerFacts): YearFacts {
-  return matchWords('(next|new|coming) years?', String(nextYear.chineseYear)).test(question)
-    ? nextYear
-    : year;
-}
-
-/** From 1 January to 3 February, "this year" would be read as the new calendar year. */
-export function formatCurrentYear({ day, year }: SeekerFacts): string {
+/** Opens a sentence. From 1 January to 3 February, "this year" would be read as the calendar year. */
+export function formatYearPrefix({ day }: SeekerFacts, year: YearFacts): string {
+  if (year.from > day.date) return `From ${formatDayAndMonth(year.from)} ${year.chineseYear},`;
   return parseDay(day.date).year === year.chineseYear
-    ? 'This year'
+    ? 'This year,'
     : `Until ${formatDayAndMonth(year.to)},`;
 }
 
-export function describeQuietSides({ from, to, afflictions }: YearFacts): string {
-  const { taiSui, suiPo, threeKillings, fiveYellow } = afflictions;
-  return `From ${formatDay(from)} to ${formatDay(to)}, Tai Sui is in the ${formatSector(taiSui.direction)}, Sui Po in the ${formatSector(suiPo.direction)}, the Three Killings in the ${formatSector(threeKillings.direction)} and the Five Yellow in the ${formatSector(fiveYellow)}. Live on those sides as usual, but keep building work for another year.`;
+export function describeStarPosition(facts: SeekerFacts, star: Star, year = facts.year): string {
+  const sector = getAnnualStarSector(year.chineseYear, star);
+  return `${formatYearPrefix(facts, year)} star ${star}, the star of ${STAR_LORE[star].theme}, sits in ${formatSectorAndRoom(facts, sector)}.`;
 }
 
-export function describeStarPosition(facts: SeekerFacts, star: Star): string {
-  const sector = getAnnualStarSector(facts.year.chineseYear, star);
-  return `${formatCurrentYear(facts)} star ${star}, the star of ${STAR_LORE[star].theme}, sits in ${formatSectorAndRoom(facts, sector)}.`;
-}
-
-export function getStarAdvice(star: Star): string {
-  return rateStar(star) === 'good' ? STAR_LORE[star].enhancer : STAR_LORE[star].cure;
+/** Where the star is, then how to use it if it is lucky, or to calm it if it is not. */
+export function adviseOnStar(facts: SeekerFacts, star: Star, year = facts.year): string {
+  const { enhancer, cure } = STAR_LORE[star];
+  return `${describeStarPosition(facts, star, year)} ${rateStar(star) === 'good' ? enhancer : cure}`;
 }

@@ -1,38 +1,32 @@
 import type { ChatTurn } from '@fsf/contract/chat';
 import type { Section } from '@fsf/contract/sections';
 import { formatList } from '@fsf/lore/names';
-import { getFollowUpKind } from '@fsf/server/chat/follow-up';
-import { UNKNOWN_ANSWER } from './boundary-topics';
-import { parseQuestion } from './question';
-import { findTopics } from './topics';
+import { resolveQuestions } from './conversation';
+import { findTopic } from './topics';
 
 /** Five replies of the maximum length fit in one section. */
-const MAX_SUBJECTS = 5;
+const MAX_REPLY_COUNT = 5;
 
 /** The latest reply on each subject, in the order in which the subjects last came up. */
 function collectReplies(turns: ChatTurn[]): [subject: string, reply: string][] {
   const replies = new Map<string, string>();
-  turns.forEach((turn, index) => {
-    const reply = turns[index + 1];
-    if (
-      turn.role !== 'user' ||
-      !reply ||
-      reply.text === UNKNOWN_ANSWER.text ||
-      getFollowUpKind(turn.text)
-    )
-      return;
-    const subject = findTopics(parseQuestion(turn.text)).find((topic) => topic.subject)?.subject;
-    if (!subject) return;
+  for (const { question, turnIndex, isContinuation } of resolveQuestions(turns)) {
+    const subject = findTopic(question)?.subject;
+    const reply = turns[turnIndex + 1];
+    if (!subject || !reply || isContinuation) continue;
     replies.delete(subject);
     replies.set(subject, reply.text);
-  });
-  return [...replies].slice(-MAX_SUBJECTS);
+  }
+  return [...replies];
 }
 
 export function writeChatSummary(turns: ChatTurn[]): Section[] {
   const replies = collectReplies(turns);
   const subjects = formatList(replies.map(([subject]) => subject));
-  const advice = replies.map(([, reply]) => reply).join('\n\n');
+  const advice = replies
+    .slice(-MAX_REPLY_COUNT)
+    .map(([, reply]) => reply)
+    .join('\n\n');
   return [
     {
       key: 'asked',

@@ -2,53 +2,59 @@ import { quoteCardName } from '@fsf/lore/hexagram-chart';
 import type { Counsel, Hexagram } from '@fsf/lore/hexagrams';
 import { formatList } from '@fsf/lore/names';
 import { TRIGRAM_LORE } from '@fsf/lore/trigrams';
-import { getItemAt, TRIGRAMS } from '@fsf/metaphysics';
+import { TRIGRAMS } from '@fsf/metaphysics';
 
-/** When two counsels tie, the seeker is advised to follow them in this order. */
+/** From the most pressing counsel to the least. */
 export const COUNSEL_ORDER: Counsel[] = ['yield', 'mend', 'wait', 'advance'];
 
-export const COUNSEL_VERBS: Record<Counsel, string> = {
+const COUNSEL_VERBS: Record<Counsel, string> = {
   yield: 'loosen your grip',
   mend: 'put things in order',
   wait: 'give it time',
-  advance: 'press ahead',
+  advance: 'take the next step',
 };
 
 const COUNSEL_SUMMARIES: Record<Counsel, string> = {
-  advance: 'lean forward, so the weight of this spread is on taking the step',
+  advance: 'favour action, so the weight of this spread is on taking the step',
   wait: 'counsel patience, so little here is gained by hurrying',
-  mend: 'point to things that need attention, so put your house in order before adding to it',
+  mend: 'point to things that need attention, so mend what you have before adding to it',
   yield: 'advise a light hold, so you gain most here by insisting least',
 };
+
+/** Two cards share a trigram too often for it to be worth a remark. */
+const MIN_SHARED_TRIGRAM_CARDS = 3;
 
 function formatNames(cards: Hexagram[]): string {
   return formatList(cards.map(quoteCardName));
 }
 
-/** The two largest groups. Groups of equal size keep the order of `keys`. */
-function getLargestGroups<Key>(keys: readonly Key[], selectCards: (key: Key) => Hexagram[]) {
-  const groups = keys
+/** Undefined when two groups tie for the largest. */
+function findLargestGroup<Key>(keys: readonly Key[], selectCards: (key: Key) => Hexagram[]) {
+  const [first, second] = keys
     .map((key) => ({ key, cards: selectCards(key) }))
     .sort((left, right) => right.cards.length - left.cards.length);
-  const [first, second] = [getItemAt(groups, 0), getItemAt(groups, 1)];
-  return { first, second, isTie: first.cards.length === second.cards.length };
+  return first?.cards.length === second?.cards.length ? undefined : first;
 }
 
-export function describeCounsels(cards: Hexagram[]): string {
-  const { first, second, isTie } = getLargestGroups(COUNSEL_ORDER, (counsel) =>
+/** Always ends on the counsel of `keyCard`, since that card also gives the closing action. */
+export function describeCounsels(cards: Hexagram[], keyCard: Hexagram, keySubject: string): string {
+  const majority = findLargestGroup(COUNSEL_ORDER, (counsel) =>
     cards.filter((card) => card.counsel === counsel),
   );
-  if (isTie) {
-    return `The cards do not all pull one way. ${formatNames(second.cards)} would have you ${COUNSEL_VERBS[second.key]}, but the first task, set by ${formatNames(first.cards)}, is to ${COUNSEL_VERBS[first.key]}.`;
-  }
-  return `${formatNames(first.cards)} ${first.cards.length === 2 ? 'both' : 'all'} ${COUNSEL_SUMMARIES[first.key]}.`;
+  if (majority?.key === keyCard.counsel)
+    return `${formatNames(majority.cards)} ${majority.cards.length === 2 ? 'both' : 'all'} ${COUNSEL_SUMMARIES[majority.key]}.`;
+
+  const keyAdvice = `follow ${quoteCardName(keyCard)}, the card for ${keySubject}: ${COUNSEL_VERBS[keyCard.counsel]}.`;
+  return majority
+    ? `In the larger picture, ${formatNames(majority.cards)} would have you ${COUNSEL_VERBS[majority.key]}. For now, though, ${keyAdvice}`
+    : `The cards do not all pull one way, so ${keyAdvice}`;
 }
 
 export function describeSharedTrigram(cards: Hexagram[]): string | undefined {
-  const { first, isTie } = getLargestGroups(TRIGRAMS, (trigram) =>
+  const group = findLargestGroup(TRIGRAMS, (trigram) =>
     cards.filter((card) => card.trigramUpper === trigram || card.trigramLower === trigram),
   );
-  if (isTie) return undefined;
-  const { image, quality } = TRIGRAM_LORE[first.key];
-  return `The ${image} trigram runs through ${formatNames(first.cards)}, which makes ${quality} the keynote of the whole.`;
+  if (!group || group.cards.length < MIN_SHARED_TRIGRAM_CARDS) return undefined;
+  const { image, quality } = TRIGRAM_LORE[group.key];
+  return `The ${image} trigram runs through ${formatNames(group.cards)}, so whatever you do, bring some ${quality} to it.`;
 }

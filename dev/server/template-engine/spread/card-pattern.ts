@@ -1,8 +1,7 @@
 import { getCardElement, quoteCardName } from '@fsf/lore/hexagram-chart';
-import { getHexagramText } from '@fsf/lore/hexagram-texts';
 import { getHexagram, type Hexagram } from '@fsf/lore/hexagrams';
-import { ELEMENT_NAMES } from '@fsf/lore/names';
-import type { SpreadId } from '@fsf/lore/spreads';
+import { ELEMENT_NAMES, formatList } from '@fsf/lore/names';
+import type { Spread, SpreadId } from '@fsf/lore/spreads';
 import { TRIGRAM_LORE } from '@fsf/lore/trigrams';
 import {
   getElementRelation,
@@ -23,7 +22,7 @@ const COMPARED_POSITIONS: Record<Exclude<SpreadId, 'answer' | 'choice'>, [Compar
   wellbeing: [[0, 'rest'], [1, 'your daily round']],
   home: [[2, 'the wish for change'], [3, 'the wish for peace']],
   change: [[1, 'your inner life'], [4, 'the outward change']],
-  couple: [[0, 'what you bring'], [1, 'what the other person brings']],
+  couple: [[0, 'your nature'], [1, 'the other person’s']],
   life: [[0, 'your work'], [1, 'your closest bond']],
   year: [[2, 'the year’s public side'], [3, 'your private life']],
 };
@@ -63,7 +62,7 @@ function describeSingleCard(card: Hexagram): string {
       : `${inner.image} below stands for ${inner.quality} in you, and ${outer.image} above for ${outer.quality} in the world that you face.`,
     nuclear === card
       ? 'Its four middle lines make the same figure again, so nothing is hidden behind it.'
-      : `Its four middle lines hide a second figure, ${quoteCardName(nuclear)}, which shows what is ripening underneath. ${getHexagramText(nuclear.number).image}`,
+      : `Its four middle lines hide a second figure, ${quoteCardName(nuclear)}, so what is ripening underneath is a matter of ${formatList(nuclear.keywords)}.`,
   ].join(' ');
 }
 
@@ -83,13 +82,17 @@ function describeChoice(yang: Hexagram, yin: Hexagram): string {
 }
 
 /** Relates the cards of a spread to each other. */
-export function describeCardPattern(spreadId: SpreadId, cards: Hexagram[]): string {
+export function describeCardPattern(
+  { id: spreadId, positions }: Spread,
+  cards: Hexagram[],
+  keyIndex: number,
+): string {
   if (spreadId === 'answer') return describeSingleCard(getItemAt(cards, 0));
   if (spreadId === 'choice') return describeChoice(getItemAt(cards, 0), getItemAt(cards, 1));
   return [
-    describeCounsels(cards),
     compareCards(cards, COMPARED_POSITIONS[spreadId]),
     describeSharedTrigram(cards),
+    describeCounsels(cards, getItemAt(cards, keyIndex), getItemAt(positions, keyIndex).subject),
   ]
     .filter(Boolean)
     .join(' ');

@@ -21,12 +21,12 @@ export function describeChartRelation(
   cards: Hexagram[],
   keyCard: Hexagram,
 ): string {
-  const kuaCard = cards.find((card) => findKuaTrigram(card, chart));
   const supplyingCard = cards.find(
     (card) =>
       getCardElement(card) !== getCardElement(keyCard) &&
       chart.elementScores[getCardElement(card)] === 0,
   );
+  const kuaCard = cards.find((card) => card !== supplyingCard && findKuaTrigram(card, chart));
   return [
     describeCardElement(keyCard, chart),
     supplyingCard && describeMissingElement(supplyingCard),

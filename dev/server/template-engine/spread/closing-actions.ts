@@ -6,11 +6,11 @@ import { getCyclicItem } from '@fsf/metaphysics';
 const THEMED_ACTIONS: Record<Exclude<SpreadTheme, 'general'>, Record<Counsel, string[]>> = {
   love: {
     advance: [
-      'Invite the person on your mind to something definite, with a day and a place.',
+      'Suggest something definite to the person on your mind, with a day and a place.',
       'Tell someone dear one thing that you admire in them and have never said.',
     ],
     wait: [
-      'Write the message that you are itching to send, and leave it unsent until tomorrow.',
+      'When you next want to press for an answer, give it one more day.',
       'Plan one unhurried evening this week on which nothing has to be settled.',
     ],
     mend: [

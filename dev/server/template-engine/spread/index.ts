@@ -3,16 +3,18 @@ import { findProfessionalFields } from '@fsf/lore/care/professional-advice';
 import { quoteCardName } from '@fsf/lore/hexagram-chart';
 import { getHexagramText } from '@fsf/lore/hexagram-texts';
 import { getHexagram, type Hexagram } from '@fsf/lore/hexagrams';
+import { formatList } from '@fsf/lore/names';
 import type { SpreadPosition, SpreadTheme } from '@fsf/lore/spread-positions';
 import { getSpread, getSpreadSections, type Spread, type SpreadId } from '@fsf/lore/spreads';
 import { getItemAt, type DerivedChart } from '@fsf/metaphysics';
 import type { EngineInputs } from '@fsf/server/services';
-import { COUNSEL_ORDER, COUNSEL_VERBS } from './card-groups';
+import { getQuestionTheme } from '../question-theme';
+import { COUNSEL_ORDER } from './card-groups';
 import { describeCardPattern, isActionAdvised } from './card-pattern';
 import { describeChartRelation } from './chart-relation';
 import { getClosingAction } from './closing-actions';
 import { LONG_SPREAD_OPENINGS } from './long-spread-openings';
-import { getQuestionTheme } from './question-theme';
+
 import { SHORT_SPREAD_OPENINGS } from './short-spread-openings';
 
 const OPENINGS = { ...SHORT_SPREAD_OPENINGS, ...LONG_SPREAD_OPENINGS };
@@ -35,15 +37,22 @@ function getKeyIndex(spreadId: SpreadId, cards: Hexagram[]): number {
 function answerQuestion(
   question: string,
   spread: Spread,
-  keyIndex: number,
+  keyPosition: SpreadPosition,
   keyCard: Hexagram,
 ): string | undefined {
   const [field] = findProfessionalFields(question);
   if (field) return field.notice;
-  // The comparison of a decision's two cards is already its answer.
-  if (spread.id === 'choice') return undefined;
-  const { subject } = getItemAt(spread.positions, keyIndex);
-  return `That is the background. The nearest thing to an answer is ${quoteCardName(keyCard)}, which shows ${subject}. It would have you ${COUNSEL_VERBS[keyCard.counsel]}.`;
+  if (readsQuestionInPositions(spread)) return undefined;
+  const opening = `As for your question, ${quoteCardName(keyCard)} makes it a matter of ${formatList(keyCard.keywords)}.`;
+  const unreadTheme = [getQuestionTheme(question), 'general' as const].find(
+    (theme) => theme !== keyPosition.theme,
+  );
+  return unreadTheme ? `${opening} ${getHexagramText(keyCard.number)[unreadTheme]}` : opening;
+}
+
+/** A spread of one or two cards has no theme of its own, so each card adds the question's. */
+function readsQuestionInPositions({ cardCount }: Spread): boolean {
+  return cardCount <= 2;
 }
 
 function describePosition(
@@ -56,8 +65,8 @@ function describePosition(
   if (!opening) throw new Error(`No opening for position "${position.key}"`);
   const text = getHexagramText(card.number);
   const paragraphs = [opening, `${text.image} ${text[position.theme]}`];
-  // A spread of one or two cards has no theme of its own, so it adds the question's.
-  if (spread.cardCount <= 2 && questionTheme !== 'general') paragraphs.push(text[questionTheme]);
+  if (readsQuestionInPositions(spread) && questionTheme !== 'general')
+    paragraphs.push(text[questionTheme]);
   return paragraphs.join('\n\n');
 }
 
@@ -74,8 +83,8 @@ export function composeSpread(
   const keyIndex = getKeyIndex(spreadId, cards);
   const keyCard = getItemAt(cards, keyIndex);
   const keyPosition = getItemAt(spread.positions, keyIndex);
-  const pattern = describeCardPattern(spreadId, cards);
-  const answer = question && answerQuestion(question, spread, keyIndex, keyCard);
+  const pattern = describeCardPattern(spread, cards, keyIndex);
+  const answer = question && answerQuestion(question, spread, keyPosition, keyCard);
   const questionTheme = getQuestionTheme(question);
   const texts = [
     ...spread.positions.map((position, index) =>

@@ -6,7 +6,7 @@ export const SHORT_SPREAD_OPENINGS: Record<string, Record<Counsel, string>> = {
     advance: 'The matter turns on your willingness to go forward.',
     wait: 'The matter turns on timing more than on effort.',
     mend: 'The matter turns on something that needs putting in order first.',
-    yield: 'The matter turns on what you are prepared to let go.',
+    yield: 'The matter turns on how lightly you can hold it.',
   },
   yang: {
     advance: 'If you act, you will be moving with the current.',
@@ -22,7 +22,7 @@ export const SHORT_SPREAD_OPENINGS: Record<string, Record<Counsel, string>> = {
     yield: 'If you let it be, you give up a little and keep your peace.',
   },
   affinity: {
-    advance: 'Love finds you most easily when you are out meeting life.',
+    advance: 'Love answers when you take a step towards it.',
     wait: 'What draws people to you now is that you do not rush them.',
     mend: 'The pull comes through something that is still being worked out.',
     yield: 'Love comes nearer when you stop reaching for it.',
@@ -65,7 +65,7 @@ export const SHORT_SPREAD_OPENINGS: Record<string, Record<Counsel, string>> = {
   },
   field: {
     advance: 'From outside, you look like someone on the way up.',
-    wait: 'Colleagues see you as someone who is biding their time.',
+    wait: 'To colleagues, you seem to be biding your time.',
     mend: 'Others think of you when something needs sorting out.',
     yield: 'You are less visible at work than you might suppose.',
   },
@@ -156,7 +156,7 @@ export const SHORT_SPREAD_OPENINGS: Record<string, Record<Counsel, string>> = {
   fourth: {
     advance: 'Once across, you can afford to be seen.',
     wait: 'Once across, take time to learn the ground.',
-    mend: 'Once across, you will find a job waiting.',
+    mend: 'Once across, begin with whatever needs putting straight.',
     yield: 'Once across, tread lightly at first.',
   },
   fifth: {

@@ -79,8 +79,13 @@ test('a question is answered from the card that the seeker can act on', () => {
     question: 'Is it time to ask for more?',
   });
 
-  expect(text).toContain(
-    '“Waiting”, which shows the move you are weighing. It would have you give it time.',
+  expect(text).toContain('“Waiting” makes it a matter of patience, timing and confidence.');
+});
+
+test('when most cards disagree with the card that gives the action, that card has the last word', () => {
+  // 61 and 40 advise advancing. 2, in the seeker's own position, advises waiting.
+  expect(getSectionText('pattern', { spreadId: 'love', cardNumbers: [61, 2, 40] })).toMatch(
+    /For now, though, follow “Receiving”.*: give it time\.$/,
   );
 });
 

@@ -16,7 +16,7 @@ export const READING_ENTRIES = {
   },
   spread: {
     title: 'Spread',
-    text: 'A set of oracle cards drawn for one question. Each place in the layout has its own subject, so the same card says something different as a root than as a fruit. No card comes twice, and none is read upside down.',
+    text: 'A set of oracle cards drawn for one question. Each place in the layout has its own subject, so the same card speaks of work in one place and of home in another. No card comes twice, and none is read upside down.',
   },
   birthCrystal: {
     title: 'Birth crystal',

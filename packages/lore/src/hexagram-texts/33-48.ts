@@ -122,7 +122,7 @@ export const TEXTS_33_TO_48 = {
     wealth:
       'Simplify without shame. Choose the two or three expenses that really matter to you, and let the others evaporate.',
     wellbeing:
-      'Subtraction is the gentler medicine for a crowded life. Take away one stimulant or one source of irritation before adding any regime.',
+      'A crowded life is eased more by subtraction than by addition. Take away one late night or one source of irritation before starting any regime.',
     home: 'The room wants something removed. Carry out one object at a time until what is left can breathe.',
   },
   42: {

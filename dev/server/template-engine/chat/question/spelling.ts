@@ -27,7 +27,7 @@ const MISSPELLINGS: Record<string, string> = {
   crystal: 'cristal chrystal crystle', crystals: 'cristals chrystals', amethyst: 'amethist amathyst',
   citrine: 'citrene citrin', feng: 'fung', shui: 'shway shuey shwei schui shei',
   quartz: 'quarts', finances: 'finanses', entry: 'entery', entrance: 'enterance',
-  kua: 'kwa', bagua: 'bagwa', yin: 'ying',
+  cafe: 'café', fiance: 'fiancé fiancée', kua: 'kwa', bagua: 'bagwa', yin: 'ying',
 };
 
 /** Omitting or replacing a letter of a shorter word too often gives another word. */

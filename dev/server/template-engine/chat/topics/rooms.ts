@@ -1,29 +1,31 @@
 import type { SeekerFacts } from '@fsf/contract/seeker-facts';
-import { GLOSSARY } from '@fsf/lore/glossary';
 import { formatSector } from '@fsf/lore/names';
 import { STAR_LORE } from '@fsf/lore/stars';
 import { rateStar } from '@fsf/metaphysics';
 import type { PlanRoomType } from '@fsf/metaphysics/home';
-import { formatRoomType } from '../home-locations';
+import { formatRoomType } from '../../home-locations';
+import { findNamedDirections } from '../question/named-values';
+import { matchWords } from '../question/patterns';
 import {
+  adviseOnStar,
   describeMansion,
-  describeStarPosition,
-  findNamedDirection,
+  explainTerm,
   formatDirections,
   formatMansionDirection,
+  formatYearPrefix,
   joinSentences,
-} from './sentences';
-import { matchWords, type Answer, type ChatInput, type Topic } from './topic';
+} from '../sentences';
+import type { Answer, ChatInput, Topic } from '../topic';
 
 /** The annual star of the room, if the question or the plan says where the room is. */
 function describeRoomStar({ question, facts }: ChatInput, type: PlanRoomType): string | undefined {
   const ownBed = type === 'bedroom' ? facts.home?.bed : undefined;
   const room = ownBed ?? facts.home?.rooms.find((candidate) => candidate.type === type);
-  const sector = findNamedDirection(question) ?? room?.sector;
+  const sector = findNamedDirections(question)[0] ?? room?.sector;
   if (!sector) return undefined;
   const star = facts.year.stars[sector];
   return joinSentences(
-    `In the ${formatSector(sector)}, your ${formatRoomType(type)} holds star ${star} this year, the star of ${STAR_LORE[star].theme}.`,
+    `${formatYearPrefix(facts, facts.year)} your ${formatRoomType(type)} in the ${formatSector(sector)} holds star ${star}, the star of ${STAR_LORE[star].theme}.`,
     rateStar(star) !== 'good' && STAR_LORE[star].cure,
   );
 }
@@ -38,7 +40,7 @@ function createRoomTopic(
     patterns: [matchWords(words)],
     writeAnswer(input) {
       const advice = writeAdvice(input.facts);
-      return { ...advice, text: joinSentences(describeRoomStar(input, type), advice.text) };
+      return { ...advice, text: joinSentences(advice.text, describeRoomStar(input, type)) };
     },
   };
 }
@@ -48,10 +50,13 @@ export const ROOM_TOPICS: Topic[] = [
     'bathroom',
     'bath ?rooms?|toilets?|loo|wc|shower|bath|(bath)?tub|en ?suite|lavatory|washroom|restroom',
     (facts) => ({
-      text: `A bathroom asks little: door shut, lid down, no drips. It is best placed in a direction that you can spare, and yours are ${formatDirections(facts, 'caution')}.`,
+      text: 'Wherever it is, a bathroom asks little: door shut, lid down, no drips. Every home has one in some area of life, so it is no cause for worry.',
       reason:
         'Drains are said to carry off whatever a sector holds, so tradition gives them the sectors that you would not miss.',
-      more: ['A plant that likes steam does well there. Wood drinks up the room’s surplus Water.'],
+      more: [
+        'A plant that likes steam does well there. Wood drinks up the room’s surplus Water.',
+        `If you ever have the choice, put it on a side that you can spare: ${formatDirections(facts, 'caution')} all qualify.`,
+      ],
     }),
   ),
   createRoomTopic(
@@ -65,6 +70,19 @@ export const ROOM_TOPICS: Topic[] = [
       ],
     }),
   ),
+  {
+    subject: 'a room for someone else',
+    patterns: [
+      matchWords(
+        'nursery|cot|crib|(guest|spare|babys|kids|childs|childrens|sons|daughters) (bed)?room',
+        '(bed)?room .*for (the|my|our|a) (baby|kids?|child\\w*|son|daughter|guests?)',
+      ),
+    ],
+    writeAnswer: () => ({
+      text: 'Your directions are yours alone, so for another sleeper go by the room itself: a solid wall behind the head, a view of the door, and nothing hanging overhead.',
+      reason: explainTerm('commandingPosition'),
+    }),
+  },
   createRoomTopic('bedroom', 'bedrooms?', (facts) => ({
     text: `A bedroom should be the quietest thing you own: low light, no work in sight, a solid wall behind the bed. Point the headboard ${formatMansionDirection(facts, 'tianYi')} if you can.`,
     reason: describeMansion(facts, 'tianYi'),
@@ -73,7 +91,7 @@ export const ROOM_TOPICS: Topic[] = [
   createRoomTopic('study', '(my|the|a|our) study|office|studio(?! (apartment|flat))', (facts) => ({
     text: `Arrange a study around the chair: wall behind it, door in view, and your gaze to the ${formatMansionDirection(facts, 'shengQi')}, your best direction.`,
     reason: describeMansion(facts, 'shengQi'),
-    more: [`${describeStarPosition(facts, 4)} ${STAR_LORE[4].enhancer}`],
+    more: [adviseOnStar(facts, 4)],
   })),
   createRoomTopic(
     'living_room',
@@ -81,7 +99,7 @@ export const ROOM_TOPICS: Topic[] = [
     (facts) => ({
       text: `A living room should be bright and easy to cross, with the seats facing one another. Take the one that looks ${formatMansionDirection(facts, 'yanNian')}, your direction of lasting bonds.`,
       reason: describeMansion(facts, 'yanNian'),
-      more: [`${describeStarPosition(facts, 9)} ${STAR_LORE[9].enhancer}`],
+      more: [adviseOnStar(facts, 9)],
     }),
   ),
   createRoomTopic('dining_room', 'dining|dinner|meals?|(?<!did i )eat|eating', (facts) => ({
@@ -103,14 +121,6 @@ export const ROOM_TOPICS: Topic[] = [
       reason:
         'Weight is said to hold a poor direction down, which leaves the good ones free for living in.',
       more: ['Leave one shelf empty, so that there is somewhere for the next thing to arrive.'],
-    }),
-  },
-  {
-    subject: 'a room for someone else',
-    patterns: [matchWords('nursery|cot|crib|(guest|spare|babys|kids|childs|childrens) room')],
-    writeAnswer: () => ({
-      text: 'Your directions are yours alone, so for another sleeper go by the room itself: a solid wall behind the head, a view of the door, and nothing hanging overhead.',
-      reason: GLOSSARY.commandingPosition.text,
     }),
   },
   createRoomTopic('hall', 'hall|hallway|corridor|stairs|staircase', () => ({

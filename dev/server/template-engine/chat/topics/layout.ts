@@ -1,7 +1,7 @@
-import { GLOSSARY } from '@fsf/lore/glossary';
 import { LAYOUT_CHECK_LORE } from '@fsf/lore/home/layout-checks';
-import { formatMansionDirection } from './sentences';
-import { matchWords, type Topic } from './topic';
+import { matchWords } from '../question/patterns';
+import { explainTerm, formatMansionDirection } from '../sentences';
+import type { Topic } from '../topic';
 
 const BED = 'bed|head ?board|sleep\\w*|pillows?';
 const IN_LINE =
@@ -17,9 +17,9 @@ function createFaultTopic(
     patterns: wordGroups.map((words) => matchWords(words)),
     writeAnswer: () => ({
       text: `Tradition advises against that, but it is no cause for worry. ${reason} ${remedy}`,
-      reason: `This comes from Form. ${GLOSSARY.form.text}`,
+      reason: explainTerm('form'),
       more: [
-        'Sketch your rooms in the Home planner, in Tools, and it will look for thirty faults of this kind.',
+        'Sketch your rooms in the Home planner, in Tools, and it will look for other faults of this kind.',
       ],
     }),
   };
@@ -65,16 +65,33 @@ export const LAYOUT_TOPICS: Topic[] = [
     reason: 'Qi is said to run down the stairs and straight out of the door.',
     remedy: 'Slow it with a rug, and a plant or a lamp at the foot of the stairs.',
   }),
+  createFaultTopic(['stove|cooker|hob|oven', 'sink', IN_LINE], {
+    reason: 'The sink’s Water is said to quarrel with the stove’s Fire.',
+    remedy: 'Wood makes peace between them, so lay a green mat on the floor in between.',
+  }),
+  createFaultTopic(['cemetery|graveyard|t junction|pylons?|motorway|(busy|main) road|railway'], {
+    reason: 'A home is said to rest best when nothing stark or fast-moving is in view.',
+    remedy:
+      'Screen that side with a hedge, a plant or a light curtain, and keep your door well lit.',
+  }),
+  {
+    subject: 'finding directions',
+    patterns: [matchWords('hemisphere|equator|in (australia|new zealand|south africa)')],
+    writeAnswer: ({ facts }) => ({
+      text: `Schools differ, and I reverse nothing south of the equator. Use your compass as it reads: your best direction is ${formatMansionDirection(facts, 'shengQi')} wherever you live.`,
+    }),
+  },
   {
     subject: 'finding directions',
     patterns: [
       matchWords(
-        'how (do|can|would) (i|you|we) (find|tell|know|measure|work out|check) .*(north|direction|which way|fac\\w+|sector)|use (a|the|my) compass',
+        'how (do|can|would) (i|you|we) (find|tell|know|measure|work out|check) .*(north|direction|which way|fac\\w+|sector)',
+        'use (a|the|my) compass',
       ),
     ],
     writeAnswer: () => ({
       text: 'Hold your phone flat, away from metal, and open its compass. For a part of your home, stand in the middle and look towards it. For a door, stand inside and look out. For a bed, read the way that the top of your head points.',
-      reason: GLOSSARY.sector.text,
+      reason: explainTerm('sector'),
     }),
   },
   {
@@ -82,17 +99,19 @@ export const LAYOUT_TOPICS: Topic[] = [
     patterns: [matchWords('poison arrows?|shar? (qi|chi)|sharp (corners?|edges?)')],
     writeAnswer: () => ({
       text: 'Sha qi, or a “poison arrow”, is qi that comes at you too fast: along a straight road or corridor, or off a sharp corner. Move your seat out of its line, or put a plant in the way.',
-      reason: `This comes from Form. ${GLOSSARY.form.text}`,
+      reason: explainTerm('form'),
     }),
   },
   {
     subject: 'house numbers',
     patterns: [
-      matchWords('(house|flat|door|apartment|floor) number|(4th|fourth|13th) floor|live at number'),
+      matchWords(
+        '(house|flat|door|apartment|floor) number|(\\d+\\w\\w|fourth) floor|live at number',
+      ),
     ],
     writeAnswer: () => ({
-      text: 'A house number counts for nothing in classical feng shui. Four is disliked and eight is prized only for what they sound like in Chinese. The way that the home faces matters far more.',
-      reason: GLOSSARY.facing.text,
+      text: 'The number of a house or a floor counts for nothing in classical feng shui. Four is disliked and eight is prized only for what they sound like in Chinese. The way that the home faces matters far more.',
+      reason: explainTerm('facing'),
     }),
   },
 ];
@@ -101,7 +120,9 @@ export const FIRST_STEPS_TOPIC: Topic = {
   subject: 'where to start',
   patterns: [
     matchWords(
-      '(where|how) (do|should|would|to) (i |we )?(even )?(start|begin)|beginner|new to (this|feng ?shui)|first steps?|just moved|do first|(studio|tiny|small|new) (apartment|flat|home|house)|bedsit',
+      '(where|how) (do|should|would|to) (i |we )?(even )?(start|begin)|beginner',
+      'new (here|to this|to feng ?shui)|first steps?|just moved|do first',
+      '(studio|tiny|small|new) (apartment|flat|home|house)|bedsit',
     ),
   ],
   writeAnswer: ({ facts }) => ({

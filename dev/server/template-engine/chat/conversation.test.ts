@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest';
+import { askQuestions } from '../../test/ask-questions';
+
+test('"Why?" gives the rule behind the last answer', () => {
+  const [, reason] = askQuestions(['Where should my desk go?', 'But why is that?']);
+
+  expect(reason).toContain('For Kua 1, south-east is Sheng Qi');
+});
+
+test('"What else?" gives new advice each time, then admits to having no more', () => {
+  const replies = askQuestions([
+    'Which way should my bed point?',
+    ...Array<string>(4).fill('What else?'),
+  ]);
+
+  expect(new Set(replies).size).toBe(5);
+  expect(replies.at(-1)).toContain('That is all I have');
+});
+
+test('a follow-up that names a month keeps the activity', () => {
+  const [, reply] = askQuestions(['When should we move?', 'What about June?']);
+
+  expect(reply).toMatch(/best day for moving in is \w+ \d+ June\./);
+});
+
+test('a follow-up that names a weekday keeps the activity and the month', () => {
+  const [, reply] = askQuestions(['When can we marry in June?', 'A Saturday, please']);
+
+  expect(reply).toMatch(/best Saturday for weddings is Saturday \d+ June\./);
+});
+
+test('a follow-up that names a direction keeps the piece of furniture', () => {
+  const [, reply] = askQuestions(['Which way should my bed point?', 'What about north?']);
+
+  expect(reply).toContain('North is the gentlest of your good directions. You can happily sleep');
+});
+
+test('another person is not given the seeker’s directions, but their own once their year is known', () => {
+  const replies = askQuestions(['Which way should my son’s desk face?', 'He was born in 2012']);
+
+  expect(replies).toEqual([
+    expect.stringContaining('I hold only your chart'),
+    expect.stringMatching(/Kua 6, of the West group.*looking west\./),
+  ]);
+});
+
+test('a pronoun refers to the subject of the question before it', () => {
+  const [, reply] = askQuestions(['Where do I put my selenite?', 'Can I get it wet?']);
+
+  expect(reply).toContain('never soak it');
+});
+
+test('an objection gets further advice instead of the same answer', () => {
+  const [, reply] = askQuestions(['Which way should my bed point?', 'I can’t move it']);
+
+  expect(reply).toContain('any of your good directions will do');
+});
+
+test('small talk does not interrupt a follow-up', () => {
+  const replies = askQuestions(['When should we move?', 'Thanks!', 'What about June?']);
+
+  expect(replies.at(-1)).toMatch(/best day for moving in is \w+ \d+ June\./);
+});

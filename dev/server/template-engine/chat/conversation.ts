@@ -1,0 +1,57 @@
+import type { ChatTurn } from '@fsf/contract/chat';
+import { getFollowUpKind } from '@fsf/server/chat/follow-up';
+import { completeFragment } from './question/fragments';
+import { parseQuestion } from './question/parse-question';
+import { matchWords } from './question/patterns';
+import { splitQuestion } from './question/split-question';
+import { findTopic } from './topics';
+
+/** How many earlier questions a fragment can refer to. */
+const LOOKBACK_COUNT = 2;
+const REFERENCE_PATTERN = matchWords('it|that|there|them|those|one|^when$|^where$');
+const INTERPRETATION_PATTERN = matchWords('(it|that) (say|mean) (about|for)');
+
+interface ResolvedQuestion {
+  question: string;
+  /** The index of the turn in which it was asked. */
+  turnIndex: number;
+  /** It only refers to the question before it, as "how do I fix it" does. */
+  isContinuation: boolean;
+}
+
+/** A pronoun counts only in a question without a topic, except in "what does it say about love". */
+function isBackReference(question: string): boolean {
+  if (INTERPRETATION_PATTERN.test(question)) return true;
+  return REFERENCE_PATTERN.test(question) && !findTopic(question);
+}
+
+/** `earlierQuestions` are newest first. */
+function resolveQuestion(question: string, earlierQuestions: string[]) {
+  const completedQuestion = earlierQuestions
+    .map((earlierQuestion) => completeFragment(question, earlierQuestion))
+    .find(Boolean);
+  if (completedQuestion) return { question: completedQuestion, isContinuation: false };
+
+  const [lastQuestion] = earlierQuestions;
+  return lastQuestion && isBackReference(question)
+    ? { question: `${lastQuestion} ${question}`, isContinuation: true }
+    : { question, isContinuation: false };
+}
+
+/** The seeker's questions, without "Why?" and "What else?", each reworded to stand alone. */
+export function resolveQuestions(turns: ChatTurn[]): ResolvedQuestion[] {
+  const resolvedQuestions: ResolvedQuestion[] = [];
+  for (const [turnIndex, { role, text }] of turns.entries()) {
+    if (role !== 'user' || getFollowUpKind(text)) continue;
+    const earlierQuestions = resolvedQuestions
+      .slice(-LOOKBACK_COUNT)
+      .reverse()
+      .flatMap(({ question }) => [...splitQuestion(question), question])
+      .filter((question) => findTopic(question)?.subject);
+    resolvedQuestions.push({
+      ...resolveQuestion(parseQuestion(text), earlierQuestions),
+      turnIndex,
+    });
+  }
+  return resolvedQuestions;
+}

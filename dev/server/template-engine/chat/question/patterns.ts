@@ -1,0 +1,71 @@
+export function normalizeText(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+/** Matches any of `alternatives` as whole words. Each is a regular expression source. */
+export function matchWords(...alternatives: string[]): RegExp {
+  return new RegExp(`\\b(?:${alternatives.join('|')})\\b`);
+}
+
+/** Matches `name` in the singular or the plural, with or without its spaces. */
+export function matchName(name: string): RegExp {
+  return matchWords(`${normalizeText(name).replace(/s$/, '').replaceAll(' ', ' ?')}s?`);
+}
+
+export function matchAny(...patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map(({ source }) => source).join('|'));
+}
+
+export const MEN = 'husband|boyfriend|son|dad|father|brother|man|male';
+export const WOMEN = 'wife|girlfriend|daughter|mum|mom|mother|sister|woman|female';
+export const PEOPLE = `${MEN}|${WOMEN}|partner|spouse|fianc\\w+|child|kid|baby|teenager|friend|(flat|room|house)mate`;
+
+/** "May" is left out, since it is more often a verb. */
+const MONTHS =
+  'jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?';
+const DAY_NUMBER = '\\d\\d?(st|nd|rd|th)?';
+
+export const DAY_PATTERN = matchWords(
+  '(todays?|tonight|tomorrows?|yesterday)',
+  '((this|next) )?(mon|tues|wednes|thurs|fri|satur|sun)days?',
+  `${DAY_NUMBER} (of )?(${MONTHS}|may)|(${MONTHS}|may) ${DAY_NUMBER}`,
+  '\\d\\d?(st|nd|rd|th)(?! (floor|hexagram|card|birthday))',
+);
+
+export const MONTH_PATTERN = matchWords(MONTHS, 'in may|may$|(this|next|the|my) months?');
+
+export const YEAR_PATTERN = matchWords('(this|next|new|coming|the|my|what) years?|20[2-9]\\d');
+
+export const PERIOD_PATTERN = matchAny(
+  DAY_PATTERN,
+  matchWords('((this|next) )?week(end)?s?'),
+  MONTH_PATTERN,
+  YEAR_PATTERN,
+);
+
+/** The question names a period, or asks for one. */
+export const TIMING_PATTERN = matchAny(
+  PERIOD_PATTERN,
+  matchWords(
+    '^(and |so )?whens?|when$|whens (a |the )?(good|best)',
+    'when (should|shouldnt|can|could|is|would|do|to|shall|will|best|are)',
+    'auspicious|schedule|book|dates?|days?|months?|time|timing|soon',
+  ),
+);
+
+export const AVOIDANCE_PATTERN = matchWords(
+  'avoid\\w*|bad|worst|unlucky|unluckiest|inauspicious|unfavou?rable|negative|clash\\w*',
+  'careful|wary|beware|watch out|stay away|(steer|stay|keep) clear|worry',
+  'shouldnt|not|never|trouble\\w*|danger\\w*|problem\\w*',
+);
+
+export const DIRECTION_PATTERN = matchWords('(north|south)( ?(east|west))?|east|west');
+
+export const AREA_PATTERN = matchWords('sectors?|corners?|areas?|parts?|sides?|spots?|zones?');
+
+/** A year from 2020 on is a birth year only after the word "born". */
+export const BIRTH_YEAR_PATTERN = matchWords('19\\d\\d|20[01]\\d|(?<=\\bborn .*)20\\d\\d');
