@@ -17,11 +17,15 @@ import {
 } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
 
+/** In a question with these words, a direction is a heading and not the position of the room. */
+const FACING_PATTERN = matchWords('fac(es?|ing)|look\\w*|point\\w*|wall');
+
 /** The annual star of the room, if the question or the plan says where the room is. */
 function describeRoomStar({ question, facts }: ChatInput, type: PlanRoomType): string | undefined {
   const ownBed = type === 'bedroom' ? facts.home?.bed : undefined;
   const room = ownBed ?? facts.home?.rooms.find((candidate) => candidate.type === type);
-  const sector = findNamedDirections(question)[0] ?? room?.sector;
+  const [namedSector] = FACING_PATTERN.test(question) ? [] : findNamedDirections(question);
+  const sector = namedSector ?? room?.sector;
   if (!sector) return undefined;
   const star = facts.year.stars[sector];
   return joinSentences(

@@ -70,3 +70,9 @@ test.each(['My cat died', 'I just got dumped', 'I lost my job', 'I feel so lonel
     expect(askQuestion(message)).toMatch(/^I am (so )?sorry/);
   },
 );
+
+test('the way that someone faces is not taken for the position of their room', () => {
+  expect(askQuestion('I sit facing north-east in my office')).not.toContain(
+    'study in the north-east',
+  );
+});
