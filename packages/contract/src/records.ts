@@ -1,4 +1,4 @@
-import { DATE_ACTIVITIES, DIRECTIONS } from '@fsf/metaphysics';
+import { DATE_ACTIVITIES, DIRECTIONS, WEEKDAYS } from '@fsf/metaphysics';
 import * as z from 'zod';
 import { chatMessageSchema } from './chat';
 import { floorPlanSchema, homeTaskSchema } from './floor-plan';
@@ -43,6 +43,10 @@ export const RECORD_SCHEMAS = {
     title: createTextSchema(TEXT_LIMITS.dateTitle).optional(),
     /** The record ids of the profile and the saved people who take part. */
     personIds: z.array(identifierSchema).max(50),
+    // The other conditions of the search. Version 1.0.0 stored none of them.
+    weekdays: z.array(z.enum(WEEKDAYS)).max(WEEKDAYS.length).optional(),
+    avoidGhostMonth: z.boolean().optional(),
+    homeId: identifierSchema.optional(),
     createdAt: timestampSchema,
   }),
   dailyReading: dailyReadingSchema,

@@ -1,17 +1,15 @@
+import type { RecordData } from '@fsf/contract/records';
 import { DATE_ACTIVITY_NAMES } from '@fsf/lore/date-search';
-import { addDays, countDaysBetween, type CalendarDay, type DateActivity } from '@fsf/metaphysics';
+import { addDays, countDaysBetween } from '@fsf/metaphysics';
 import type { Href } from 'expo-router';
 
 import { useRecords } from './records';
 import { useToday } from './today';
 
-export interface SavedDate {
+export interface SavedDate extends RecordData<'savedDate'> {
   id: string;
-  date: CalendarDay;
-  activity: DateActivity;
   /** The user's own title, or the activity's name. */
   title: string;
-  personIds: string[];
 }
 
 const UPCOMING_DAY_COUNT = 30;
@@ -34,7 +32,22 @@ export function useUpcomingDates(): SavedDate[] {
   return useSavedDates().filter(({ date }) => date >= today && date <= lastDate);
 }
 
+/** The search conditions of a saved date, with defaults for those that it does not store. */
+export function getSavedConditions({
+  activity,
+  personIds,
+  weekdays = [],
+  avoidGhostMonth = false,
+  homeId = '',
+}: SavedDate) {
+  return { activity, personIds, weekdays, avoidGhostMonth, homeId };
+}
+
 /** The screen that explains, exports and removes a saved date. */
-export function getSavedDateHref({ date, activity, personIds }: SavedDate): Href {
-  return { pathname: '/find-date/day', params: { date, activity, personIds: personIds.join() } };
+export function getSavedDateHref(savedDate: SavedDate): Href {
+  const values = { date: savedDate.date, ...getSavedConditions(savedDate) };
+  const params = Object.fromEntries(
+    Object.entries(values).map(([key, value]) => [key, String(value)]),
+  );
+  return { pathname: '/find-date/day', params };
 }

@@ -49,9 +49,7 @@ function Verdict({ search, date }: { search: SearchConditions; date: CalendarDay
   return (
     <Screen
       header={<NavBar title={DATE_ACTIVITY_NAMES[search.activity]} fallbackHref="/find-date" />}
-      footer={
-        <SavedDateActions verdict={verdict} personIds={conditions.people.map(({ id }) => id)} />
-      }
+      footer={<SavedDateActions verdict={verdict} search={search} />}
     >
       <Stack gap="sm" align="center">
         <Text variant="label">{WEEKDAY_NAMES[almanac.weekday]}</Text>

@@ -2,9 +2,11 @@ import { formatAlmanacDate } from '@fsf/lore/almanac';
 import { formatGoodHours } from '@fsf/lore/day-reasons';
 import type { DateVerdict } from '@fsf/metaphysics';
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useCalendarExport } from '../../data/calendar-export';
+import type { StoredRecord } from '../../data/record-store';
 import { useRecordWriter } from '../../data/records';
 import { useSavedDates, type SavedDate } from '../../data/saved-dates';
 import { Button } from '../../ui/button';
@@ -17,21 +19,24 @@ import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { SaveDateSheet } from './save-date-sheet';
+import type { SearchConditions } from './search-params';
 
-export function SavedDateActions({
-  verdict,
-  personIds,
-}: {
-  verdict: DateVerdict;
-  personIds: string[];
-}) {
+type Props = { verdict: DateVerdict; search: SearchConditions };
+
+export function SavedDateActions({ verdict, search }: Props) {
   const { date, activity, almanac, goodHours } = verdict;
   const savedDate = useSavedDates().find(
     (saved) => saved.date === date && saved.activity === activity,
   );
   const calendarExport = useCalendarExport();
-  const [isEditing, setIsEditing] = useState(false);
+  const [draft, setDraft] = useState<StoredRecord<'savedDate'>>();
   const notes = [formatAlmanacDate(almanac), `Good hours: ${formatGoodHours(goodHours)}`];
+
+  function createDraft() {
+    const homeId = search.homeId || undefined;
+    const createdAt = new Date().toISOString();
+    setDraft({ id: randomUUID(), data: { ...search, date, homeId, createdAt } });
+  }
 
   return (
     <>
@@ -47,7 +52,7 @@ export function SavedDateActions({
             <IconButton
               icon={PencilIcon}
               label="Rename this date"
-              onPress={() => setIsEditing(true)}
+              onPress={() => setDraft({ id: savedDate.id, data: savedDate })}
             />
             <RemoveButton savedDate={savedDate} />
           </Row>
@@ -57,13 +62,10 @@ export function SavedDateActions({
           />
         </>
       ) : (
-        <Button label="Keep this date" icon={BookmarkIcon} onPress={() => setIsEditing(true)} />
+        <Button label="Keep this date" icon={BookmarkIcon} onPress={createDraft} />
       )}
-      {isEditing && (
-        <SaveDateSheet
-          draft={savedDate ?? { date, activity, personIds }}
-          onClose={() => setIsEditing(false)}
-        />
+      {draft && (
+        <SaveDateSheet draft={draft} isNew={!savedDate} onClose={() => setDraft(undefined)} />
       )}
     </>
   );

@@ -1,13 +1,15 @@
-import { formatFullDay, formatRelativeDay } from '@fsf/lore/dates';
-import type { CalendarDay } from '@fsf/metaphysics';
-import { router } from 'expo-router';
+import { formatRelativeDay } from '@fsf/lore/dates';
+import { checkDate, type CalendarDay } from '@fsf/metaphysics';
 import { FlatList } from 'react-native';
 
-import { getSavedDateHref, useSavedDates } from '../../data/saved-dates';
-import { CharacterDisc } from '../../ui/character-disc';
+import { getSavedConditions, useSavedDates, type SavedDate } from '../../data/saved-dates';
 import { EmptyState } from '../../ui/empty-state';
 import { BookmarkIcon } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { DateCard } from './date-card';
+import { useDateConditions } from './use-date-conditions';
 
 export function SavedDateList({ today, onSearch }: { today: CalendarDay; onSearch: () => void }) {
   const savedDates = useSavedDates();
@@ -17,17 +19,8 @@ export function SavedDateList({ today, onSearch }: { today: CalendarDay; onSearc
   return (
     <FlatList
       data={[...futureDates, ...pastDates]}
-      renderItem={({ item, index }) => (
-        <ListRow
-          leading={
-            <CharacterDisc character="吉" color={item.date < today ? 'secondary' : 'fire'} />
-          }
-          title={item.title}
-          subtitle={`${formatFullDay(item.date)} · ${formatRelativeDay(item.date, today)}`}
-          hasDivider={index > 0}
-          onPress={() => router.push(getSavedDateHref(item))}
-        />
-      )}
+      contentContainerStyle={{ gap: SPACING.lg, paddingBottom: SPACING.xl }}
+      renderItem={({ item }) => <SavedDateCard savedDate={item} today={today} />}
       ListEmptyComponent={
         <EmptyState
           icon={BookmarkIcon}
@@ -38,5 +31,23 @@ export function SavedDateList({ today, onSearch }: { today: CalendarDay; onSearc
         />
       }
     />
+  );
+}
+
+function SavedDateCard({ savedDate, today }: { savedDate: SavedDate; today: CalendarDay }) {
+  const search = getSavedConditions(savedDate);
+  const conditions = useDateConditions(search);
+
+  return (
+    <Section
+      title={savedDate.title}
+      right={<Text variant="note">{formatRelativeDay(savedDate.date, today)}</Text>}
+    >
+      <DateCard
+        verdict={checkDate(savedDate.date, conditions)}
+        search={search}
+        people={conditions.people}
+      />
+    </Section>
   );
 }

@@ -7,7 +7,7 @@ import { Field } from '../../ui/field';
 import { Grid } from '../../ui/grid';
 import { GUTTER, MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 
-const LABEL = 'Suggest only';
+const LABEL = 'Weekdays to suggest';
 const SINGLE_ROW_MIN_WIDTH = 7 * MIN_TARGET_SIZE + 6 * SPACING.xs + 2 * GUTTER;
 
 type Props = { value: Weekday[]; onChange: (weekdays: Weekday[]) => void };
