@@ -54,14 +54,18 @@ async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await getButton(page, name).tap();
 }
 
-/** Opens a saved home in the planner. Without `plan`, it is a home as the Bagua tool saves it. */
-async function openHome(page: Page, seeker: Seeker, plan?: FloorPlan) {
+/** Returns the home's id. Without `plan`, it is a home as the Bagua tool saves it. */
+async function saveHome(seeker: Seeker, plan?: FloorPlan) {
   const homeId = randomUUID();
   await seeker.saveRecords([
     { kind: 'home', id: homeId, data: { name: 'Canal flat', doorDirection: plan ? 'N' : 'SE' } },
     ...(plan ? [{ kind: 'floorPlan', id: `plan:${homeId}`, data: { ...plan, homeId } }] : []),
   ]);
-  await openApp(page, seeker, `/planner/${homeId}`);
+  return homeId;
+}
+
+async function openHome(page: Page, seeker: Seeker, plan?: FloorPlan) {
+  await openApp(page, seeker, `/planner/${await saveHome(seeker, plan)}`);
 }
 
 test('a Kua 1 and Kua 8 couple place their bed and desks in at most 20 taps, offline', async ({
@@ -192,6 +196,29 @@ test('a home from the Bagua tool grows a plan, after a bad bearing is corrected'
   await tapButtons(page, 'Back');
 
   await expect(getButton(page, /^Canal flat/)).toContainText('4 rooms · door faces south');
+});
+
+test('Back returns to Bagua from a plan that was started there', async ({ page, createSeeker }) => {
+  const seeker = await createSeeker();
+  await openApp(page, seeker, `/bagua/${await saveHome(seeker)}`);
+  await tapButtons(page, /^Open in the Home planner/, 'Studio', 'Continue', 'See where things go');
+  await expect(getButton(page, 'Keep this')).toBeVisible();
+
+  await tapButtons(page, 'Back');
+
+  await expect(page.getByRole('group', { name: 'Bagua map' })).toBeVisible();
+});
+
+test('the setup of a home that already has a plan redirects to that plan', async ({
+  page,
+  createSeeker,
+}) => {
+  const seeker = await createSeeker();
+  const homeId = await saveHome(seeker, buildPlan(600));
+
+  await openApp(page, seeker, `/planner/new/studio?homeId=${homeId}`);
+
+  await expect(getButton(page, 'Keep this')).toBeVisible();
 });
 
 test('a corrected facing changes the advice, and the home can then be deleted', async ({

@@ -1,3 +1,4 @@
+import { getFloorPlanId } from '@fsf/contract/floor-plan';
 import { getDirectionBearing } from '@fsf/metaphysics';
 import {
   PLAN_TEMPLATES,
@@ -10,7 +11,7 @@ import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useSaveHomePlan } from '../../../data/homes';
-import { useRecords } from '../../../data/records';
+import { useRecord, useRecords } from '../../../data/records';
 import { showToast } from '../../../ui/toast';
 import { FacingForm } from './facing-form';
 import type { FacingFormOutput } from './facing-form-schema';
@@ -24,15 +25,26 @@ export function NewPlanScreen() {
   const savedHome = homes.find(({ id }) => id === params.homeId);
   const [homeId] = useState(() => savedHome?.id ?? randomUUID());
   const { mutate: saveHomePlan, isPending, isSuccess } = useSaveHomePlan();
+  // Read once, because this screen creates the plan.
+  const [hadPlan] = useState(useRecord('floorPlan', getFloorPlanId(homeId)) !== null);
 
   // Navigation waits for the render that removes the form's guard against leaving.
   useEffect(() => {
     if (!isSuccess) return;
-    router.dismissTo('/planner');
-    router.push({ pathname: '/planner/[homeId]/household', params: { homeId, step: 3 } });
-  }, [isSuccess, homeId, router]);
+    const householdHref = `/planner/${homeId}/household?step=3` as const;
+    // Both branches take steps 1 and 2 off the stack. A saved home may have been opened from Bagua.
+    if (params.homeId) {
+      router.dismissTo('/planner/new');
+      router.replace(householdHref);
+    } else {
+      router.dismissTo('/planner');
+      router.push(householdHref);
+    }
+  }, [isSuccess, homeId, params.homeId, router]);
 
   if (!template) return <Redirect href="/planner" />;
+  // A browser's history can return here, where submitting would overwrite the plan.
+  if (hadPlan) return <Redirect href={`/planner/${homeId}`} />;
   const layout = createTemplateLayout(template);
 
   function createHome({ name, ...settings }: FacingFormOutput) {
