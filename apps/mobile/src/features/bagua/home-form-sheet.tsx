@@ -1,11 +1,13 @@
+import { getFloorPlanId } from '@fsf/contract/floor-plan';
 import { RECORD_SCHEMAS, type RecordData } from '@fsf/contract/records';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
-import { useRecordWriter } from '../../data/records';
+import { useRecord, useRecordWriter } from '../../data/records';
 import { FormField } from '../../ui/form-field';
 import { FormSheet } from '../../ui/form-sheet';
+import { Notice } from '../../ui/notice';
 import { TextField } from '../../ui/text-field';
 import { DoorDirectionField } from './door-direction-field';
 
@@ -21,6 +23,8 @@ type Props = {
 
 export function HomeFormSheet({ homeId, home, isNew, onSaved, onClose }: Props) {
   const { saveRecord } = useRecordWriter();
+  // Each save of a floor plan overwrites its home's door direction.
+  const hasPlan = useRecord('floorPlan', getFloorPlanId(homeId)) !== null;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(RECORD_SCHEMAS.home),
     defaultValues: { ...home, notes: home.notes ?? '' },
@@ -52,7 +56,10 @@ export function HomeFormSheet({ homeId, home, isNew, onSaved, onClose }: Props) 
           />
         )}
       </FormField>
-      {!isNew && (
+      {hasPlan && (
+        <Notice text="The door’s direction comes from this home’s floor plan. To change it, correct the facing in the Home planner." />
+      )}
+      {!isNew && !hasPlan && (
         <FormField control={control} name="doorDirection">
           {(field) => <DoorDirectionField {...field} />}
         </FormField>

@@ -64,7 +64,7 @@ export function LifeAreaCell({ sector, star, hasDoor, isSelected, onPress }: Pro
       onPress={onPress}
     >
       <SectorHeading sector={sector} badge={hasDoor ? 'Door' : undefined} />
-      <Stack align="center" gap="sm" style={{ paddingVertical: SPACING.xs }}>
+      <Stack align="center" gap="sm" style={{ flexGrow: 1, paddingVertical: SPACING.xs }}>
         <Icon
           icon={LIFE_AREA_ICONS[lifeArea]}
           color={SECTOR_ELEMENTS[sector]}
