@@ -1,30 +1,23 @@
 import type { Reading } from '@fsf/contract/readings';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useClient } from './client-context';
 import { mergeHistoryLists, type HistoryEntry } from './history-entries';
-import { createPagedQuery } from './record-queries';
+import { usePagedRecords } from './records';
 import { deleteDraftOfReading } from './spread-draft';
 
 export type HistoryFilter = 'all' | 'daily' | Reading['kind'];
 
 /** Saved readings and daily readings as one list, newest first, loaded a page at a time. */
 export function useHistory(filter: HistoryFilter) {
-  const { records } = useClient();
   const includesReadings = filter !== 'daily';
   const includesDaily = filter === 'all' || filter === 'daily';
-  const readings = useInfiniteQuery({
-    ...createPagedQuery(records, 'reading', includesDaily ? undefined : filter),
-    throwOnError: true,
-  });
-  const dailyReadings = useInfiniteQuery({
-    ...createPagedQuery(records, 'dailyReading', undefined),
-    throwOnError: true,
-  });
-  const isLoading = readings.isPending || dailyReadings.isPending;
-  const readingPages = includesReadings && !isLoading ? readings.data?.pages : undefined;
-  const dailyPages = includesDaily && !isLoading ? dailyReadings.data?.pages : undefined;
+  const readings = usePagedRecords('reading', includesDaily ? undefined : filter);
+  const dailyReadings = usePagedRecords('dailyReading');
+  const isLoading = readings.isLoading || dailyReadings.isLoading;
+  const readingPages = includesReadings && !isLoading ? readings.pages : undefined;
+  const dailyPages = includesDaily && !isLoading ? dailyReadings.pages : undefined;
   const { entries, kindToLoad } = useMemo(
     () => mergeHistoryLists(readingPages, dailyPages),
     [readingPages, dailyPages],
@@ -34,10 +27,8 @@ export function useHistory(filter: HistoryFilter) {
     entries,
     isLoading,
     loadNextPage: () => {
-      if (!kindToLoad) return;
-      void (kindToLoad === 'reading' ? readings : dailyReadings).fetchNextPage({
-        cancelRefetch: false,
-      });
+      if (kindToLoad === 'reading') readings.loadNextPage();
+      if (kindToLoad === 'dailyReading') dailyReadings.loadNextPage();
     },
   };
 }

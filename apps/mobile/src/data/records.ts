@@ -7,6 +7,7 @@ import {
   createListQuery,
   createPagedQuery,
   createRecordQuery,
+  findLoadedPages,
   findLoadedRecord,
 } from './record-queries';
 import type { StoredRecord } from './record-store';
@@ -31,12 +32,15 @@ export function useRecord<Kind extends RecordKind>(
 
 /** Records of `kind`, newest first, a page at a time. `subkind` filters on `data.kind`. */
 export function usePagedRecords<Kind extends RecordKind>(kind: Kind, subkind?: string) {
+  const { records, queryClient } = useClient();
   const query = useInfiniteQuery({
-    ...createPagedQuery(useClient().records, kind, subkind),
+    ...createPagedQuery(records, kind, subkind),
+    initialData: () => (subkind ? undefined : findLoadedPages(queryClient, records, kind)),
     throwOnError: true,
   });
   const pages = query.data?.pages;
   return {
+    pages,
     records: useMemo(() => pages?.flatMap((page) => page.records) ?? [], [pages]),
     isLoading: query.isPending,
     hasNextPage: query.hasNextPage,
