@@ -1,5 +1,4 @@
 import type { Birthplace } from '@fsf/contract/profile';
-import { getItemAt } from '@fsf/metaphysics';
 import { useState } from 'react';
 
 import { loadCitySearch, type CitySearch } from './cities/city-search';
@@ -20,11 +19,21 @@ async function loadCityList(): Promise<CityList> {
   }
 }
 
+function findCityOptions(cityList: CityList, query: string) {
+  if (cityList.status !== 'ready') return [];
+  return cityList.searchCities(query).map(({ name, region, zone, longitude }, index) => ({
+    value: index,
+    label: name,
+    detail: region,
+    birthplace: { name: `${name}, ${region}`, zone, longitude },
+  }));
+}
+
 function getEmptyText({ status }: CityList, query: string): string {
   if (status === 'loading') return 'Loading the list of places…';
   if (status === 'failed') return 'The list of places couldn’t load. Connect, then open it again.';
   return query.trim()
-    ? 'No place matches. Try its English or local spelling, or the nearest large town.'
+    ? 'No place matches. Type its name in Latin letters, or try the nearest large town.'
     : 'Type the town or city of birth. The nearest large town is close enough.\n\nPlaces from GeoNames (CC BY 4.0). Time zones © OpenStreetMap contributors (ODbL).';
 }
 
@@ -35,24 +44,11 @@ type Props = FieldProps & {
 
 export function BirthplaceField({ label, hint, error, value, onChange }: Props) {
   const [isOpen, setIsOpen] = useState(false);
-  const [query, setQuery] = useState('');
   const [cityList, setCityList] = useState<CityList>({ status: 'loading' });
-  const cities = cityList.status === 'ready' ? cityList.searchCities(query) : [];
 
   function openSheet() {
     setIsOpen(true);
     void loadCityList().then(setCityList);
-  }
-
-  function closeSheet() {
-    setIsOpen(false);
-    setQuery('');
-  }
-
-  function selectCity(index: number) {
-    const { name, region, zone, longitude } = getItemAt(cities, index);
-    onChange({ name: `${name}, ${region}`, zone, longitude });
-    closeSheet();
   }
 
   return (
@@ -70,20 +66,15 @@ export function BirthplaceField({ label, hint, error, value, onChange }: Props) 
           <IconButton icon={XIcon} label="Remove the place" onPress={() => onChange(undefined)} />
         )}
       </Row>
-      <SearchSheet
-        title={label}
-        isOpen={isOpen}
-        onClose={closeSheet}
-        query={query}
-        onQueryChange={setQuery}
-        options={cities.map((city, index) => ({
-          value: index,
-          label: city.name,
-          detail: city.region,
-        }))}
-        onSelect={selectCity}
-        emptyText={getEmptyText(cityList, query)}
-      />
+      {isOpen && (
+        <SearchSheet
+          title={label}
+          findOptions={(query) => findCityOptions(cityList, query)}
+          getEmptyText={(query) => getEmptyText(cityList, query)}
+          onSelect={({ birthplace }) => onChange(birthplace)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </Field>
   );
 }

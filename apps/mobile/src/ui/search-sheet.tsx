@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { Icon } from './icon';
@@ -8,43 +9,46 @@ import { SearchInput } from './search-input';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
-type Props<Value extends OptionValue> = {
+type Props<Result extends Option<OptionValue>> = {
   title: string;
-  isOpen: boolean;
+  findOptions: (query: string) => Result[];
+  getEmptyText: (query: string) => string;
+  selectedValue?: Result['value'];
+  onSelect: (option: Result) => void;
+  /** It is also called after `onSelect`. */
   onClose: () => void;
-  query: string;
-  onQueryChange: (query: string) => void;
-  /** The options that match `query`. */
-  options: readonly Option<Value>[];
-  selectedValue?: Value;
-  onSelect: (value: Value) => void;
-  emptyText: string;
 };
 
-export function SearchSheet<Value extends OptionValue>({
-  query,
-  onQueryChange,
-  options,
+export function SearchSheet<Result extends Option<OptionValue>>({
+  title,
+  findOptions,
+  getEmptyText,
   selectedValue,
   onSelect,
-  emptyText,
-  ...sheetProps
-}: Props<Value>) {
+  onClose,
+}: Props<Result>) {
+  const [query, setQuery] = useState('');
+
+  function selectOption(option: Result) {
+    onSelect(option);
+    onClose();
+  }
+
   return (
-    <Sheet isFullHeight {...sheetProps}>
-      <SearchInput autoFocus value={query} onChange={onQueryChange} />
+    <Sheet isOpen isFullHeight title={title} onClose={onClose}>
+      <SearchInput autoFocus value={query} onChange={setQuery} />
       <FlatList
-        data={options}
+        data={findOptions(query)}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<Text color="secondary">{emptyText}</Text>}
+        ListEmptyComponent={<Text color="secondary">{getEmptyText(query)}</Text>}
         renderItem={({ item, index }) => (
           <ListRow
             title={item.label}
             subtitle={item.detail}
             hasDivider={index > 0}
             trailing={item.value === selectedValue && <Icon icon={CheckIcon} color="wood" />}
-            onPress={() => onSelect(item.value)}
+            onPress={() => selectOption(item)}
           />
         )}
       />

@@ -15,16 +15,11 @@ export function SelectField<Value extends OptionValue>({
   onChange,
 }: SingleChoiceProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
-  const [query, setQuery] = useState('');
 
-  function closeSheet() {
-    setIsOpen(false);
-    setQuery('');
-  }
-
-  function selectValue(selected: Value) {
-    onChange(selected);
-    closeSheet();
+  function findOptions(query: string) {
+    return options.filter(({ label: name, aliases = [] }) =>
+      [name, ...aliases].some((text) => matchesQuery(text, query)),
+    );
   }
 
   return (
@@ -36,19 +31,16 @@ export function SelectField<Value extends OptionValue>({
         isInvalid={Boolean(error)}
         onPress={() => setIsOpen(true)}
       />
-      <SearchSheet
-        title={label}
-        isOpen={isOpen}
-        onClose={closeSheet}
-        query={query}
-        onQueryChange={setQuery}
-        options={options.filter(({ label: name, aliases = [] }) =>
-          [name, ...aliases].some((text) => matchesQuery(text, query)),
-        )}
-        selectedValue={value}
-        onSelect={selectValue}
-        emptyText="Nothing matches. Try fewer letters."
-      />
+      {isOpen && (
+        <SearchSheet
+          title={label}
+          findOptions={findOptions}
+          getEmptyText={() => 'Nothing matches. Try fewer letters.'}
+          selectedValue={value}
+          onSelect={(option) => onChange(option.value)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </Field>
   );
 }
