@@ -1,12 +1,13 @@
-import { Pill } from './pill';
+import { PILL_STYLE } from './pill';
+import { Row } from './row';
 import { Text } from './text';
 import { useTheme } from './theme';
 
 export function FactChip({ label }: { label: string }) {
   const { colors } = useTheme();
   return (
-    <Pill backgroundColor={colors.track}>
+    <Row style={[PILL_STYLE, { backgroundColor: colors.track }]}>
       <Text variant="note">{label}</Text>
-    </Pill>
+    </Row>
   );
 }

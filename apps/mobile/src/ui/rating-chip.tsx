@@ -1,12 +1,15 @@
-import { Pill } from './pill';
+import { PILL_STYLE } from './pill';
 import { RatingLabel, type RatingLabelProps } from './rating-label';
 import { RATING_COLORS, useTheme } from './theme';
 
 export function RatingChip({ rating, label, color = RATING_COLORS[rating] }: RatingLabelProps) {
   const { getTint } = useTheme();
   return (
-    <Pill backgroundColor={getTint(color)}>
-      <RatingLabel rating={rating} label={label} color={color} />
-    </Pill>
+    <RatingLabel
+      rating={rating}
+      label={label}
+      color={color}
+      style={[PILL_STYLE, { backgroundColor: getTint(color) }]}
+    />
   );
 }
