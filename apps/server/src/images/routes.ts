@@ -1,24 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import {
   IMAGE_FIELD_NAME,
   imageRefSchema,
   MAX_IMAGE_BYTES,
-  MAX_UNUSED_IMAGES,
   uploadResponseSchema,
 } from '@fsf/contract/images';
-import { and, eq, isNotNull } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { runAccountTransaction } from '../db/account-transaction';
-import { accounts, images } from '../db/schema';
 import type { App, Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
-import { callService } from '../outside-service';
-import { repeatErasure } from '../privacy/erasures';
-import { unusedImageExpiry } from './cleanup';
 import { assertImageExists, readImage } from './image-access';
 import { normalizeJpeg } from './normalize-jpeg';
+import { storeImage } from './store-image';
 
 async function readUpload(request: FastifyRequest): Promise<Buffer | undefined> {
   if (!request.isMultipart()) return undefined;
@@ -34,37 +27,6 @@ async function readUpload(request: FastifyRequest): Promise<Buffer | undefined> 
     }
     throw new ApiError('invalid_request', 'The upload was cut short. Please try again.');
   }
-}
-
-/** The row is written before the file, so that the expiry sweep knows of every file. */
-async function storeImage(
-  dependencies: Dependencies,
-  userId: string,
-  jpeg: Buffer,
-): Promise<string> {
-  const { db, imageStore, settings } = dependencies;
-  const id = randomUUID();
-  await runAccountTransaction(db, userId, async (tx) => {
-    const unusedCount = await tx.$count(
-      images,
-      and(eq(images.userId, userId), isNotNull(images.expiresAt)),
-    );
-    if (unusedCount >= MAX_UNUSED_IMAGES) {
-      throw new ApiError('limit_reached', 'You’ve sent too many photos today. Try again tomorrow.');
-    }
-    await tx.insert(images).values({ id, userId, expiresAt: unusedImageExpiry });
-  });
-  // A call that fails may still have written the file, so the account is checked either way.
-  const [putResult] = await Promise.allSettled([
-    callService(settings, 'images', () => imageStore.putImage(userId, id, jpeg)),
-  ]);
-
-  if ((await db.$count(accounts, eq(accounts.id, userId))) === 0) {
-    await repeatErasure(dependencies, userId);
-    throw new ApiError('account_deleted');
-  }
-  if (putResult.status === 'rejected') throw putResult.reason;
-  return id;
 }
 
 export async function registerImageRoutes(app: App, dependencies: Dependencies): Promise<void> {
