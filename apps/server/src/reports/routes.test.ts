@@ -32,3 +32,13 @@ test.each([
     expect(rows[0]?.content).toContain(expectedText);
   },
 );
+
+test('another seeker’s record cannot be reported', async () => {
+  const [owner, otherSeeker] = await Promise.all([createSeeker(), createSeeker()]);
+  await owner.post('/chat', CHAT_REQUEST);
+  const [{ id: recordId }] = await owner.pullRecords('chatMessage');
+
+  const report = { recordKind: 'chatMessage', recordId, reason: 'other' };
+
+  expect((await otherSeeker.post('/reports', report)).status).toBe(404);
+});

@@ -2,6 +2,7 @@ import { AnalyzerBusyError } from '@fsf/vision/photo-analyzer';
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
 import { drawPalm } from '../../../../../packages/vision/test/drawn-palm';
+import { pauseEngine } from '../../../test/generation-faults';
 import {
   createMemoizedAnalyzer,
   createPhotoReading,
@@ -97,6 +98,20 @@ describe('a hand’s first traits', () => {
 
     expect(retake.facts).toMatchObject({ usesStoredTraits: true, traits: first.facts.traits });
     expect(retake.sections).toEqual(first.sections);
+  });
+
+  test('are not replaced by a reading that was in flight when they were stored', async () => {
+    const seeker = await createSubscriber();
+    const barrier = pauseEngine(server.services.engine);
+    const pausedReading = readPalm(seeker, retakeJpeg);
+    await barrier.reached;
+    vi.restoreAllMocks();
+    const first = await readPalm(seeker, palmJpeg);
+
+    barrier.release();
+    await pausedReading;
+
+    expect((await readPalm(seeker, palmJpeg)).facts.traits).toEqual(first.facts.traits);
   });
 
   test('do not apply to the other hand', async () => {
