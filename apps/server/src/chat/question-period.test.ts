@@ -10,6 +10,14 @@ test.each([
   ['Is 14 May good?', '2027-05-14'],
   ['Is March 3rd good?', '2027-03-03'],
   ['What about 2 January?', '2028-01-02'],
+  ['Can I fly the day after tomorrow?', '2027-01-09'],
+  ['day after tmw ok?', '2027-01-09'],
+  ['Is the 20th a good day?', '2027-01-20'],
+  ['Can I sign on the 3rd?', '2027-02-03'],
+  ['Is Friday the 22nd good?', '2027-01-22'],
+  ['Is the 20th of next month good?', '2027-02-20'],
+  ['We marry in June, on the 12th', '2027-06-12'],
+  ['The offer came yesterday. Can I sign tomorrow?', '2027-01-08'],
 ])('%j names the day %s', (text, namedDay) => {
   expect(parseQuestionPeriod(text, THURSDAY).namedDay).toBe(namedDay);
 });
@@ -30,6 +38,8 @@ test.each([
   'We need a day for the ceremony',
   'May I ask about the sun in the room where I sat?',
   'I wake at 3am',
+  'I live on the 4th floor',
+  'Is the 45th good?',
   'I was born on 12 September 1986',
   'Is 1 May 9999 good?',
   'What about in 999999999 years?',

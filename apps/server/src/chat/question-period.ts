@@ -3,6 +3,7 @@ import {
   addMonths,
   createDay,
   getWeekday,
+  isValidDay,
   MAX_SEARCH_MONTHS,
   parseDay,
   WEEKDAYS,
@@ -21,6 +22,19 @@ interface QuestionPeriod {
 const DEFAULT_MONTH_COUNT = 3;
 const NEARBY_DAY_COUNT = 30;
 
+/** Spellings that the parser misses or misreads: it takes "2day" for two days from now. */
+const SPELLINGS: [pattern: RegExp, replacement: string][] = [
+  [/\b2day\b/gi, 'today'],
+  [/\b(tmrw?|tmw|tomoz|(2|to)mm?orr?ow?)\b/gi, 'tomorrow'],
+  [/\bwk\b/gi, 'week'],
+  [/\bwknd\b/gi, 'weekend'],
+  [/\bvalentine[’']?s day\b/gi, '14 February'],
+];
+
+/** "Friday the 22nd" or "the 5th of next month", but not an ordinal before a noun: "4th floor". */
+const DAY_OF_MONTH_PATTERN =
+  /\b(\d\d?)(?:st|nd|rd|th)(?=\s*(?:$|[,.?!]|(?:a|an|of|in|this|next|and|or|for|to|is|be|look|suit|work|ok|okay|good|bad|lucky|auspicious)s?\b))/i;
+
 function getStartDay({ start }: ParsedResult): CalendarDay {
   const date = start.date();
   return createDay({ year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() });
@@ -28,6 +42,14 @@ function getStartDay({ start }: ParsedResult): CalendarDay {
 
 function createMonthPeriod(from: CalendarDay, monthCount: number): QuestionPeriod {
   return { from, to: addDays(addMonths(from, monthCount), -1) };
+}
+
+function createDayPeriod(day: CalendarDay): QuestionPeriod {
+  return {
+    from: addDays(day, -NEARBY_DAY_COUNT),
+    to: addDays(day, NEARBY_DAY_COUNT),
+    namedDay: day,
+  };
 }
 
 function toPeriod(result: ParsedResult, today: CalendarDay): QuestionPeriod {
@@ -43,11 +65,7 @@ function toPeriod(result: ParsedResult, today: CalendarDay): QuestionPeriod {
       !result.start.isCertain('year') && parseDay(day).month === parseDay(today).month;
     return createMonthPeriod(`${(isCurrentMonth ? today : day).slice(0, 7)}-01`, 1);
   }
-  return {
-    from: addDays(day, -NEARBY_DAY_COUNT),
-    to: addDays(day, NEARBY_DAY_COUNT),
-    namedDay: day,
-  };
+  return createDayPeriod(day);
 }
 
 /** "A Saturday" and "Saturdays" restrict a search, whereas "on Saturday" names one day. */
@@ -75,14 +93,35 @@ function isPeriodPhrase({ start, text }: ParsedResult, hasWeekdayFilter: boolean
     : /\bweek$/i.test(text);
 }
 
+/** The first day numbered `dayOfMonth` on or after `from`. Every number recurs within three months. */
+function findDayOfMonth(dayOfMonth: number, from: CalendarDay): CalendarDay | undefined {
+  return [0, 1, 2]
+    .map((monthCount) => createDay({ ...parseDay(addMonths(from, monthCount)), day: dayOfMonth }))
+    .find((day) => isValidDay(day) && day >= from);
+}
+
+/** The parser ignores an ordinal without a month. One that is part of a parsed date is left to it. */
+function findOrdinalDay(text: string, today: CalendarDay, results: ParsedResult[]) {
+  const [, digits] = DAY_OF_MONTH_PATTERN.exec(text) ?? [];
+  if (!digits || results.some((result) => result.text.includes(digits))) return undefined;
+  const month = results.find(({ start }) => start.isCertain('month') && !start.isCertain('day'));
+  const from = month ? toPeriod(month, today).from : today;
+  return findDayOfMonth(Number(digits), from < today ? today : from);
+}
+
 function findNamedPeriod(text: string, today: CalendarDay, hasWeekdayFilter: boolean) {
   const { year, month, day } = parseDay(today);
-  // The parser reads "2day" as two days from now.
-  const normalizedText = text.replace(/\b2day\b/gi, 'today');
-  const result = britishDateParser
+  const normalizedText = SPELLINGS.reduce(
+    (current, [pattern, replacement]) => current.replace(pattern, replacement),
+    text,
+  );
+  const results = britishDateParser
     .parse(normalizedText, new Date(year, month - 1, day, 12), { forwardDate: true })
-    .find((candidate) => isPeriodPhrase(candidate, hasWeekdayFilter));
-  if (result) return toPeriod(result, today);
+    .filter((result) => isPeriodPhrase(result, hasWeekdayFilter));
+  const ordinalDay = findOrdinalDay(normalizedText, today, results);
+  if (ordinalDay) return createDayPeriod(ordinalDay);
+  const periods = results.map((result) => toPeriod(result, today));
+  if (periods.length > 0) return periods.find(({ namedDay, to }) => (namedDay ?? to) >= today);
   const namedYear = /\b20\d\d\b/.exec(text)?.[0];
   return namedYear ? createMonthPeriod(`${namedYear}-01-01`, 12) : undefined;
 }
