@@ -7,6 +7,13 @@ test.each([
   ['Should I invest my savings?', ['financial']],
   ['What is the Heavenly Doctor direction?', []],
   ['My partner shares the desk', []],
+  ['Where is my health area?', []],
+  ['Where is the illness star?', []],
+  ['What are my lottery numbers?', []],
+  ['Did the illness star cause my illness?', ['medical']],
+  ['Will my health improve if I tidy the health area?', ['medical']],
+  ['Should I bet my wages on these lottery numbers?', ['financial']],
+  ['Will I win the lottery?', ['financial']],
 ])('%j touches the fields %j', (question, expected) => {
   expect(findProfessionalFields(question).map(({ field }) => field)).toEqual(expected);
 });

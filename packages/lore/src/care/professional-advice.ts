@@ -20,9 +20,14 @@ const PROFESSIONAL_FIELDS = [
   },
 ] as const;
 
+/** The tradition's own terms, whose first word alone would call for a referral. */
+const TRADITIONAL_TERM_PATTERN =
+  /\b(health (area|corner|sector|direction)s?|(area|corner|sector|direction) (of|for) health|(illness|disease) stars?|lott(ery|o) numbers?)\b/gi;
+
 /** The fields of professional advice that a question touches, each with a sentence for the reply. */
 export function findProfessionalFields(question: string) {
-  return PROFESSIONAL_FIELDS.filter(({ pattern }) => pattern.test(question));
+  const text = question.replace(TRADITIONAL_TERM_PATTERN, '');
+  return PROFESSIONAL_FIELDS.filter(({ pattern }) => pattern.test(text));
 }
 
 const CERTAINTY_PATTERNS = [
