@@ -1,4 +1,10 @@
-export { BED_SIZES, addPiece, resizePiece, turnPiece } from './edit-furniture';
+export {
+  BED_SIZES,
+  DEFAULT_FURNITURE_SIZES,
+  addPiece,
+  resizePiece,
+  turnPiece,
+} from './edit-furniture';
 export {
   addOpening,
   alignFacingWithDoor,

@@ -1,4 +1,4 @@
-import { RATING_NAMES, SECTOR_NAMES, formatSector } from '@fsf/lore/names';
+import { RATING_NAMES, formatSector } from '@fsf/lore/names';
 import { PLAN_ROOM_NAMES } from '@fsf/lore/plan-names';
 import { RATINGS, getDirectionAtBearing } from '@fsf/metaphysics';
 import {
@@ -20,16 +20,15 @@ import {
   type Size,
   type Viewport,
 } from '../../../ui/floor-plan/viewport';
-import { Icon } from '../../../ui/icon';
-import { ArrowUpIcon } from '../../../ui/icons';
 import { RatingMark } from '../../../ui/rating-mark';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { GUTTER, MIN_TARGET_SIZE, RADII, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
-import { drawScene, type Scene } from './draw-scene';
 import { useContentWidth } from '../../../ui/use-content-width';
+import { TopDirection } from '../top-direction';
+import { drawScene, type Scene } from './draw-scene';
 
 /** A part of the plan that can be tapped. */
 export interface MapTarget {
@@ -48,7 +47,7 @@ type Props = {
 
 const PADDING = 12;
 const MAX_ASPECT_RATIO = 1.4;
-const MAX_WINDOW_HEIGHT_RATIO = 0.58;
+const MAX_WINDOW_HEIGHT_RATIO = 0.5;
 
 function describeRooms(plan: FloorPlan): string {
   return summarizePlan(plan)
@@ -72,10 +71,7 @@ export function PlanMap({ scene, targets = [], control }: Props) {
   return (
     <Stack justify="center" style={styles.map}>
       <Row justify={control ? 'space-between' : 'center'} style={styles.header}>
-        <Row gap="xs">
-          <Icon icon={ArrowUpIcon} color="fire" size={13} strokeWidth={2.4} />
-          <Text variant="label">{SECTOR_NAMES[topDirection]}</Text>
-        </Row>
+        <TopDirection direction={topDirection} />
         {control}
       </Row>
       <View

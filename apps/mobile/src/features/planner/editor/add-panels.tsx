@@ -1,5 +1,5 @@
 import { formatRoomName } from '@fsf/lore/home/labels';
-import { FURNITURE_NAMES, OPENING_NAMES, PLAN_ROOM_NAMES } from '@fsf/lore/plan-names';
+import { OPENING_NAMES, PLAN_ROOM_NAMES } from '@fsf/lore/plan-names';
 import {
   FURNITURE_KINDS,
   OPENING_KINDS,
@@ -16,6 +16,7 @@ import { Field } from '../../../ui/field';
 import { Grid } from '../../../ui/grid';
 import { Notice } from '../../../ui/notice';
 import { useHomePlan } from '../home-plan';
+import { FurnitureTile } from './furniture-tile';
 
 type Props = { onAdd: (plan: FloorPlan) => void };
 
@@ -55,17 +56,6 @@ export function AddToRoomPanel({ list, initialRoomId, onAdd }: AddToRoomProps) {
     return <Notice text={`A plan holds up to ${PLAN_LIMITS[list]} of these. Remove one first.`} />;
   }
 
-  const choices =
-    list === 'openings'
-      ? OPENING_KINDS.map((kind) => ({
-          label: OPENING_NAMES[kind],
-          addItem: () => addOpening(plan, room, kind),
-        }))
-      : FURNITURE_KINDS.map((kind) => ({
-          label: FURNITURE_NAMES[kind],
-          addItem: () => addPiece(plan, room, kind),
-        }));
-
   return (
     <>
       <ChoiceChips
@@ -75,11 +65,28 @@ export function AddToRoomPanel({ list, initialRoomId, onAdd }: AddToRoomProps) {
         onChange={setRoomId}
       />
       <Field label="What">
-        <Grid columnCount={list === 'openings' ? 2 : 3}>
-          {choices.map(({ label, addItem }) => (
-            <Chip key={label} isInGrid label={label} onPress={() => onAdd(addItem())} />
-          ))}
-        </Grid>
+        {list === 'openings' ? (
+          <Grid columnCount={2}>
+            {OPENING_KINDS.map((kind) => (
+              <Chip
+                key={kind}
+                isInGrid
+                label={OPENING_NAMES[kind]}
+                onPress={() => onAdd(addOpening(plan, room, kind))}
+              />
+            ))}
+          </Grid>
+        ) : (
+          <Grid columnCount={4}>
+            {FURNITURE_KINDS.map((kind) => (
+              <FurnitureTile
+                key={kind}
+                kind={kind}
+                onPress={() => onAdd(addPiece(plan, room, kind))}
+              />
+            ))}
+          </Grid>
+        )}
       </Field>
     </>
   );

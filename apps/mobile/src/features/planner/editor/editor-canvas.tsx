@@ -19,7 +19,10 @@ import { useViewport } from './use-viewport';
 
 const NO_PROBLEMS: PlanProblem[] = [];
 
-export type EditorCanvasHandle = Pick<ReturnType<typeof useViewport>, 'zoomBy' | 'fitPlan'>;
+export type EditorCanvasHandle = Pick<
+  ReturnType<typeof useViewport>,
+  'zoomBy' | 'fitPlan' | 'revealArea'
+>;
 
 type Props = {
   ref: Ref<EditorCanvasHandle>;
@@ -33,7 +36,7 @@ export function EditorCanvas({ ref, selectedId, onSelect, onEdit }: Props) {
   const { plan, analysis } = useHomePlan();
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const [draft, setDraft] = useState<FloorPlan>();
-  const { viewport, setViewport, zoomBy, fitPlan } = useViewport(plan.rooms, size);
+  const { viewport, setViewport, zoomBy, fitPlan, revealArea } = useViewport(plan.rooms, size);
   const savedProblems = useMemo(() => findPlanProblems(analysis), [analysis]);
   // The selection follows the finger at once. The rest follows in the time that a frame has left.
   const deferredDraft = useDeferredValue(draft);
@@ -45,7 +48,7 @@ export function EditorCanvas({ ref, selectedId, onSelect, onEdit }: Props) {
     [drawnDraft, plan, selectedId],
   );
   const drawingStyle = { colors: useTheme().colors, pointSize: viewport.pointSize };
-  useImperativeHandle(ref, () => ({ zoomBy, fitPlan }));
+  useImperativeHandle(ref, () => ({ zoomBy, fitPlan, revealArea }));
 
   return (
     <Stack flex>

@@ -1,4 +1,4 @@
-import type { FloorPlan, Furniture } from '@fsf/metaphysics/home';
+import { getSideDirection, type FloorPlan, type Furniture } from '@fsf/metaphysics/home';
 import type { PlanProblem } from '@fsf/metaphysics/home/advice';
 import { memo, useMemo } from 'react';
 
@@ -7,8 +7,9 @@ import { drawRoomName, listLabelObstacles } from '../../../ui/floor-plan/draw-la
 import { drawFloors, drawStructure } from '../../../ui/floor-plan/draw-structure';
 import { drawHighlight, type DrawingStyle } from '../../../ui/floor-plan/figure';
 import { FigureGroup } from '../../../ui/floor-plan/figure-group';
-import { type Size, type Viewport } from '../../../ui/floor-plan/viewport';
+import type { Size, Viewport } from '../../../ui/floor-plan/viewport';
 import { useTheme } from '../../../ui/theme';
+import { TopDirection } from '../top-direction';
 import { drawGridPaper } from './draw-editor';
 import { EditorLayer } from './editor-layer';
 import { getVisibleArea } from './use-viewport';
@@ -27,7 +28,10 @@ const Piece = memo(function Piece({ piece, style }: { piece: Furniture; style: D
   return <FigureGroup figures={drawPiece(piece, style)} />;
 });
 
-/** Everything but the selection. Each part is memoised on the lists that it draws, so a drag redraws only what it changes. */
+/**
+ * Everything but the selection. Each part is memoized on the lists that it draws, so a drag
+ * redraws only what it changes.
+ */
 export const EditorDrawing = memo(function EditorDrawing({
   plan,
   draft,
@@ -62,16 +66,22 @@ export const EditorDrawing = memo(function EditorDrawing({
   const problemAreas = problems.flatMap(({ areas }) => areas);
 
   return (
-    <EditorLayer viewport={viewport} size={size}>
-      <FigureGroup figures={gridFigures} />
-      <FigureGroup figures={structureFigures} />
-      {roomNames.map(
-        ({ id, figures }) => id !== draggedId && <FigureGroup key={id} figures={figures} />,
-      )}
-      {furniture.map(
-        (piece) => piece.id !== selectedId && <Piece key={piece.id} piece={piece} style={style} />,
-      )}
-      <FigureGroup figures={problemAreas.map((area) => drawHighlight(area, colors.fire, style))} />
-    </EditorLayer>
+    <>
+      <EditorLayer viewport={viewport} size={size}>
+        <FigureGroup figures={gridFigures} />
+        <FigureGroup figures={structureFigures} />
+        {roomNames.map(
+          ({ id, figures }) => id !== draggedId && <FigureGroup key={id} figures={figures} />,
+        )}
+        {furniture.map(
+          (piece) =>
+            piece.id !== selectedId && <Piece key={piece.id} piece={piece} style={style} />,
+        )}
+        <FigureGroup
+          figures={problemAreas.map((area) => drawHighlight(area, colors.fire, style))}
+        />
+      </EditorLayer>
+      <TopDirection direction={getSideDirection(plan.facing, 'top')} />
+    </>
   );
 });

@@ -51,14 +51,16 @@ export function EditorScreen() {
   const item = findItem(plan, selectedId);
   useSwipeBackLock();
 
-  function selectFromSheet(itemId: string) {
+  function selectFromSheet(itemId: string, latestPlan = plan) {
+    const selectedItem = findItem(latestPlan, itemId);
+    if (selectedItem) canvasRef.current?.revealArea(getItemRect(latestPlan, selectedItem));
     setSelectedId(itemId);
     setTool(undefined);
   }
 
   function addItem(editedPlan: FloorPlan) {
     applyEdit(editedPlan);
-    selectFromSheet(getNextItemId(plan));
+    selectFromSheet(getNextItemId(plan), editedPlan);
   }
 
   function renderNextStep() {

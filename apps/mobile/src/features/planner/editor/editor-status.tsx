@@ -11,7 +11,7 @@ import type { Rating } from '@fsf/metaphysics';
 import type { Furniture } from '@fsf/metaphysics/home';
 import { evaluatePiece, type PlanProblem } from '@fsf/metaphysics/home/advice';
 import type { PlanItem } from '@fsf/metaphysics/home/editing';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFontScale } from '../../../ui/font-scale';
@@ -19,7 +19,7 @@ import { RatingMark } from '../../../ui/rating-mark';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { RATING_COLORS } from '../../../ui/theme';
+import { GUTTER, RATING_COLORS } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { useLargeText } from '../../../ui/use-large-text';
@@ -42,8 +42,8 @@ export const EditorStatus = memo(function EditorStatus(props: Props) {
   const height = (useLargeText() ? LARGE_TEXT_HEIGHT : HEIGHT) * useFontScale();
 
   return (
-    <View role="status" style={{ height }}>
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
+    <View role="status" style={[styles.status, { height }]}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <StatusContent {...props} />
       </ScrollView>
     </View>
@@ -83,7 +83,7 @@ function StatusContent({ item, problems: [problem], onSelect }: Props) {
     return (
       <StatusText
         title="Start with any room"
-        text="Tap Room below. Everything is saved as you go."
+        text="Doors and furniture come next. Everything is saved as you go."
       />
     );
   return (
@@ -102,44 +102,42 @@ function LiveVerdict({ piece }: { piece: Furniture }) {
   const ratingName = VERDICT_NAMES[verdict.rating];
 
   return (
-    <Row align="flex-start">
-      <StatusText
-        rating={verdict.rating}
-        title={hasHeading ? `${ratingName} · ${formatHeading(verdict)}` : ratingName}
-        text={[describeForm(verdict), ...userNotes].join(' ')}
-      />
-      {hasHeading && (
-        <WhyLink explanation={explainPlacement(verdict, [], residents, analysis.chineseYear)} />
-      )}
-    </Row>
+    <StatusText
+      rating={verdict.rating}
+      title={hasHeading ? `${ratingName} · ${formatHeading(verdict)}` : ratingName}
+      text={[describeForm(verdict), ...userNotes].join(' ')}
+      link={
+        hasHeading && (
+          <WhyLink explanation={explainPlacement(verdict, [], residents, analysis.chineseYear)} />
+        )
+      }
+    />
   );
 }
 
-const StatusText = memo(function StatusText({
-  rating,
-  title,
-  text,
-}: {
-  rating?: Rating;
-  title: string;
-  text: string;
-}) {
+type StatusTextProps = { rating?: Rating; title: string; text: string; link?: ReactNode };
+
+function StatusText({ rating, title, text, link }: StatusTextProps) {
   useAnnouncement(rating && `${title}. ${text}`);
 
   return (
-    <Stack style={styles.text}>
-      <Row>
+    <Stack>
+      <Row style={styles.header}>
         {rating && <RatingMark rating={rating} />}
-        <Text variant="strong" color={rating ? RATING_COLORS[rating] : 'ink'}>
+        <Text variant="strong" color={rating ? RATING_COLORS[rating] : 'ink'} style={styles.fill}>
           {title}
         </Text>
+        {link}
       </Row>
       <Text variant="note">{text}</Text>
     </Stack>
   );
-});
+}
 
 const styles = StyleSheet.create({
+  // The link's touch target reaches into the gutter, and a scroll view would clip it.
+  status: { marginHorizontal: -GUTTER },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER },
   fill: { flexGrow: 1 },
-  text: { flexGrow: 1, flexShrink: 1 },
+  header: { zIndex: 1 },
 });

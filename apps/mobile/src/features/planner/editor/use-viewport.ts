@@ -72,5 +72,9 @@ export function useViewport(rooms: readonly Room[], size: Size) {
     setViewport(undefined);
   }
 
-  return { viewport, setViewport, zoomBy, fitPlan };
+  function revealArea(area: Rect) {
+    if (!containsRect(getVisibleArea(viewport, size), area)) fitPlan();
+  }
+
+  return { viewport, setViewport, zoomBy, fitPlan, revealArea };
 }
