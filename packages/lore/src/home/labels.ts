@@ -1,6 +1,6 @@
 import { getMountainAtBearing } from '@fsf/metaphysics';
 import { getRoom, type Furniture, type Layout, type LengthUnit } from '@fsf/metaphysics/home';
-import type { Resident } from '@fsf/metaphysics/home/advice';
+import type { Orientation, Resident } from '@fsf/metaphysics/home/advice';
 import type { PlanItem } from '@fsf/metaphysics/home/editing';
 
 import type { NamedPerson } from '../named-person';
@@ -22,6 +22,12 @@ export function formatLength(centimeters: number, unit: LengthUnit): string {
 export function formatBearing(degrees: number): string {
   const { direction, code } = getMountainAtBearing(degrees);
   return `${SECTOR_NAMES[direction]}, ${degrees}° (${code})`;
+}
+
+/** "South, 172° (S1) · Period 8", or the bearing alone if the home has no year. */
+export function formatFacing({ facing, chart }: Orientation): string {
+  const bearing = formatBearing(facing.degrees);
+  return chart ? `${bearing} · Period ${chart.period}` : bearing;
 }
 
 /** "Kitchen", or "Bedroom 2" if the plan has several rooms of the type. */

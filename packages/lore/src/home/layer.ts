@@ -22,6 +22,8 @@ export interface Layer {
   ratingNames?: Record<Rating, string>;
   /** Ranges of bearings to shade from the floor's centre of gravity. */
   wedges?: { from: number; to: number }[];
+  /** The sector to describe until one is tapped, if it is not the centre. */
+  initialSector?: Sector;
   describeSector: (sector: Sector) => SectorNote;
 }
 

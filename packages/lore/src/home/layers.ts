@@ -1,6 +1,7 @@
 import {
   SECTOR_ELEMENTS,
   SECTOR_LIFE_AREAS,
+  getBestDirection,
   getChineseYear,
   rateDirection,
   type CalendarDay,
@@ -47,6 +48,7 @@ function createResidentLayer(resident: NamedResident, kua: Kua): Layer {
     id: resident.id,
     name: resident.isSeeker ? 'Your directions' : `${resident.name}’s directions`,
     caption: `Kua ${kua}`,
+    initialSector: getBestDirection(kua),
     describeSector(sector) {
       if (sector === 'C') {
         return {

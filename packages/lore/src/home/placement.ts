@@ -10,6 +10,8 @@ import { FIT_PROBLEM_TEXTS } from './problems';
 
 export const COMPASS_SENSITIVE_TEXT = 'Would change if your compass is 10° out.';
 export const COMPASS_STABLE_TEXT = 'Still holds if your compass is 10° out.';
+export const UNSUITABLE_HEADING_TEXT =
+  'A good position matters more than a good direction, and no place here has both.';
 
 export const VERDICT_NAMES: Record<Rating, string> = {
   good: 'Well placed',

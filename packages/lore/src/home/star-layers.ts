@@ -27,7 +27,7 @@ import { STAR_LORE, STAR_RATING_NAMES } from '../stars';
 import { describeSectorAfflictions } from './afflictions';
 import { formatLabel, type Layer, type SectorNote } from './layer';
 import { explainNatalStar } from './placement-reasons';
-import { explainStarCure } from './tasks';
+import { explainStarCure } from './star-cures';
 
 const REST_ADVICE: Record<Rating, string> = {
   good: 'A good place to sleep.',
@@ -109,6 +109,7 @@ export function createAfflictionLayer(chineseYear: number): Layer {
     id: 'afflictions',
     name: 'Afflictions',
     caption: 'Shaded: no building work this year',
+    initialSector: taiSui.direction,
     wedges: [...new Set([taiSui, suiPo, ...threeKillings.mountains])],
     describeSector(sector) {
       const { names, advice, explanation } = describeSectorAfflictions(sector, chineseYear);
@@ -137,7 +138,7 @@ export function createMonthLayer(kua: Kua, today: CalendarDay): Layer {
     id: 'month',
     name: 'This month',
     ratingNames: STAR_RATING_NAMES,
-    caption: `Until ${formatDayAndMonth(to)}`,
+    caption: `Shaded: no building work until ${formatDayAndMonth(to)}`,
     describeSector(sector) {
       const note = describeStarSector(kua, sector, stars, explainMonthlyCenter(stars.C));
       if (sector !== getThreeKillings(pillar.branch).direction) return note;

@@ -11,11 +11,12 @@ import { expect, test } from 'vitest';
 import { planArbitrary } from '../../../metaphysics/test/plan-arbitraries';
 import { analyzePlan, getPiece } from '../../../metaphysics/test/plans';
 import { findBannedTerms } from '../banned-terms';
+import { describeAfflictedRoom, describeCureMove } from './changeover';
 import { formatLength, type NamedResident } from './labels';
 import { listLayers } from './layers';
 import { explainPlacement } from './placement-reasons';
 import { describeProblem } from './problems';
-import { describeCureMove, describeTask, formatTaskLocation } from './tasks';
+import { describeTask, formatTaskLocation } from './tasks';
 
 const TODAY = '2027-01-07';
 const residents: NamedResident[] = [
@@ -42,6 +43,7 @@ test('the advice on any plan has no missing values and no banned terms', () => {
       houseChart: analysis.orientation.chart,
       today: TODAY,
     });
+    const { moves, afflictedRooms } = planChangeover(analysis, TODAY, []);
     const text = JSON.stringify([
       explainPlacement(evaluatePiece(analysis, getPiece(plan, 'bed')), [], residents, 2026),
       findPlanProblems(analysis).map((problem) => describeProblem(problem, plan)),
@@ -49,7 +51,8 @@ test('the advice on any plan has no missing values and no banned terms', () => {
         describeTask(task.reason, residents, 2026),
         formatTaskLocation(task, plan),
       ]),
-      planChangeover(analysis, TODAY, []).moves.map((move) => describeCureMove(move, plan)),
+      moves.map((move) => describeCureMove(move, plan)),
+      afflictedRooms.map((room) => describeAfflictedRoom(room, plan, 2027)),
       layers.map((layer) => SECTORS.map(layer.describeSector)),
     ]);
 

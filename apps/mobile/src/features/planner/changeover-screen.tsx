@@ -1,7 +1,7 @@
 import { explainDateVerdict } from '@fsf/lore/date-search';
 import { formatDay, formatFullDay } from '@fsf/lore/dates';
+import { NO_CHANGEOVER_DAY_TEXT } from '@fsf/lore/home/changeover';
 import { createYearLayer } from '@fsf/lore/home/star-layers';
-import { NO_CHANGEOVER_DAY_TEXT, describeCureMove, explainStarCure } from '@fsf/lore/home/tasks';
 import { isIndoorRoom } from '@fsf/metaphysics/home';
 import { planChangeover } from '@fsf/metaphysics/home/advice';
 import { useRouter } from 'expo-router';
@@ -10,33 +10,39 @@ import { useSeeker } from '../../data/seeker';
 import { useToday } from '../../data/today';
 import { Button } from '../../ui/button';
 import { CalendarIcon } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
 import { NavBar } from '../../ui/nav-bar';
 import { Panel } from '../../ui/panel';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { WhyLink } from '../../ui/why-link';
 import { EmptyPlanScreen } from './advice/empty-plan-screen';
 import { PlanMap } from './advice/plan-map';
+import { AfflictedRoomList, CureMoveList } from './changeover-lists';
 import { useHomePlan } from './home-plan';
 
 export function ChangeoverScreen() {
   const router = useRouter();
   const today = useToday();
   const { chart } = useSeeker();
-  const { homeId, plan, analysis, residents } = useHomePlan();
+  const { homeId, home, plan, analysis, residents } = useHomePlan();
 
   if (!plan.rooms.some(isIndoorRoom)) return <EmptyPlanScreen />;
-  const { chineseYear, deadline, moves, day } = planChangeover(analysis, today, residents);
+  const { chineseYear, deadline, moves, afflictedRooms, day } = planChangeover(
+    analysis,
+    today,
+    residents,
+  );
 
   return (
     <Screen header={<NavBar title="New-year changeover" fallbackHref={`/planner/${homeId}`} />}>
-      <Text variant="reading">
-        The stars change places on {formatDay(deadline)}. A few things move with them.
-      </Text>
+      <Stack gap="xs">
+        <Text variant="label">{home.name}</Text>
+        <Text variant="reading">
+          The stars change places on {formatDay(deadline)}. A few things move with them.
+        </Text>
+      </Stack>
       <Panel>
         <Row justify="space-between">
           <Text variant="label">A day that suits the household</Text>
@@ -75,24 +81,10 @@ export function ChangeoverScreen() {
         }}
       />
 
-      <Section title="What to move">
-        <Panel isFlush>
-          {moves.map((move, index) => {
-            const { title, text } = describeCureMove(move, plan);
-            return (
-              <ListRow
-                key={move.star}
-                hasDivider={index > 0}
-                title={title}
-                subtitle={text}
-                trailing={
-                  <WhyLink explanation={explainStarCure(move.star, move.to.sector, chineseYear)} />
-                }
-              />
-            );
-          })}
-        </Panel>
-      </Section>
+      <CureMoveList moves={moves} chineseYear={chineseYear} />
+      {afflictedRooms.length > 0 && (
+        <AfflictedRoomList rooms={afflictedRooms} chineseYear={chineseYear} />
+      )}
     </Screen>
   );
 }

@@ -1,17 +1,21 @@
-import { formatBearing, formatResidentName } from '@fsf/lore/home/labels';
+import { formatFacing, formatResidentName } from '@fsf/lore/home/labels';
 import { formatList } from '@fsf/lore/names';
+import { isIndoorRoom } from '@fsf/metaphysics/home';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { useDeleteHome } from '../../data/homes';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { Icon } from '../../ui/icon';
+import { CompassIcon, TrashIcon, UsersIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { NavBar } from '../../ui/nav-bar';
 import { Panel } from '../../ui/panel';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { showToast } from '../../ui/toast';
+import { ChangeoverRow } from './changeover-row';
 import { useHomePlan } from './home-plan';
 import { LayoutPicture } from './layout-picture';
 import { ShareReportButton } from './report/share-report-button';
@@ -19,7 +23,7 @@ import { SaveFailureNotice } from './save-failure-notice';
 
 export function DetailsScreen() {
   const router = useRouter();
-  const { homeId, home, plan, residents } = useHomePlan();
+  const { homeId, home, plan, residents, analysis } = useHomePlan();
   const { mutateAsync: deleteHome } = useDeleteHome();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -39,31 +43,29 @@ export function DetailsScreen() {
       </Stack>
       <Panel isFlush>
         <ListRow
+          leading={<Icon icon={CompassIcon} color="water" />}
           title="Facing, year and name"
           subtitle={
             plan.facing.isEstimate
               ? 'A rough direction: measure it when you can'
-              : formatBearing(plan.facing.degrees)
+              : formatFacing(analysis.orientation)
           }
           onPress={() => router.push(`/planner/${homeId}/facing`)}
         />
         <ListRow
           hasDivider
+          leading={<Icon icon={UsersIcon} color="wood" />}
           title="Household"
           subtitle={formatList(residents.map(formatResidentName)) || 'Nobody yet'}
           onPress={() => router.push(`/planner/${homeId}/household`)}
         />
-        <ListRow
-          hasDivider
-          title="New-year changeover"
-          subtitle="What to move by 4 February"
-          onPress={() => router.push(`/planner/${homeId}/changeover`)}
-        />
+        <ChangeoverRow hasDivider />
       </Panel>
-      {plan.rooms.length > 0 && <ShareReportButton />}
+      {plan.rooms.some(isIndoorRoom) && <ShareReportButton />}
       <Button
         label="Delete this home"
         variant="text"
+        icon={TrashIcon}
         isDestructive
         onPress={() => setIsConfirming(true)}
       />

@@ -5,13 +5,16 @@ import { useRouter } from 'expo-router';
 import { useRecords } from '../../data/records';
 import { Button } from '../../ui/button';
 import { PlusIcon } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
 import { ListScreen } from '../../ui/list-screen';
 import { NavBar } from '../../ui/nav-bar';
 import { Panel } from '../../ui/panel';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { LayoutPicture } from './layout-picture';
 import { TemplateScreen } from './setup/template-screen';
+
+const PICTURE_SIZE = 220;
 
 function formatRoomCount(plan: FloorPlan | undefined): string {
   if (!plan?.rooms.length) return 'Not drawn yet';
@@ -40,13 +43,16 @@ export function HomesScreen() {
       renderItem={({ item: { id, data: home } }) => {
         const plan = plans.find(({ data }) => data.homeId === id)?.data;
         return (
-          <Panel isFlush>
-            <ListRow
-              title={home.name}
-              subtitle={`${formatRoomCount(plan)} · door faces ${formatSector(home.doorDirection)}`}
-              leading={<LayoutPicture layout={plan} size={88} />}
-              onPress={() => router.push(`/planner/${id}`)}
-            />
+          <Panel onPress={() => router.push(`/planner/${id}`)}>
+            <Stack align="center">
+              <LayoutPicture layout={plan} size={PICTURE_SIZE} />
+              <Text variant="row" align="center" style={{ marginTop: SPACING.md }}>
+                {home.name}
+              </Text>
+              <Text variant="note" align="center">
+                {`${formatRoomCount(plan)} · door faces ${formatSector(home.doorDirection)}`}
+              </Text>
+            </Stack>
           </Panel>
         );
       }}

@@ -117,6 +117,17 @@ describe('editor', () => {
     expect(screen.getByText('3 m from the corner')).toBeOnTheScreen();
   });
 
+  test('selecting from the list brings a piece that was panned away back into view', async () => {
+    await openEditor();
+    await dragFinger({ x: -20, y: -20 }, { x: 600, y: 600 });
+
+    await pressControl('Select from a list');
+    await pressControl('Bed', 'radio');
+    await dragFinger({ x: 300, y: 100 }, { x: 300, y: 200 });
+
+    expect(screen.getByText(/The headboard has no solid wall behind it/)).toBeOnTheScreen();
+  });
+
   test('buttons alone select and move a piece', async () => {
     await openEditor();
 
@@ -209,6 +220,25 @@ describe('to-do list', () => {
 
     expect(await screen.findByText('0 of 7 done')).toBeOnTheScreen();
   });
+});
+
+test('a resident’s layer opens on their best direction', async () => {
+  await openPlanner('');
+  await pressControl('Layers', 'tab');
+
+  await pressControl('Your directions', 'radio');
+
+  expect(screen.getByText('South-east · Bedroom')).toBeOnTheScreen();
+});
+
+test('a move of the changeover can be ticked off', async () => {
+  await openPlanner('/changeover');
+
+  await pressControl('Star 5: solid metal', 'checkbox');
+
+  expect(
+    await screen.findByRole('checkbox', { name: 'Star 5: solid metal', checked: true }),
+  ).toBeOnTheScreen();
 });
 
 describe('report', () => {

@@ -1,18 +1,23 @@
 import { addDays, type CalendarDay } from '../../calendar-day';
 import { getChineseYear, getChineseYearRange } from '../../chinese-year';
 import { findDates, type DateVerdict } from '../../date-selection/find-dates';
+import type { Sector } from '../../directions';
 import { getAnnualStarSector } from '../../flying-stars';
 import type { HomeAnalysis } from './analysis';
+import { CURED_STARS, getCureTaskKey, listAfflictedSectors, type CuredStar } from './annual-advice';
 import { locateSector, type SectorLocation } from './sector-location';
-
-/** The annual stars whose cure or enhancer moves to their new sector, by priority. */
-export const CURED_STARS = [5, 2, 3, 7, 9, 8] as const;
-export type CuredStar = (typeof CURED_STARS)[number];
 
 export interface CureMove {
   star: CuredStar;
   from: SectorLocation;
   to: SectorLocation;
+  /** The key of this cure's task in the new year's to-do list. */
+  taskKey: string;
+}
+
+export interface AfflictedRoom {
+  sector: Sector;
+  roomId: string;
 }
 
 interface Changeover {
@@ -20,6 +25,8 @@ interface Changeover {
   chineseYear: number;
   deadline: CalendarDay;
   moves: CureMove[];
+  /** Where building work should end before the deadline. */
+  afflictedRooms: AfflictedRoom[];
   /** Absent if no day that is left before the deadline suits everyone. */
   day?: DateVerdict;
 }
@@ -46,6 +53,11 @@ export function planChangeover(
     star,
     from: locateStar(star, chineseYear - 1),
     to: locateStar(star, chineseYear),
+    taskKey: getCureTaskKey(star, chineseYear),
   })).filter(({ from, to }) => from.roomId ?? to.roomId);
-  return { chineseYear, deadline, moves, day };
+  const afflictedRooms = listAfflictedSectors(chineseYear).flatMap((sector) => {
+    const { roomId } = locateSector(plan.rooms, orientation.grid, sector);
+    return roomId === undefined ? [] : [{ sector, roomId }];
+  });
+  return { chineseYear, deadline, moves, afflictedRooms, day };
 }

@@ -1,4 +1,5 @@
 export * from './analysis';
+export type { CuredStar } from './annual-advice';
 export * from './changeover';
 export { LAYOUT_CHECKS, SEVERITIES, type LayoutCheck, type Severity } from './checks/catalog';
 export type { FitProblem } from './clearance';
@@ -9,4 +10,4 @@ export * from './problems';
 export { locateSector, type SectorLocation } from './sector-location';
 export * from './solver';
 export * from './tasks';
-export { evaluatePiece, type UserRating, type Verdict } from './verdict';
+export { evaluatePiece, isHeadingUnsuitable, type UserRating, type Verdict } from './verdict';

@@ -89,6 +89,23 @@ describe('planChangeover', () => {
     expect(moves[0]).toMatchObject({ star: 5, from: { sector: 'S' }, to: { sector: 'N' } });
   });
 
+  test('a move has the key of the same cure in the new year’s to-do list', () => {
+    const [move] = planChangeover(analysis, '2027-01-07', []).moves;
+    const newYearTasks = listTasks({ ...analysis, chineseYear: 2027 });
+
+    expect(newYearTasks.find(({ key }) => key === move?.taskKey)?.reason).toEqual({
+      rule: 'annual_star',
+      star: 5,
+      sector: 'N',
+    });
+  });
+
+  test('names the rooms of 2027’s Tai Sui, Sui Po and Three Killings', () => {
+    const { afflictedRooms } = planChangeover(analysis, '2027-01-07', []);
+
+    expect(afflictedRooms.map(({ sector }) => sector)).toEqual(['SW', 'NE', 'W']);
+  });
+
   test('picks a day that is still to come and clashes with nobody', () => {
     const tigerAndHorse = [{ birthDate: '1986-06-15' }, { birthDate: '1990-06-15' }];
     const { day } = planChangeover(analysis, '2027-01-20', tigerAndHorse);

@@ -1,4 +1,3 @@
-import { getAfflictions } from '../../afflictions';
 import type { Sector } from '../../directions';
 import { getAnnualStarSector } from '../../flying-stars';
 import type { Rect } from '../geometry';
@@ -6,7 +5,7 @@ import type { FurnitureKind } from '../plan';
 import { getSideDirection } from '../sector-grid';
 import { getFootprint, getRoom } from '../shapes';
 import type { HomeAnalysis, Orientation } from './analysis';
-import { CURED_STARS, type CuredStar } from './changeover';
+import { CURED_STARS, getCureTaskKey, listAfflictedSectors, type CuredStar } from './annual-advice';
 import { LAYOUT_CHECKS, SEVERITIES, type LayoutCheck, type Severity } from './checks/catalog';
 import { checkLayout } from './checks/check-layout';
 import { getNatalStar, type NatalStar } from './natal-stars';
@@ -72,30 +71,25 @@ function listPieceTasks(
 }
 
 function listAnnualTasks({ plan, chineseYear }: HomeAnalysis, { grid }: Orientation): TaskDraft[] {
-  const { taiSui, suiPo, threeKillings } = getAfflictions(chineseYear);
-  const afflictedSectors = new Set(
-    [taiSui, suiPo, threeKillings].map(({ direction }) => direction),
-  );
-
   function createTask(
-    name: string,
+    key: string,
     severity: Severity,
     reason: TaskReason & { sector: Sector },
   ): TaskDraft {
     const { roomId, areas } = locateSector(plan.rooms, grid, reason.sector);
-    return { key: `${name}.${chineseYear}`, reason, severity, isFree: true, roomId, areas };
+    return { key, reason, severity, isFree: true, roomId, areas };
   }
 
   return [
     ...CURED_STARS.map((star) =>
-      createTask(`star_${star}`, star === 5 || star === 2 ? 'medium' : 'low', {
+      createTask(getCureTaskKey(star, chineseYear), star === 5 || star === 2 ? 'medium' : 'low', {
         rule: 'annual_star',
         star,
         sector: getAnnualStarSector(chineseYear, star),
       }),
     ),
-    ...[...afflictedSectors].map((sector) =>
-      createTask(`affliction_${sector}`, 'low', { rule: 'affliction', sector }),
+    ...listAfflictedSectors(chineseYear).map((sector) =>
+      createTask(`affliction_${sector}.${chineseYear}`, 'low', { rule: 'affliction', sector }),
     ),
   ].filter(({ roomId }) => roomId !== undefined);
 }

@@ -54,7 +54,7 @@ const PlanAdvice = memo(function PlanAdvice() {
     bed: usePlacementTab('bed', tab === 'bed', () => setTab(hasDesk ? 'desk' : 'tasks')),
     desk: usePlacementTab('desk', tab === 'desk', () => setTab('tasks')),
     layers: useLayersTab(),
-    tasks: useTasksTab(),
+    tasks: useTasksTab(tab === 'tasks'),
   }[tab];
   const layer = createYearLayer(chart.kua, analysis.chineseYear);
   const { width, height } = useWindowDimensions();

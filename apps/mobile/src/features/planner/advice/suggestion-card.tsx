@@ -1,13 +1,18 @@
 import { formatResidentName, formatRoomName, getResident } from '@fsf/lore/home/labels';
 import {
   MANSION_RATING_NAMES,
+  UNSUITABLE_HEADING_TEXT,
   describeCompensation,
   describeForm,
   formatPlacement,
   formatUserRating,
 } from '@fsf/lore/home/placement';
 import { explainPlacement } from '@fsf/lore/home/placement-reasons';
-import { findCompensations, type Suggestion } from '@fsf/metaphysics/home/advice';
+import {
+  findCompensations,
+  isHeadingUnsuitable,
+  type Suggestion,
+} from '@fsf/metaphysics/home/advice';
 import { Fragment, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -82,6 +87,9 @@ export function SuggestionCard({ suggestion, suggestions }: Props) {
           {describeCompensation(compensation, residents)}
         </Text>
       ))}
+      {suggestion === suggestions[0] && isHeadingUnsuitable(userRatings) && (
+        <Text variant="note">{UNSUITABLE_HEADING_TEXT}</Text>
+      )}
       {isCompassSensitive && <CompassNote isSensitive />}
       {plan.facing.isEstimate && (
         <Text variant="note">Based on a rough facing. Measure it to be sure.</Text>

@@ -1,20 +1,21 @@
 import { describeTask, formatTaskLocation } from '@fsf/lore/home/tasks';
+import type { HomeTask } from '@fsf/metaphysics/home/advice';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { MIN_TARGET_SIZE, SPACING, useTheme } from '../../../ui/theme';
+import { useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { WhyLink } from '../../../ui/why-link';
-import { CheckMark } from '../check-mark';
 import { useHomePlan } from '../home-plan';
-import type { TaskStatus, TrackedTask } from '../use-tasks';
+import { TaskCheckbox } from '../task-checkbox';
+import type { TaskStatus } from '../use-task-statuses';
 import { CompassNote } from './compass-note';
 
 type Props = {
-  task: TrackedTask;
+  task: HomeTask & { status: TaskStatus };
   isSelected: boolean;
   onSelect: () => void;
   onStatusChange: (status: TaskStatus) => void;
@@ -34,15 +35,7 @@ export function TaskRow({ task, isSelected, onSelect, onStatusChange }: Props) {
 
   return (
     <Row gap="none" align="flex-start" style={[styles.row, { borderColor: colors.hairline }]}>
-      <Touchable
-        role="checkbox"
-        label={action}
-        aria-checked={isDone}
-        onPress={() => onStatusChange(isDone ? 'open' : 'done')}
-        style={styles.checkbox}
-      >
-        <CheckMark isChecked={isDone} />
-      </Touchable>
+      <TaskCheckbox label={action} status={task.status} onChange={onStatusChange} />
       <Stack flex>
         <Touchable
           accessibilityHint="Shows it on the plan"
@@ -80,13 +73,6 @@ export function TaskRow({ task, isSelected, onSelect, onStatusChange }: Props) {
 
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1 },
-  checkbox: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    justifyContent: 'center',
-    paddingLeft: SPACING.sm,
-    marginLeft: -SPACING.sm,
-  },
   summary: { gap: 2, paddingVertical: 10 },
   done: { textDecorationLine: 'line-through' },
   actions: { marginTop: -10, rowGap: 0 },

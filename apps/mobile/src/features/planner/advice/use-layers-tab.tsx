@@ -30,8 +30,9 @@ export function useLayersTab(): TabContent {
     today: useToday(),
   });
   const [layerId, setLayerId] = useState<string>();
-  const [sector, setSector] = useState<Sector>('C');
+  const [tappedSector, setTappedSector] = useState<Sector>();
   const layer = layers.find(({ id }) => id === layerId) ?? getItemAt(layers, 0);
+  const sector = tappedSector ?? layer.initialSector ?? 'C';
   const { title, text, explanation } = layer.describeSector(sector);
   const { roomId, areas } = locateSector(plan.rooms, grid, sector);
   const location = roomId ? formatRoomName(plan, roomId) : 'outside your walls';
@@ -41,8 +42,9 @@ export function useLayersTab(): TabContent {
     targets: grid.cells.map((cell) => ({
       label: `${SECTOR_NAMES[cell.sector]}: ${layer.describeSector(cell.sector).title}${cell.isMissing ? ', missing' : ''}`,
       area: cell,
-      onPress: () => setSector(cell.sector),
+      onPress: () => setTappedSector(cell.sector),
     })),
+    control: <Text variant="note">Tap a sector</Text>,
     headline: `${SECTOR_NAMES[sector]}: ${title}`,
     details: (
       <Stack gap="xs" aria-live="polite" style={styles.note}>

@@ -36,6 +36,7 @@ export function usePlacementTab(
 
   function createMessage({ title, text }: ProblemLore) {
     return {
+      headline: title,
       details: (
         <>
           <Text variant="heading">{title}</Text>

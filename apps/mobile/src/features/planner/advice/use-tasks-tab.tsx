@@ -1,22 +1,24 @@
 import { SEVERITY_NAMES } from '@fsf/lore/home/tasks';
-import { SEVERITIES } from '@fsf/metaphysics/home/advice';
-import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { SEVERITIES, listTasks } from '@fsf/metaphysics/home/advice';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { ListRow } from '../../../ui/list-row';
 import { Row } from '../../../ui/row';
 import { Text } from '../../../ui/text';
+import { ChangeoverRow } from '../changeover-row';
 import { useHomePlan } from '../home-plan';
 import { ShareReportButton } from '../report/share-report-button';
-import { useTasks } from '../use-tasks';
+import { useTaskStatuses } from '../use-task-statuses';
 import type { TabContent } from './tab-content';
 import { TaskRow } from './task-row';
 
-export function useTasksTab(): TabContent {
-  const router = useRouter();
-  const { homeId } = useHomePlan();
-  const { tasks, setStatus } = useTasks();
+export function useTasksTab(isActive: boolean): TabContent {
+  const { analysis } = useHomePlan();
+  const { getStatus, setStatus } = useTaskStatuses();
+  // Listing the tasks runs the solver, so it waits until the tab is shown.
+  const tasks = useMemo(() => (isActive ? listTasks(analysis) : []), [isActive, analysis]).map(
+    (task) => ({ ...task, status: getStatus(task.key) }),
+  );
   const [selectedKey, setSelectedKey] = useState<string>();
   const selectedTask =
     tasks.find(({ key }) => key === selectedKey) ?? tasks.find(({ status }) => status === 'open');
@@ -55,11 +57,7 @@ export function useTasksTab(): TabContent {
             ))}
           </View>
         ))}
-        <ListRow
-          title="New-year changeover"
-          subtitle="What to move by 4 February"
-          onPress={() => router.push(`/planner/${homeId}/changeover`)}
-        />
+        <ChangeoverRow />
         <ShareReportButton />
       </>
     ),

@@ -1,6 +1,12 @@
 import { formatDay, formatFullDay } from '@fsf/lore/dates';
 import {
-  formatBearing,
+  AFFLICTED_ROOMS_TEXT,
+  NO_CHANGEOVER_DAY_TEXT,
+  describeAfflictedRoom,
+  describeCureMove,
+} from '@fsf/lore/home/changeover';
+import {
+  formatFacing,
   formatPieceUsers,
   formatRoomName,
   listUserNames,
@@ -15,12 +21,7 @@ import {
 } from '@fsf/lore/home/placement';
 import { explainUserRating } from '@fsf/lore/home/placement-reasons';
 import { createYearLayer } from '@fsf/lore/home/star-layers';
-import {
-  NO_CHANGEOVER_DAY_TEXT,
-  describeCureMove,
-  describeTask,
-  formatTaskLocation,
-} from '@fsf/lore/home/tasks';
+import { describeTask, formatTaskLocation } from '@fsf/lore/home/tasks';
 import { SECTOR_NAMES, formatList } from '@fsf/lore/names';
 import type { CalendarDay, DerivedChart } from '@fsf/metaphysics';
 import { getSideDirection, type Furniture } from '@fsf/metaphysics/home';
@@ -28,16 +29,18 @@ import {
   findCompensations,
   evaluatePiece,
   listPiecesToPlace,
+  listTasks,
   planChangeover,
   solvePiece,
   type HomeAnalysis,
+  type HomeTask,
 } from '@fsf/metaphysics/home/advice';
 import escapeHtml from 'escape-html';
 
 import type { Size } from '../../../ui/floor-plan/viewport';
 import type { Scene } from '../advice/draw-scene';
 import type { HouseholdMember } from '../use-household-candidates';
-import type { TrackedTask } from '../use-tasks';
+import type { TaskStatus } from '../use-task-statuses';
 import { formatSceneSvg } from './format-svg';
 import { REPORT_STYLES } from './report-styles';
 
@@ -45,7 +48,7 @@ interface Report {
   homeName: string;
   analysis: HomeAnalysis;
   residents: HouseholdMember[];
-  tasks: TrackedTask[];
+  getTaskStatus: (key: string) => TaskStatus;
   seekerChart: DerivedChart;
   today: CalendarDay;
 }
@@ -90,16 +93,20 @@ function formatPieceItem(piece: Furniture, { analysis, residents }: Report): str
   );
 }
 
-function formatTaskItem(task: TrackedTask, { analysis, residents }: Report): string {
+function formatTaskItem(task: HomeTask, { analysis, residents, getTaskStatus }: Report): string {
   const { action, observation } = describeTask(task.reason, residents, analysis.chineseYear);
-  return formatItem(`${task.status === 'done' ? '✓' : '○'} ${action}`, [
+  return formatItem(`${getTaskStatus(task.key) === 'done' ? '✓' : '○'} ${action}`, [
     `${formatTaskLocation(task, analysis.plan)}. ${observation}.`,
     ...(task.isCompassSensitive ? [COMPASS_SENSITIVE_TEXT] : []),
   ]);
 }
 
 function formatChangeover({ analysis, residents, today }: Report): string[] {
-  const { deadline, moves, day } = planChangeover(analysis, today, residents);
+  const { chineseYear, deadline, moves, afflictedRooms, day } = planChangeover(
+    analysis,
+    today,
+    residents,
+  );
   return [
     formatElement('h2', `To move by ${formatDay(deadline)}`),
     formatItem('A day that suits the household', [
@@ -108,12 +115,15 @@ function formatChangeover({ analysis, residents, today }: Report): string[] {
     ...moves
       .map((move) => describeCureMove(move, analysis.plan))
       .map(({ title, text }) => formatItem(title, [text])),
+    ...afflictedRooms
+      .map((room) => describeAfflictedRoom(room, analysis.plan, chineseYear))
+      .map(({ title, text }) => formatItem(title, [`${text}. ${AFFLICTED_ROOMS_TEXT}`])),
   ];
 }
 
 /** A self-contained HTML document for the device to print as a PDF. */
 export function formatReport(report: Report): string {
-  const { homeName, analysis, residents, tasks, seekerChart, today } = report;
+  const { homeName, analysis, residents, getTaskStatus, seekerChart, today } = report;
   const { plan, chineseYear } = analysis;
   const { grid, chart: houseChart } = analysis.orientation;
   const pieces = [...listPiecesToPlace(analysis, 'bed'), ...listPiecesToPlace(analysis, 'desk')];
@@ -128,10 +138,7 @@ export function formatReport(report: Report): string {
   const body = [
     `<div class="brand">Feng Shui Fortune · ${formatDay(today)}</div>`,
     formatElement('h1', homeName),
-    formatElement(
-      'p',
-      `Facing: ${formatBearing(plan.facing.degrees)}${houseChart ? ` · Period ${houseChart.period}` : ''}`,
-    ),
+    formatElement('p', `Facing: ${formatFacing(analysis.orientation)}`),
     formatElement(
       'p',
       formatList(residents.map(({ name, kua }) => (kua ? `${name} (Kua ${kua})` : name))),
@@ -144,8 +151,8 @@ export function formatReport(report: Report): string {
     pieces.length > 0 ? formatElement('h2', 'Beds and desks') : '',
     ...pieces.map((piece) => formatPieceItem(piece, report)),
     formatElement('h2', 'To do'),
-    ...tasks
-      .filter(({ status }) => status !== 'dismissed')
+    ...listTasks(analysis)
+      .filter(({ key }) => getTaskStatus(key) !== 'dismissed')
       .map((task) => formatTaskItem(task, report)),
     ...formatChangeover(report),
     '<div class="layers">',

@@ -7,7 +7,7 @@ import { Button } from '../../../ui/button';
 import { ShareIcon } from '../../../ui/icons';
 import { showToast } from '../../../ui/toast';
 import { useHomePlan } from '../home-plan';
-import { useTasks } from '../use-tasks';
+import { useTaskStatuses } from '../use-task-statuses';
 import { formatReport } from './format-report';
 
 export function ShareReportButton() {
@@ -15,7 +15,7 @@ export function ShareReportButton() {
   const { chart: seekerChart } = useSeeker();
   const today = useToday();
   const { home, analysis, residents } = useHomePlan();
-  const { tasks } = useTasks();
+  const { getStatus: getTaskStatus } = useTaskStatuses();
 
   const { mutate: shareReport, isPending } = useMutation({
     mutationFn: () => {
@@ -25,7 +25,7 @@ export function ShareReportButton() {
         homeName: home.name,
         analysis,
         residents: namedResidents,
-        tasks,
+        getTaskStatus,
         seekerChart,
         today,
       });

@@ -15,8 +15,9 @@ import { ChoiceChips } from '../../../ui/choice-chips';
 import { DirectionPicker } from '../../../ui/direction-picker';
 import { DiscardGuard } from '../../../ui/discard-guard';
 import { FormField } from '../../../ui/form-field';
+import { Grid } from '../../../ui/grid';
+import { SunriseIcon } from '../../../ui/icons';
 import { NavBar } from '../../../ui/nav-bar';
-import { Row } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { Sheet } from '../../../ui/sheet';
 import { Stack } from '../../../ui/stack';
@@ -102,8 +103,8 @@ export function FacingForm({
         {(field) => <ChoiceChips label="Measure from" options={BASIS_OPTIONS} {...field} />}
       </FormField>
       <CompassGuide basis={facing.basis} degrees={degrees} onMeasure={setDegrees} />
-      <Row gap="md" align="flex-start">
-        <Stack flex>
+      <Stack>
+        <Grid columnCount={2} gap="md">
           <FormField control={control} name="facing.degrees">
             {(field) => (
               <TextField
@@ -116,8 +117,6 @@ export function FacingForm({
               />
             )}
           </FormField>
-        </Stack>
-        <Stack flex>
           <FormField control={control} name="periodYear">
             {(field) => (
               <TextField
@@ -129,13 +128,24 @@ export function FacingForm({
               />
             )}
           </FormField>
-        </Stack>
-      </Row>
-      <Button label="I only know it roughly" variant="text" onPress={() => setIsEstimating(true)} />
+        </Grid>
+        <Button
+          label="I only know it roughly"
+          variant="text"
+          icon={SunriseIcon}
+          onPress={() => setIsEstimating(true)}
+          style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }}
+        />
+      </Stack>
       {facing.basis !== 'door' && (
         <FormField control={control} name="facing.side">
           {({ value, onChange }) => (
-            <FacingSideField layout={layout} value={value} onChange={onChange} />
+            <FacingSideField
+              label={facing.basis === 'window' ? 'Window on the plan' : 'Street on the plan'}
+              layout={layout}
+              value={value}
+              onChange={onChange}
+            />
           )}
         </FormField>
       )}

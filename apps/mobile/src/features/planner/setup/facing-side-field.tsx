@@ -19,22 +19,17 @@ const SIDE_OPTIONS = [
   { value: 'right', label: 'Right' },
 ] as const;
 
-type Props = { layout: Layout; value: Side; onChange: (side: Side) => void };
+type Props = { label: string; layout: Layout; value: Side; onChange: (side: Side) => void };
 
 /** Asks which side of the drawing the seeker looked out from, and marks it with an arrow. */
-export function FacingSideField({ layout, value, onChange }: Props) {
+export function FacingSideField({ label, layout, value, onChange }: Props) {
   const fontScale = useFontScale();
   const pictureSize = useIsNarrowScreen() ? 76 : 120;
 
   return (
     <Row wrap justify="space-between">
       <View style={{ width: CHIPS_WIDTH * fontScale, maxWidth: '100%' }}>
-        <ChoiceChips
-          label="That side on the plan"
-          options={SIDE_OPTIONS}
-          value={value}
-          onChange={onChange}
-        />
+        <ChoiceChips label={label} options={SIDE_OPTIONS} value={value} onChange={onChange} />
       </View>
       <View style={styles.picture}>
         <LayoutPicture layout={layout} size={pictureSize} />

@@ -1,28 +1,25 @@
 import { getHomeTaskId } from '@fsf/contract/floor-plan';
 import type { RecordData } from '@fsf/contract/records';
-import { listTasks, type HomeTask } from '@fsf/metaphysics/home/advice';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { useRecordWriter, useRecords } from '../../data/records';
 import { showToast } from '../../ui/toast';
 import { useHomePlan } from './home-plan';
 
 export type TaskStatus = RecordData<'homeTask'>['status'] | 'open';
-export type TrackedTask = HomeTask & { status: TaskStatus };
 
-/** The home's to-do list, with the status that the seeker has given each item. */
-export function useTasks() {
-  const { homeId, analysis } = useHomePlan();
+/** Reads and writes the status that the seeker has given each of the home's tasks, by task key. */
+export function useTaskStatuses() {
+  const { homeId } = useHomePlan();
   const records = useRecords('homeTask');
   const { saveRecord, deleteRecord } = useRecordWriter();
-  const tasks = useMemo(() => listTasks(analysis), [analysis]).map((task): TrackedTask => ({
-    ...task,
-    status: records.find(({ id }) => id === getHomeTaskId(homeId, task.key))?.data.status ?? 'open',
-  }));
+
+  function getStatus(key: string): TaskStatus {
+    return records.find(({ id }) => id === getHomeTaskId(homeId, key))?.data.status ?? 'open';
+  }
 
   const { mutate: setStatus } = useMutation({
-    mutationFn: ({ key, status }: Pick<TrackedTask, 'key' | 'status'>) => {
+    mutationFn: ({ key, status }: { key: string; status: TaskStatus }) => {
       const id = getHomeTaskId(homeId, key);
       return status === 'open'
         ? deleteRecord('homeTask', id)
@@ -31,5 +28,5 @@ export function useTasks() {
     onError: () => showToast('That change couldn’t be saved. Please try again.', 'error'),
   });
 
-  return { tasks, setStatus };
+  return { getStatus, setStatus };
 }
