@@ -13,6 +13,14 @@ test('Kua, Five Elements, Flying Stars and the glossary', async ({ page, capture
   await captureState('default', 'Readings and calculators');
   await pressButton(page, 'Kua');
   await captureState('default', 'Face south-east');
+  await pressButton(page, /^South-east/);
+  await captureState('direction', 'How to use a direction');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Change year or gender');
+  await getField(page, 'Birth year').fill('86');
+  await pressButton(page, 'Find my directions');
+  await captureState('invalid', 'Enter the year with four digits');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, 'Five Elements');
   await captureState('default', 'From your birth year and season');
@@ -25,6 +33,9 @@ test('Kua, Five Elements, Flying Stars and the glossary', async ({ page, capture
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Flying Stars');
+  await pressButton(page, 'Next year');
+  await captureState('next-year', 'What to move by 4 February');
+  await pressButton(page, 'Previous year');
   await getButton(page, /^Centre, star/)
     .first()
     .click();
@@ -38,11 +49,16 @@ test('Bagua', async ({ page, captureState }) => {
   await captureState('empty', 'Map your home');
   await page.getByRole('radio', { name: 'East', exact: true }).click();
   await captureState('default', 'Bagua map');
+  await pressButton(page, /^Wealth/);
+  await captureState('life-area', 'Make the most of it');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Save this home');
   await getField(page, 'Name').fill('Canal flat');
   await captureState('form', 'Name this home');
   await pressButton(page, 'Save');
   await captureState('default', 'Delete home');
+  await pressButton(page, 'Edit home');
+  await captureState('form', 'The front door faces');
 });
 
 test('Compatibility', async ({ page, captureState }) => {

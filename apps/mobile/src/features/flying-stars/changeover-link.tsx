@@ -5,10 +5,10 @@ import { Icon } from '../../ui/icon';
 import { HouseIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 
-/** Opens the changeover of the newest floor plan, or the planner if there is no plan yet. */
+/** Opens the changeover of the newest plan with rooms, or the planner if there is none. */
 export function ChangeoverLink() {
   const router = useRouter();
-  const [plan] = useRecords('floorPlan');
+  const plan = useRecords('floorPlan').find(({ data }) => data.rooms.length > 0);
 
   return (
     <ListRow

@@ -85,7 +85,7 @@ export function KuaResult({ input, onEdit }: { input: KuaInput; onEdit: () => vo
       </Grid>
       <Stack gap="xs">
         <Text variant="reading" align="center">
-          Start with your desk: turn it to face {formatSector(bestDirection)}.
+          At your desk, sit facing {formatSector(bestDirection)}.
         </Text>
         <Text variant="note" align="center">
           Tap any direction to see what it is for.

@@ -93,7 +93,7 @@ export function DayDetails({ facts, holidays, savedDates }: DayEvents & { facts:
         onPress={() => calendarExport.mutate(createDayEvent(facts))}
       />
       <Button
-        label="Check it for a plan"
+        label="Check it for an occasion"
         variant="outline"
         onPress={() => router.push({ pathname: '/find-date', params: { date } })}
       />

@@ -9,6 +9,7 @@ import { Section } from '../../ui/section';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { LotterySettingsSheet, type LotterySettings } from './lottery-settings-sheet';
 import { NumberDisc } from './number-disc';
 
@@ -20,6 +21,8 @@ export function LotteryPicks({
   settings: LotterySettings;
 }) {
   const { birthDate } = useSeeker().profile;
+  // The usual six picks fit in one row.
+  const discSize = useIsNarrowScreen() ? 34 : 44;
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -32,7 +35,7 @@ export function LotteryPicks({
         <Row wrap justify="center" role="list" aria-label="Lottery picks">
           {getLotteryPicks(birthDate, today, settings).map((value) => (
             <Stack key={value} role="listitem">
-              <NumberDisc value={value} color="ink" size={44} />
+              <NumberDisc value={value} color="ink" size={discSize} />
             </Stack>
           ))}
         </Row>
