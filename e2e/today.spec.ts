@@ -1,4 +1,11 @@
-import { fillDate, getField, getVisibleText, pressButton } from './support/actions';
+import {
+  fillDate,
+  getButton,
+  getField,
+  getVisibleText,
+  openTab,
+  pressButton,
+} from './support/actions';
 import { expect, openApp, test } from './support/fixtures';
 import { restartApp } from './support/restart';
 
@@ -76,6 +83,40 @@ test('Today turns over at local midnight after the start of summer time', async 
   await page.clock.fastForward('10:00');
 
   await expect(page.getByText('Monday 29 March')).toBeVisible();
+});
+
+test('Today stays on screen while it turns over', async ({ page, createSeeker }) => {
+  await page.clock.install({ time: '2027-03-01T23:50:00Z' });
+  await openApp(page, await createSeeker());
+  // An element that is hidden, however briefly, loses the focus.
+  await getButton(page, 'Settings').focus();
+
+  await page.clock.fastForward('10:00');
+
+  await expect(page.getByText('Tuesday 2 March')).toBeVisible();
+  await expect(getButton(page, 'Settings')).toBeFocused();
+});
+
+test('a deleted daily reading returns only when Today is opened', async ({
+  page,
+  createSeeker,
+}) => {
+  await openApp(page, await createSeeker());
+  await expect(page.getByText('AI-written')).toBeVisible();
+  await openTab(page, 'Tools');
+  await pressButton(page, 'History');
+  const requestedPaths: string[] = [];
+  page.on('request', (request) => requestedPaths.push(new URL(request.url()).pathname));
+
+  await pressButton(page, /^Delete “/);
+  await pressButton(page, 'Delete');
+  await expect(getVisibleText(page, 'Reading deleted')).toBeVisible();
+  await expect(getVisibleText(page, 'Reading deleted')).toBeHidden();
+  expect(requestedPaths).not.toContain('/reading');
+
+  await pressButton(page, 'Back');
+  await openTab(page, 'Today');
+  await expect(page.getByText('AI-written')).toBeVisible();
 });
 
 test.describe('over the date line', () => {

@@ -4,7 +4,14 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import type { Api } from './api';
+import { ApiError } from './api-error';
 import { useClient } from './client-context';
+import { DAILY_REQUEST_QUERY_KEY } from './daily-reading';
+
+const REFUSAL_MESSAGES: Record<ConsentKind, string> = {
+  ai: 'This reading is written by AI, which needs your permission.',
+  palm: 'A palm reading needs your permission to measure the hand.',
+};
 
 function createConsentsQuery(api: Api) {
   return queryOptions({
@@ -31,6 +38,9 @@ export function useSetConsent() {
     mutationFn: async ({ kind, granted }: { kind: ConsentKind; granted: boolean }) => {
       await api.request(`/consents/${kind}`, { method: 'PUT', body: { granted } });
       await queryClient.invalidateQueries(createConsentsQuery(api));
+      if (kind === 'ai' && granted) {
+        void queryClient.resetQueries({ queryKey: DAILY_REQUEST_QUERY_KEY });
+      }
       // Withdrawing a consent can delete the readings that depended on it.
       sync.requestSync();
     },
@@ -56,5 +66,14 @@ export function useEnsureConsent(): (kind: ConsentKind) => Promise<boolean> {
     const consents = await queryClient.fetchQuery(createConsentsQuery(api));
     const isNeeded = kind !== 'ai' || consents.aiProviderName !== null;
     return !isNeeded || consents[kind] === 'granted' || promptForConsent(kind);
+  };
+}
+
+/** Like `useEnsureConsent`, but the function rejects as the server would if consent is declined. */
+export function useRequireConsent(): (kind: ConsentKind) => Promise<void> {
+  const ensureConsent = useEnsureConsent();
+  return async (kind) => {
+    if (await ensureConsent(kind)) return;
+    throw new ApiError(`${kind}_consent_required`, REFUSAL_MESSAGES[kind]);
   };
 }

@@ -1,4 +1,5 @@
 import { GENERATION_TIMEOUT_MS } from '@fsf/contract/limits';
+
 import { hasErrorCode } from './api-error';
 
 /** Longer than the server's deadline, so that its failure response can still arrive. */

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useDeferredValue, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { getLocalDate } from './local-date';
@@ -27,5 +27,6 @@ function subscribeToDate(onChange: () => void): () => void {
 
 /** Today's local date. It changes at midnight, or on return to the app after midnight. */
 export function useToday(): string {
-  return useSyncExternalStore(subscribeToDate, () => getLocalDate());
+  // Deferred, so that a screen stays visible while the records of the new date load.
+  return useDeferredValue(useSyncExternalStore(subscribeToDate, () => getLocalDate()));
 }

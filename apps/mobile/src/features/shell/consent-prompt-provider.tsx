@@ -11,23 +11,27 @@ interface Prompt {
 }
 
 export function ConsentPromptProvider({ children }: { children: ReactNode }) {
-  const [prompt, setPrompt] = useState<Prompt>();
+  // Several requests can wait at once. A grant settles those of its kind, and a refusal all.
+  const [prompts, setPrompts] = useState<Prompt[]>([]);
   const promptForConsent = useCallback(
-    (kind: ConsentKind) => new Promise<boolean>((resolve) => setPrompt({ kind, resolve })),
+    (kind: ConsentKind) =>
+      new Promise<boolean>((resolve) => setPrompts((queued) => [...queued, { kind, resolve }])),
     [],
   );
+  const openKind = prompts[0]?.kind;
 
   function closePrompt(isGranted: boolean) {
-    setPrompt(undefined);
-    prompt?.resolve(isGranted);
+    const answered = prompts.filter(({ kind }) => !isGranted || kind === openKind);
+    setPrompts((queued) => queued.filter((prompt) => !answered.includes(prompt)));
+    for (const { resolve } of answered) resolve(isGranted);
   }
 
   return (
     <ConsentPromptContext value={promptForConsent}>
       {children}
-      {prompt && (
+      {openKind && (
         <OverlayPortal>
-          <ConsentSheet kind={prompt.kind} onClose={closePrompt} />
+          <ConsentSheet kind={openKind} onClose={closePrompt} />
         </OverlayPortal>
       )}
     </ConsentPromptContext>

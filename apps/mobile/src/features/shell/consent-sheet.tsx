@@ -13,7 +13,7 @@ function getConsentCopy(kind: ConsentKind, aiProviderName: string) {
       return {
         title: 'Let an AI write your readings?',
         paragraphs: [
-          `Readings and the Master’s replies are written by an outside AI, from ${aiProviderName}.`,
+          `Readings and the master’s replies are written by an outside AI, from ${aiProviderName}.`,
           'It is sent your calculated chart, the day’s facts, the types and directions of your rooms, and any question, message or photo that you submit. We never add your name or e-mail address.',
           'The calculators work either way, and you can change your mind in Settings.',
         ],
@@ -37,8 +37,16 @@ export function ConsentSheet({ kind, onClose }: Props) {
     kind,
     useConsents().data?.aiProviderName ?? 'our provider',
   );
-  const submitAnswer = (granted: boolean) =>
-    setConsent.mutate({ kind, granted }, { onSuccess: () => onClose(granted) });
+
+  function grantConsent() {
+    setConsent.mutate({ kind, granted: true }, { onSuccess: () => onClose(true) });
+  }
+
+  // Nothing is shared without a grant, so declining does not wait for the server to record it.
+  function declineConsent() {
+    setConsent.mutate({ kind, granted: false });
+    onClose(false);
+  }
 
   return (
     <Sheet
@@ -47,16 +55,12 @@ export function ConsentSheet({ kind, onClose }: Props) {
       onClose={() => onClose(false)}
       footer={
         <>
-          <Button
-            label="I agree"
-            isBusy={setConsent.isPending}
-            onPress={() => submitAnswer(true)}
-          />
+          <Button label="I agree" isBusy={setConsent.isPending} onPress={grantConsent} />
           <Button
             label="Not now"
             variant="text"
             isDisabled={setConsent.isPending}
-            onPress={() => submitAnswer(false)}
+            onPress={declineConsent}
           />
         </>
       }

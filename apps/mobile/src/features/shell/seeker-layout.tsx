@@ -6,11 +6,11 @@ import { useClient, useSession } from '../../data/client-context';
 import { usePhotoCachePruning } from '../../data/photo-cache';
 import { prefetchToolRecords } from '../../data/record-queries';
 import { SeekerContext } from '../../data/seeker';
+import { useStackOptions } from '../../ui/use-stack-options';
 import { ConsentPromptProvider } from './consent-prompt-provider';
 import { ErrorScreen } from './error-screen';
 import { RejectedEditsSheet } from './rejected-edits-sheet';
 import { ReminderScheduler } from './reminder-scheduler';
-import { useStackOptions } from '../../ui/use-stack-options';
 
 export function SeekerLayout() {
   const { queryClient, records } = useClient();

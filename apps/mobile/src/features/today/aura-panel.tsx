@@ -14,11 +14,13 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
 import { WhyLink } from '../../ui/why-link';
 import { LUCKY_ITEM_ICONS } from './lucky-item-icons';
 
 export function AuraPanel({ day, chart }: { day: DayFacts; chart: DerivedChart }) {
   const { getTint } = useTheme();
+  const ItemLayout = useLargeText() ? Row : Stack;
   const { aura } = day;
   // The theme's element colors are tuned for text contrast, so Metal's is not white.
   const swatch = getItemAt(ELEMENT_LORE[aura.element].colors, 0);
@@ -48,7 +50,7 @@ export function AuraPanel({ day, chart }: { day: DayFacts; chart: DerivedChart }
       </Row>
       <Grid columnCount={3}>
         {itemIds.map((id) => (
-          <Stack key={id} gap="xs" align="center">
+          <ItemLayout key={id} gap="sm" align="center">
             <Icon
               icon={LUCKY_ITEM_ICONS[id]}
               color={LUCKY_ITEMS[id].element}
@@ -58,7 +60,7 @@ export function AuraPanel({ day, chart }: { day: DayFacts; chart: DerivedChart }
             <Text variant="note" color="ink" align="center">
               {LUCKY_ITEMS[id].name}
             </Text>
-          </Stack>
+          </ItemLayout>
         ))}
       </Grid>
     </Panel>

@@ -7,9 +7,11 @@ import { useClient } from '../../data/client-context';
 import { useSeeker } from '../../data/seeker';
 import { IconButton } from '../../ui/icon-button';
 import { CheckIcon } from '../../ui/icons';
+import { Panel } from '../../ui/panel';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { WhyLink } from '../../ui/why-link';
 
 /** Holds the `createdAt` of the reading whose tip was ticked off. */
@@ -26,22 +28,26 @@ export function DailyTip({ reading }: { reading: DailyReading }) {
   }
 
   return (
-    <Row gap="md">
-      <Stack flex gap="xs">
-        <Row wrap gap="md" style={{ zIndex: 1 }}>
-          <Text variant="label" role="heading" aria-level={2}>
-            {reading.tipTitle}
+    <Panel style={{ gap: SPACING.md }}>
+      <Row justify="space-between">
+        <Text variant="label" color="wood" role="heading" aria-level={2}>
+          {reading.tipTitle}
+        </Text>
+        {explanation && <WhyLink explanation={explanation} />}
+      </Row>
+      <Row gap="md">
+        <Stack flex>
+          <Text size={17} color={isCompleted ? 'secondary' : 'ink'}>
+            {reading.tip}
           </Text>
-          {explanation && <WhyLink explanation={explanation} />}
-        </Row>
-        <Text color={isCompleted ? 'secondary' : 'ink'}>{reading.tip}</Text>
-      </Stack>
-      <IconButton
-        icon={CheckIcon}
-        label={isCompleted ? 'Mark tip as not done' : 'Mark tip as done'}
-        variant={isCompleted ? 'filled' : 'outline'}
-        onPress={toggleCompleted}
-      />
-    </Row>
+        </Stack>
+        <IconButton
+          icon={CheckIcon}
+          label={isCompleted ? 'Mark tip as not done' : 'Mark tip as done'}
+          variant={isCompleted ? 'filled' : 'outline'}
+          onPress={toggleCompleted}
+        />
+      </Row>
+    </Panel>
   );
 }

@@ -1,15 +1,13 @@
 import { explainForecast } from '@fsf/lore/daily-reasons';
 import { describeDayRating } from '@fsf/lore/day-reasons';
 import { getBirthPillars, type DayFacts } from '@fsf/metaphysics';
-import { useMutation } from '@tanstack/react-query';
 
-import { useEnsureConsent } from '../../data/consents';
 import type { DailyReadingState } from '../../data/daily-reading';
 import { useSeeker } from '../../data/seeker';
-import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Reading } from '../../ui/reading';
 import { Skeleton } from '../../ui/skeleton';
+import { ConsentInvitation } from './consent-invitation';
 
 type Props = { day: DayFacts; state: DailyReadingState; onRetry: () => void };
 
@@ -38,25 +36,12 @@ export function Forecast({ day, state, onRetry }: Props) {
         onRetry={onRetry}
       />
     ),
-    needsConsent: <ConsentNotice onAnswered={onRetry} />,
+    needsConsent: <ConsentInvitation onGranted={onRetry} />,
   };
   return (
     <>
       <Reading why={why}>{describeDayRating(day.dayRating).text}</Reading>
       {notices[state.status]}
     </>
-  );
-}
-
-function ConsentNotice({ onAnswered }: { onAnswered: () => void }) {
-  const ensureConsent = useEnsureConsent();
-  const consent = useMutation({ mutationFn: () => ensureConsent('ai'), onSettled: onAnswered });
-  return (
-    <Notice
-      title="Would you like it written out?"
-      text="An AI can turn these facts into a forecast and a tip each morning."
-    >
-      <Button label="See what is shared" variant="outline" onPress={consent.mutate} />
-    </Notice>
   );
 }
