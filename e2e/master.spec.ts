@@ -100,3 +100,29 @@ test('offline, nothing is queued and the draft is kept', async ({
   await expect(getField(page, 'Message')).toHaveValue(QUESTION);
   await expect(page.getByRole('article', { name: 'Your message' })).toHaveCount(0);
 });
+
+test('the reason for a failure goes once the message is resent', async ({ page, createSeeker }) => {
+  await openMaster(page, await createSeeker());
+  await page.route('/chat', (route) => route.abort());
+  await sendMessage(page, QUESTION);
+  const failureReason = getVisibleText(page, 'We can’t reach the server');
+  await expect(failureReason).toBeVisible();
+  await page.unroute('/chat');
+
+  await pressButton(page, 'Resend');
+
+  await expect(getReplies(page)).toBeVisible();
+  expect(await failureReason.count()).toBe(0);
+});
+
+test('a saved summary is not offered again after a restart', async ({ page, createSeeker }) => {
+  const seeker = await createSeeker();
+  await seeker.post('/chat', { text: QUESTION });
+  await openMaster(page, seeker);
+  await pressButton(page, 'Save summary');
+  await expect(getButton(page, 'Open summary')).toBeVisible();
+
+  await restartApp(page);
+
+  await expect(getButton(page, 'Open summary')).toBeVisible();
+});

@@ -25,6 +25,21 @@ test('a long thread renders only its newest messages', async () => {
   expect(screen.getAllByText(/^Question/).length).toBeLessThanOrEqual(30);
 });
 
+test('the first message of each day is dated', async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 7, 12) });
+  const sentTimes = [new Date(2027, 0, 5, 9), new Date(2027, 0, 5, 10), new Date(2027, 0, 7, 9)];
+  const records = sentTimes.map((sentAt, index) => ({
+    kind: 'chatMessage',
+    id: `message:${index}`,
+    data: { role: 'user', status: 'sent', text: 'Hello', createdAt: sentAt.toISOString() },
+  }));
+
+  await renderApp('/master', { records });
+
+  expect(await screen.findAllByRole('heading', { name: 'Tuesday 5 January 2027' })).toHaveLength(1);
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
 test('an overlong message is explained and stays in the composer', async () => {
   await renderApp('/master');
 

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../data/network';
+import { useToday } from '../../data/today';
 import { Divider } from '../../ui/divider';
 import { LIST_KEYBOARD_PROPS } from '../../ui/list-keyboard-props';
 import { CONTENT_COLUMN, ScreenFrame } from '../../ui/screen-frame';
@@ -12,6 +13,7 @@ import { SPACING } from '../../ui/theme';
 import { TitleBar } from '../../ui/title-bar';
 import { Composer } from './composer';
 import { CrisisReply } from './crisis-reply';
+import { DayLabel } from './day-label';
 import { FailedMessage } from './failed-message';
 import { FreeMessageCount } from './free-message-count';
 import { MasterReply } from './master-reply';
@@ -46,7 +48,9 @@ function Greeting() {
 
 export function MasterScreen() {
   const isOnline = useIsOnline();
-  const { sendingId, askQuestion, resendMessage, removeMessage } = useMessageActions();
+  const today = useToday();
+  const { sendingId, getFailureReason, askQuestion, resendMessage, removeMessage } =
+    useMessageActions();
   const { messages, isLoading, hasNextPage, loadNextPage } = useThread(sendingId);
   const listRef = useRef<FlatList<ThreadMessage>>(null);
   const isSending = sendingId !== undefined;
@@ -80,6 +84,7 @@ export function MasterScreen() {
     return (
       <FailedMessage
         text={data.text}
+        reason={getFailureReason(id)}
         canResend={isOnline && !isSending}
         onResend={() => {
           resendMessage({ id, text: data.text });
@@ -109,9 +114,11 @@ export function MasterScreen() {
         data={messages}
         renderItem={({ item, index }) => (
           <Stack
+            gap="lg"
             style={styles.message}
             onLayout={index === 0 && item.data.role === 'master' ? scrollToReplyStart : undefined}
           >
+            <DayLabel message={item} previousMessage={messages[index + 1]} today={today} />
             {renderMessage(item)}
           </Stack>
         )}

@@ -3,39 +3,38 @@ import { randomUUID } from 'expo-crypto';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
-import { useEnsureConsent } from '../../data/consents';
+import { useRequireConsent } from '../../data/consents';
 import { useRequestReading } from '../../data/readings';
+import { usePagedRecords } from '../../data/records';
 import { showErrorToast } from '../../error-toast';
 import { Button } from '../../ui/button';
 import { BookmarkIcon, CheckIcon } from '../../ui/icons';
 import { showToast } from '../../ui/toast';
 
-/** Saves one summary. Key it by the latest reply, since each new reply allows another. */
-export function SaveSummaryButton() {
+/** Saves or opens the summary of the reply made at `repliedAt`. Key it by that reply. */
+export function SaveSummaryButton({ repliedAt }: { repliedAt: string }) {
   const router = useRouter();
-  const ensureConsent = useEnsureConsent();
+  const requireConsent = useRequireConsent();
   const requestReading = useRequestReading();
   const [readingId] = useState(randomUUID);
-  const {
-    mutate,
-    isPending,
-    data: isSaved,
-  } = useMutation({
+  const summary = usePagedRecords('reading', 'chat_summary').records.find(
+    ({ data }) => data.status === 'done' && data.createdAt >= repliedAt,
+  );
+  const { mutate, isPending } = useMutation({
     mutationFn: async () => {
-      if (!(await ensureConsent('ai'))) return false;
+      await requireConsent('ai');
       await requestReading({ kind: 'chat_summary', inputs: {} }, readingId);
-      showToast('Summary saved to History');
-      return true;
     },
+    onSuccess: () => showToast('Summary saved to History'),
     onError: showErrorToast,
   });
 
-  return isSaved ? (
+  return summary ? (
     <Button
       label="Open summary"
       variant="text"
       icon={CheckIcon}
-      onPress={() => router.push(`/readings/${readingId}`)}
+      onPress={() => router.push(`/readings/${summary.id}`)}
     />
   ) : (
     <Button

@@ -1,12 +1,11 @@
 import { FOLLOW_UP_QUESTION, SUGGESTED_QUESTIONS } from '@fsf/lore/master';
 
-import { getLocalDate } from '../../data/local-date';
 import { useToday } from '../../data/today';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { SaveSummaryButton } from './save-summary-button';
-import type { ThreadMessage } from './use-thread';
+import { getMessageDate, type ThreadMessage } from './use-thread';
 
 type Props = { latestMessage: ThreadMessage | undefined; onAsk: (question: string) => void };
 
@@ -15,13 +14,12 @@ export function Suggestions({ latestMessage, onAsk }: Props) {
   const today = useToday();
   if (latestMessage?.data.role === 'user' || latestMessage?.data.isCrisis) return null;
 
-  const hasTalkedToday =
-    latestMessage && getLocalDate(new Date(latestMessage.data.createdAt)) === today;
+  const hasTalkedToday = latestMessage && getMessageDate(latestMessage) === today;
   return (
     <Stack gap="md">
       {latestMessage && (
         <Row justify="flex-end" wrap>
-          <SaveSummaryButton key={latestMessage.id} />
+          <SaveSummaryButton key={latestMessage.id} repliedAt={latestMessage.data.createdAt} />
           {hasTalkedToday && (
             <Chip label={FOLLOW_UP_QUESTION} onPress={() => onAsk(FOLLOW_UP_QUESTION)} />
           )}

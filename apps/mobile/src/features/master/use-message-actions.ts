@@ -1,16 +1,20 @@
 import { randomUUID } from 'expo-crypto';
 import { useRouter } from 'expo-router';
 
-import { hasErrorCode } from '../../data/api-error';
+import { getErrorMessage, hasErrorCode } from '../../data/api-error';
 import { useSendChatMessage, type OutgoingMessage } from '../../data/chat';
 import { useChatDraftWriter } from '../../data/chat-drafts';
 import { useRecordWriter } from '../../data/records';
 import { showErrorToast } from '../../error-toast';
 import { useAnnouncement } from '../../ui/use-announcement';
 
+function isRefusal(error: unknown): boolean {
+  return hasErrorCode(error, 'purchase_required', 'ai_consent_required', 'limit_reached');
+}
+
 export function useMessageActions() {
   const router = useRouter();
-  const { mutateAsync, isPending, variables, data } = useSendChatMessage();
+  const { mutateAsync, isPending, variables, data, error } = useSendChatMessage();
   const { getDraft, setDraft, addUnsent, removeUnsent } = useChatDraftWriter();
   const { deleteRecord } = useRecordWriter();
   useAnnouncement(data?.text);
@@ -21,19 +25,11 @@ export function useMessageActions() {
     try {
       await mutateAsync(message);
       return 'sent';
-    } catch (error) {
-      if (hasErrorCode(error, 'purchase_required')) {
-        router.push('/paywall?allowance=chat');
-      } else {
-        showErrorToast(error);
-      }
-      const isRefused = hasErrorCode(
-        error,
-        'purchase_required',
-        'ai_consent_required',
-        'limit_reached',
-      );
-      return isRefused ? 'refused' : 'failed';
+    } catch (sendError) {
+      if (!isRefusal(sendError)) return 'failed';
+      if (hasErrorCode(sendError, 'purchase_required')) router.push('/paywall?allowance=chat');
+      else showErrorToast(sendError);
+      return 'refused';
     }
   }
 
@@ -53,6 +49,9 @@ export function useMessageActions() {
 
   return {
     sendingId: isPending ? variables.id : undefined,
+    /** Known only for the message that was sent last. */
+    getFailureReason: (id: string) =>
+      error && variables.id === id && !isRefusal(error) ? getErrorMessage(error) : undefined,
     askQuestion: (text: string) => void askQuestion(text),
     resendMessage: (message: OutgoingMessage) => void sendMessage(message),
     removeMessage,

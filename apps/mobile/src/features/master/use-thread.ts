@@ -2,9 +2,14 @@ import type { ChatMessage } from '@fsf/contract/chat';
 import { useEffect, useMemo } from 'react';
 
 import { useChatDraftWriter, useUnsentMessages } from '../../data/chat-drafts';
+import { getLocalDate } from '../../data/local-date';
 import { usePagedRecords } from '../../data/records';
 
 export type ThreadMessage = { id: string; data: ChatMessage };
+
+export function getMessageDate({ data }: ThreadMessage): string {
+  return getLocalDate(new Date(data.createdAt));
+}
 
 /** The loaded pages and this device's unsent messages, newest first. */
 export function useThread(sendingId: string | undefined) {
