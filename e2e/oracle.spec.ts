@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
@@ -7,6 +5,7 @@ import { getButton, getField, getVisibleText, pressButton } from './support/acti
 import { expect, openApp, test, type Seeker } from './support/fixtures';
 import { dropResponses } from './support/oracle';
 import { restartApp } from './support/restart';
+import { injectReading } from './support/sync';
 
 // The card flip and the sheets run with their full animations here.
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
@@ -127,36 +126,48 @@ test('a spread that finished after the app was cut off is in History once, also 
   await expect(getButton(page, /Love ·/)).toHaveCount(1);
 });
 
+test('a spread that was read in History starts afresh', async ({ page, createSeeker }) => {
+  await drawLoveSpread(page, await createSeeker());
+  await pressButton(page, 'Back');
+  await pressButton(page, 'History');
+  await pressButton(page, /Love ·/);
+  await expect(getCardHeadings(page)).toHaveCount(3);
+
+  await restartApp(page, '/spreads/love');
+
+  await expect(getField(page, 'Your question (optional)')).toHaveValue('');
+});
+
+test('a resumed spread whose reading has arrived opens without the server', async ({
+  page,
+  createSeeker,
+}) => {
+  await drawLoveSpread(page, await createSeeker());
+  await pressButton(page, 'Turn them all');
+  await expect(getButton(page, 'Read the cards')).toBeVisible();
+  await page.route('/reading', (route) => route.abort());
+  await restartApp(page);
+
+  await pressButton(page, 'Read the cards');
+
+  await expect(getCardHeadings(page)).toHaveCount(3);
+});
+
 test('a pending spread past its lease shows as failed, and Retry reads the same cards', async ({
   page,
   createSeeker,
 }) => {
   const seeker = await createSeeker();
   await seeker.buyProduct('spread.love');
-  const pastTime = new Date(Date.now() - 1000).toISOString();
-  const abandonedRow = {
-    kind: 'reading',
-    id: randomUUID(),
-    data: {
-      kind: 'spread',
-      spreadId: 'love',
-      cardNumbers: [3, 53, 35],
-      inputs: { question: QUESTION },
-      status: 'pending',
-      sections: [],
-      pendingUntil: pastTime,
-      createdAt: pastTime,
-    },
-  };
   // The row that a server process leaves when it is killed during generation.
-  await page.route(
-    '/sync',
-    async (route) => {
-      const body = await (await route.fetch()).json();
-      await route.fulfill({ json: { ...body, rows: [...body.rows, abandonedRow] } });
-    },
-    { times: 1 },
-  );
+  await injectReading(page, {
+    kind: 'spread',
+    spreadId: 'love',
+    cardNumbers: [3, 53, 35],
+    inputs: { question: QUESTION },
+    status: 'pending',
+    pendingUntil: new Date(Date.now() - 1000).toISOString(),
+  });
   await openApp(page, seeker, '/history');
 
   await pressButton(page, /Love ·.*Failed/);
@@ -190,5 +201,6 @@ test('a question about self-harm gets crisis resources and no cards', async ({
   await drawLoveSpread(page, await createSeeker({ country: 'GB' }), 'Should I kill myself?');
 
   await expect(getVisibleText(page, 'Samaritans')).toBeVisible();
+  await expect(getButton(page, 'Find a helpline')).toBeVisible();
   await expect(page.getByText('Tap a card to turn it.')).toHaveCount(0);
 });

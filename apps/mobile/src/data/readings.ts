@@ -18,6 +18,7 @@ import {
   POLL_INTERVAL_MS,
   isGenerationFailure,
 } from './generation';
+import { createRecordQuery } from './record-queries';
 import { useIsWithinTimeWindow } from './time-window';
 
 /** No lease is this long, so a later end means that the device clock is behind. */
@@ -58,13 +59,17 @@ async function fetchReading(
 export function useRequestReading() {
   const client = useClient();
   const { monitoring } = useServices();
-  const { api, sync } = client;
+  const { api, queryClient, records, sync } = client;
 
   return async (request: ReadingRequest, readingId?: string): Promise<ReadingOutcome> => {
     try {
       await sync.pushEdits();
       const outcome = await fetchReading(api, request, readingId);
       if (outcome.status === 'done') await sync.storeServerRows([outcome.record]);
+      // The reading's screen opens next, and would suspend without this.
+      if (readingId) {
+        await queryClient.prefetchQuery(createRecordQuery(records, 'reading', readingId));
+      }
       return outcome;
     } catch (error) {
       if (isGenerationFailure(error)) {

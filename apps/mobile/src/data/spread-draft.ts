@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import * as z from 'zod';
 
 import type { CacheStore } from './cache-store';
@@ -32,12 +32,10 @@ export function useSpreadDraft(spreadId: string) {
       setDraft(nextDraft);
       void cache.setValue(cacheKey, nextDraft);
     },
-    /** Leaves `draft` as it is, so that the screen does not change while it closes. */
-    deleteStoredDraft: () => void cache.deleteValue(cacheKey),
   };
 }
 
-/** A deleted reading's id cannot be used again, so a draft that holds it must go too. */
+/** Deletes the draft of `spreadId` if its cards belong to `readingId`. */
 export async function deleteDraftOfReading(
   cache: CacheStore,
   spreadId: string,
@@ -45,4 +43,13 @@ export async function deleteDraftOfReading(
 ): Promise<void> {
   const draft = cache.getValue(getCacheKey(spreadId), spreadDraftSchema);
   if (draft?.draw?.readingId === readingId) await cache.deleteValue(getCacheKey(spreadId));
+}
+
+/** Ends a spread in progress once its reading is shown, from whichever screen it was opened. */
+export function useFinishSpreadDraft(spreadId: string, readingId: string): void {
+  const { cache } = useClient();
+  useEffect(
+    () => void deleteDraftOfReading(cache, spreadId, readingId),
+    [cache, spreadId, readingId],
+  );
 }

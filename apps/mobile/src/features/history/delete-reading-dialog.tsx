@@ -1,11 +1,20 @@
 import { useDeleteHistoryEntry } from '../../data/history';
 import type { HistoryEntry } from '../../data/history-entries';
+import { useToday } from '../../data/today';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { showToast } from '../../ui/toast';
+
+function describeDeletion({ kind, data }: HistoryEntry, today: string): string {
+  if ('imageRef' in data) return 'It and its photo will be removed from all your devices.';
+  return kind === 'dailyReading' && data.date === today
+    ? 'It will be removed from all your devices. Today will write a new one when you next open it.'
+    : 'It will be removed from all your devices.';
+}
 
 type Props = { entry: HistoryEntry; onClose: () => void };
 
 export function DeleteReadingDialog({ entry, onClose }: Props) {
+  const today = useToday();
   const { mutate, isPending } = useDeleteHistoryEntry();
 
   function deleteEntry() {
@@ -20,11 +29,7 @@ export function DeleteReadingDialog({ entry, onClose }: Props) {
     <ConfirmDialog
       isOpen
       title="Delete this reading?"
-      message={
-        'imageRef' in entry.data
-          ? 'It and its photo will be removed from all your devices.'
-          : 'It will be removed from all your devices.'
-      }
+      message={describeDeletion(entry, today)}
       confirmLabel="Delete"
       isDestructive
       isBusy={isPending}

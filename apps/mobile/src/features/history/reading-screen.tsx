@@ -5,6 +5,7 @@ import { getItemAt } from '@fsf/metaphysics';
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 
 import { useRecord } from '../../data/records';
+import { Button } from '../../ui/button';
 import { CardHeading } from '../../ui/card-heading';
 import { CardPicture } from '../../ui/card-picture';
 import { DailyReadingPicture } from '../../ui/daily-reading-picture';
@@ -18,6 +19,7 @@ import { Screen } from '../../ui/screen';
 import { Seal } from '../../ui/seal';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { ReadingFrame } from './reading-frame';
 import { SpreadReading } from './spread-reading';
 
@@ -52,6 +54,7 @@ function ForecastReading({ id, reading }: { id: string; reading: DailyReading })
 }
 
 function CardReading({ id, reading }: { id: string; reading: ReadingOfKind<'daily_card'> }) {
+  const router = useRouter();
   const number = getItemAt(reading.cardNumbers, 0);
   const picture = (
     <CardPicture
@@ -71,6 +74,11 @@ function CardReading({ id, reading }: { id: string; reading: ReadingOfKind<'dail
       </Stack>
       <CardHeading number={number} />
       <ReadingSections sections={reading.sections} />
+      <Button
+        label="More about this card"
+        variant="outline"
+        onPress={() => router.push(`/cards/${number}`)}
+      />
     </ReadingFrame>
   );
 }
@@ -93,8 +101,8 @@ function SavedReading({ id }: { id: string }) {
     case 'compat':
       return (
         <ReadingFrame title="Compatibility" entry={entry}>
-          <Stack align="center" gap="xs">
-            <Text variant="title" align="center">{`You and ${reading.personName}`}</Text>
+          <Text variant="title" align="center">{`You and ${reading.personName}`}</Text>
+          <Stack align="center" style={{ marginBottom: SPACING.md }}>
             <ScoreRing score={reading.score} />
           </Stack>
           <ReadingSections sections={reading.sections} />

@@ -7,6 +7,7 @@ import { useRouter } from 'expo-router';
 import { getErrorMessage } from '../../data/api-error';
 import { useEntitlements } from '../../data/entitlements';
 import { useReadingStatus } from '../../data/readings';
+import { useFinishSpreadDraft } from '../../data/spread-draft';
 import { useSpreadRequest } from '../../data/spread-request';
 import { CardHeading } from '../../ui/card-heading';
 import { Divider } from '../../ui/divider';
@@ -70,6 +71,8 @@ function SpreadPicture({ spread, reading }: Omit<KnownSpreadProps, 'id'>) {
 }
 
 function FinishedSpread({ id, spread, reading }: KnownSpreadProps) {
+  useFinishSpreadDraft(spread.id, id);
+
   return (
     <ReadingFrame
       title={spread.topic}

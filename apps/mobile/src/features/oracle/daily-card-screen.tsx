@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 
 import { useDailyCard } from '../../data/daily-card';
 import { usePictureSharing } from '../../data/picture-sharing';
+import { Button } from '../../ui/button';
 import { CardHeading } from '../../ui/card-heading';
 import { CardPicture } from '../../ui/card-picture';
 import { NavBar } from '../../ui/nav-bar';
@@ -14,14 +15,15 @@ import { ShareButton } from '../../ui/share-button';
 import { Stack } from '../../ui/stack';
 import { Term } from '../../ui/term';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { CardKeywords } from './card-keywords';
 import { DailyFlipCard } from './daily-flip-card';
-import { SPACING } from '../../ui/theme';
 
 export function DailyCardScreen() {
   const router = useRouter();
   const { date, cardNumber, reading } = useDailyCard();
   const sharing = usePictureSharing(`card-${date}`);
+  const openCard = () => router.push(`/cards/${cardNumber}`);
   const shareButton = reading && (
     <ShareButton {...sharing}>
       <CardPicture
@@ -35,13 +37,14 @@ export function DailyCardScreen() {
   return (
     <Screen header={<NavBar title="Today’s card" right={shareButton} />}>
       <Stack align="center">
-        <DailyFlipCard width={FULL_CARD_WIDTH} onOpen={() => router.push(`/cards/${cardNumber}`)} />
+        <DailyFlipCard width={FULL_CARD_WIDTH} onOpen={openCard} />
       </Stack>
       {reading ? (
         <>
           <CardHeading number={cardNumber} />
           <CardKeywords number={cardNumber} />
           <ReadingSections sections={reading.sections} />
+          <Button label="More about this card" variant="outline" onPress={openCard} />
           <Text variant="note" align="center">
             Saved to History. A new card comes at midnight.
           </Text>

@@ -1,5 +1,5 @@
 import { spreadInputsSchema } from '@fsf/contract/readings';
-import { mentionsSelfHarm, writeCrisisReply } from '@fsf/lore/care/self-harm';
+import { mentionsSelfHarm } from '@fsf/lore/care/self-harm';
 import type { Spread } from '@fsf/lore/spreads';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
@@ -8,7 +8,6 @@ import { useForm } from 'react-hook-form';
 
 import { useEntitlements } from '../../data/entitlements';
 import { useIsOnline } from '../../data/network';
-import { useSeeker } from '../../data/seeker';
 import { Button } from '../../ui/button';
 import { CharacterDisc } from '../../ui/character-disc';
 import { FormField } from '../../ui/form-field';
@@ -21,12 +20,12 @@ import { Panel } from '../../ui/panel';
 import { Reading } from '../../ui/reading';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
-import { Sheet } from '../../ui/sheet';
 import { TermButton } from '../../ui/term-button';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { RADII } from '../../ui/theme';
 import { UnconfirmedPurchasesNotice } from '../../ui/unconfirmed-purchases-notice';
+import { CrisisSheet } from './crisis-sheet';
 
 function DrawAction({ productId, onDraw }: { productId: string; onDraw: () => void }) {
   const router = useRouter();
@@ -65,7 +64,6 @@ type Props = {
 };
 
 export function QuestionStep({ spread, initialQuestion, onQuestionChange, onDraw }: Props) {
-  const { profile } = useSeeker();
   const [isCrisisHelpOpen, setIsCrisisHelpOpen] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(spreadInputsSchema),
@@ -118,15 +116,7 @@ export function QuestionStep({ spread, initialQuestion, onQuestionChange, onDraw
           ))}
         </Panel>
       </Section>
-      <Sheet
-        isOpen={isCrisisHelpOpen}
-        title="Please talk to someone"
-        onClose={() => setIsCrisisHelpOpen(false)}
-      >
-        <Text selectable dataDetectorType="all">
-          {writeCrisisReply(profile.country)}
-        </Text>
-      </Sheet>
+      <CrisisSheet isOpen={isCrisisHelpOpen} onClose={() => setIsCrisisHelpOpen(false)} />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { TurnStep } from './turn-step';
 
 function SpreadFlow({ spread }: { spread: Spread }) {
   const router = useRouter();
-  const { draft, saveDraft, deleteStoredDraft } = useSpreadDraft(spread.id);
+  const { draft, saveDraft } = useSpreadDraft(spread.id);
   const request = useSpreadRequest();
   const { draw } = draft;
 
@@ -36,7 +36,6 @@ function SpreadFlow({ spread }: { spread: Spread }) {
   }
 
   function openReading({ readingId }: SpreadDraw) {
-    deleteStoredDraft();
     router.replace(`/readings/${readingId}`);
   }
 
