@@ -36,6 +36,7 @@ test('acceptance check 7: a palm submitted offline gets a message and creates no
 
   await context.setOffline(false);
   await pressButton(page, 'Back');
+  await pressButton(page, 'Discard changes');
   await pressButton(page, 'History');
   await page.getByRole('radio', { name: 'Palm' }).click();
   await expect(getVisibleText(page, 'No saved readings yet')).toBeVisible();
@@ -101,13 +102,48 @@ test('a hand is uploaded only after consent, and a failed upload can be retried'
   await page.route('**/images', (route) => route.abort(), { times: 1 });
 
   await submitPhoto(page, await drawPalm());
+  await expect(getButton(page, 'Not now')).toBeVisible();
+  await expect(page.getByText('Sending your photo')).toHaveCount(0);
   await pressButton(page, 'Not now');
   await expect(getVisibleText(page, 'needs your permission to measure the hand')).toBeVisible();
 
-  await pressButton(page, 'Retry');
+  await pressButton(page, 'Submit');
   await pressButton(page, 'I agree');
   await expect(getVisibleText(page, 'That didn’t go through')).toBeVisible();
 
   await pressButton(page, 'Retry');
   await expect(getTracedPhoto(page)).toBeVisible();
+  expect(await getVisibleText(page, 'That didn’t go through').count()).toBe(0);
+});
+
+test('the Palm tool reopens the last reading', async ({ page, createSeeker }) => {
+  await openPalmTool(page, await createSeeker());
+  await submitPhoto(page, await drawPalm());
+  await expect(getTracedPhoto(page)).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Palm/);
+
+  await pressButton(page, 'Open your last palm reading');
+
+  await expect(getTracedPhoto(page)).toBeVisible();
+});
+
+test('on a small phone, a selected mount stays above its description', async ({
+  page,
+  createSeeker,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPalmTool(page, await createSeeker());
+  await submitPhoto(page, await drawPalm());
+  await openTab(page, 'Mounts');
+
+  await pressButton(page, 'Kan palace');
+
+  const isMarkUncovered = () =>
+    getButton(page, 'Kan palace').evaluate((mark) => {
+      const { x, y, width, height } = mark.getBoundingClientRect();
+      return mark.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+    });
+  await expect(getVisibleText(page, 'The palace of')).toBeVisible();
+  await expect.poll(isMarkUncovered).toBe(true);
 });

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { drawRoom } from '../packages/vision/test/drawn-room';
 import { getButton, getField, getVisibleText, pressButton } from './support/actions';
 import { expect, openApp, test } from './support/fixtures';
-import { chooseFile } from './support/photos';
+import { chooseFile, pickPhoto } from './support/photos';
 
 test('a room goes from a large PNG, through a correction, to History on another device', async ({
   page,
@@ -63,4 +63,15 @@ test('zooming in the cropper crops the photo', async ({ page, createSeeker }) =>
     'naturalWidth',
     512,
   );
+});
+
+test('leaving a photo that was not submitted asks first', async ({ page, createSeeker }) => {
+  await openApp(page, await createSeeker(), '/room');
+  await pickPhoto(page, await drawRoom());
+  await getField(page, 'Facing in degrees (optional)').fill('135');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
+
+  await expect(getField(page, 'Facing in degrees (optional)')).toHaveValue('135');
 });

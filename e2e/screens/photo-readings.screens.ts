@@ -52,6 +52,9 @@ test('a room reading', async ({ page, createSeeker, captureState }) => {
   await captureState('default', 'The photo looks north');
   await pressButton(page, 'Submit');
   await captureState('default', 'The nine sectors');
+  await pressButton(page, /^North, Career/);
+  await captureState('sector', /^Close$/);
+  await pressButton(page, 'Close');
   await pressButton(page, 'Correct what was seen');
   await captureState('correction', 'What’s in this room?');
 });

@@ -6,9 +6,9 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 
 import { useServices } from '../services';
-import { ApiError, hasErrorCode } from './api-error';
+import { hasErrorCode } from './api-error';
 import { useClient } from './client-context';
-import { useEnsureConsent } from './consents';
+import { useRequireConsent } from './consents';
 import { uploadPhoto } from './photo-transfer';
 import { useRequestReading } from './readings';
 
@@ -25,31 +25,32 @@ interface Attempt {
   readingId: string;
 }
 
-function useRequireConsents() {
-  const ensureConsent = useEnsureConsent();
+/** False if the submission only waits for a consent or a purchase. */
+export function isSubmissionFailure(error: Error | null): boolean {
+  return (
+    error !== null &&
+    !hasErrorCode(error, 'purchase_required', 'palm_consent_required', 'ai_consent_required')
+  );
+}
+
+function useRequirePhotoConsents() {
+  const requireConsent = useRequireConsent();
   return async (kind: PhotoKind) => {
-    if (kind === 'palm' && !(await ensureConsent('palm'))) {
-      throw new ApiError(
-        'palm_consent_required',
-        'A palm reading needs your permission to measure the hand.',
-      );
-    }
-    if (!(await ensureConsent('ai'))) {
-      throw new ApiError(
-        'ai_consent_required',
-        'This reading is written by AI, which needs your permission.',
-      );
-    }
+    if (kind === 'palm') await requireConsent('palm');
+    await requireConsent('ai');
   };
 }
 
-/** Uploads a picked photo and requests its reading. Nothing is sent before consent is given. */
+/**
+ * Uploads a picked photo and requests its reading. Until consent is given, nothing is sent and
+ * `progress` is undefined.
+ */
 export function usePhotoSubmission() {
   const { api } = useClient();
   const { photos } = useServices().device;
-  const requireConsents = useRequireConsents();
+  const requireConsents = useRequirePhotoConsents();
   const requestReading = useRequestReading();
-  const [progress, setProgress] = useState<SubmissionProgress>({ stage: 'uploading', fraction: 0 });
+  const [progress, setProgress] = useState<SubmissionProgress>();
   const lastAttempt = useRef<Attempt>(undefined);
   const reportUploadProgress = (fraction: number) => setProgress({ stage: 'uploading', fraction });
 
@@ -64,8 +65,9 @@ export function usePhotoSubmission() {
 
   const mutation = useMutation({
     mutationFn: async ({ photoUri, subject }: { photoUri: string; subject: PhotoSubject }) => {
-      reportUploadProgress(0);
+      setProgress(undefined);
       await requireConsents(subject.kind);
+      reportUploadProgress(0);
       lastAttempt.current = await prepareAttempt(photoUri, subject);
       const { imageRef, readingId } = lastAttempt.current;
 
@@ -88,7 +90,7 @@ export function usePhotoSubmission() {
 /** Requests a reading of a stored photo: a retry under `readingId`, or else a correction. */
 export function useStoredPhotoRequest() {
   const { sync } = useClient();
-  const requireConsents = useRequireConsents();
+  const requireConsents = useRequirePhotoConsents();
   const requestReading = useRequestReading();
   return useMutation({
     mutationFn: async ({

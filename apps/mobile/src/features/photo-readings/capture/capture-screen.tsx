@@ -1,19 +1,27 @@
 import type { PhotoKind } from '@fsf/contract/images';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-
 import { useWindowDimensions } from 'react-native';
+import Toast from 'react-native-toast-message';
+
 import { hasErrorCode } from '../../../data/api-error';
 import { useIsOnline } from '../../../data/network';
-import { usePhotoSubmission, type PhotoSubject } from '../../../data/photo-readings';
+import {
+  isSubmissionFailure,
+  usePhotoSubmission,
+  type PhotoSubject,
+} from '../../../data/photo-readings';
 import type { PhotoSource } from '../../../device/photos';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui/button';
+import { DiscardGuard } from '../../../ui/discard-guard';
 import { NavBar } from '../../../ui/nav-bar';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { showToast } from '../../../ui/toast';
 import { getRetakeAdvice } from '../retake-advice';
+import { PHOTO_TOOL_TITLES } from '../titles';
+import { LastReadingButton } from './last-reading-button';
 import { PhotoPreview } from './photo-preview';
 import { PickFailureNotice } from './pick-failure-notice';
 import { SourceButtons } from './source-buttons';
@@ -26,7 +34,6 @@ const PREVIEW_HEIGHT_RATIOS = { palm: 0.47, room: 0.28 };
 
 type Props = {
   kind: PhotoKind;
-  title: string;
   guide: ReactNode;
   /** Calls `onValid` if the fields are valid. */
   validateFields: (onValid: (subject: PhotoSubject) => void) => void;
@@ -34,13 +41,14 @@ type Props = {
   children: ReactNode;
 };
 
-export function CaptureScreen({ kind, title, guide, validateFields, children }: Props) {
+export function CaptureScreen({ kind, guide, validateFields, children }: Props) {
   const { CropperHost } = useServices().device.photos;
   const isOnline = useIsOnline();
   const { height: windowHeight } = useWindowDimensions();
   const picker = usePhotoPicker(kind === 'palm' ? 'Frame the whole hand' : 'Frame the room');
   const submission = usePhotoSubmission();
   const pick = picker.data;
+  const title = PHOTO_TOOL_TITLES[kind];
 
   function pickPhoto(source: PhotoSource) {
     submission.reset();
@@ -49,6 +57,7 @@ export function CaptureScreen({ kind, title, guide, validateFields, children }: 
 
   function submitPhoto(photoUri: string, subject: PhotoSubject) {
     if (!isOnline) return showToast('You’re offline, so nothing was sent.', 'error');
+    Toast.hide();
     submission.mutate(
       { photoUri, subject },
       {
@@ -58,12 +67,15 @@ export function CaptureScreen({ kind, title, guide, validateFields, children }: 
         },
         onError: (error) => {
           if (hasErrorCode(error, 'purchase_required')) router.push(`/paywall?allowance=${kind}`);
+          if (isSubmissionFailure(error)) showToast('That didn’t go through.', 'error');
         },
       },
     );
   }
 
-  if (pick?.status === 'picked' && submission.isPending) {
+  // A finished submission keeps its status view until the reading's screen replaces this one.
+  const isSubmitting = submission.isPending || submission.isSuccess;
+  if (pick?.status === 'picked' && isSubmitting && submission.progress) {
     return (
       <Screen header={<NavBar title={title} fallbackHref="/tools" />}>
         <SubmissionStatus kind={kind} photo={pick.photo} progress={submission.progress} />
@@ -77,17 +89,27 @@ export function CaptureScreen({ kind, title, guide, validateFields, children }: 
     return (
       <Screen
         header={<NavBar title={title} right={retakeButton} fallbackHref="/tools" />}
-        footer={<SubmitFooter kind={kind} error={submission.error} onSubmit={submitForm} />}
+        footer={
+          <SubmitFooter
+            kind={kind}
+            error={submission.error}
+            isBusy={isSubmitting}
+            onSubmit={submitForm}
+          />
+        }
       >
         <PhotoPreview photo={pick.photo} maxHeight={windowHeight * PREVIEW_HEIGHT_RATIOS[kind]} />
         {children}
+        <DiscardGuard hasChanges />
       </Screen>
     );
   }
 
   return (
     <Screen
-      header={<NavBar title={title} fallbackHref="/tools" />}
+      header={
+        <NavBar title={title} right={<LastReadingButton kind={kind} />} fallbackHref="/tools" />
+      }
       footer={<SourceButtons kind={kind} onPick={pickPhoto} />}
     >
       {submission.data?.status === 'no_subject' && (

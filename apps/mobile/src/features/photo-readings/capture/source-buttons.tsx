@@ -1,6 +1,6 @@
 import { SUBSCRIPTION_PRODUCT_ID } from '@fsf/contract/entitlements';
-
 import type { PhotoKind } from '@fsf/contract/images';
+
 import { useEntitlements } from '../../../data/entitlements';
 import type { PhotoSource } from '../../../device/photos';
 import { Button } from '../../../ui/button';

@@ -1,4 +1,5 @@
 import type { PhotoKind } from '@fsf/contract/images';
+
 import type { SubmissionProgress } from '../../../data/photo-readings';
 import type { PickedPhoto } from '../../../device/photos';
 import { ProgressBar } from '../../../ui/progress-bar';

@@ -1,19 +1,21 @@
 import type { PhotoKind } from '@fsf/contract/images';
+
 import { getErrorMessage, hasErrorCode } from '../../../data/api-error';
 import { useIsOnline } from '../../../data/network';
+import { isSubmissionFailure } from '../../../data/photo-readings';
 import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 
 type Props = {
   kind: PhotoKind;
   error: Error | null;
+  isBusy: boolean;
   onSubmit: () => void;
 };
 
-export function SubmitFooter({ kind, error, onSubmit }: Props) {
+export function SubmitFooter({ kind, error, isBusy, onSubmit }: Props) {
   const isOnline = useIsOnline();
-  const hasFailed = error !== null && !hasErrorCode(error, 'purchase_required');
-  const needsConsent = hasErrorCode(error, 'palm_consent_required', 'ai_consent_required');
+  const hasFailed = isSubmissionFailure(error);
   return (
     <>
       {!isOnline && (
@@ -23,14 +25,10 @@ export function SubmitFooter({ kind, error, onSubmit }: Props) {
           text={`A ${kind} reading needs a connection. Your photo will wait here.`}
         />
       )}
-      {isOnline && hasFailed && (
-        <Notice
-          kind="failed"
-          title={needsConsent ? undefined : 'That didn’t go through'}
-          text={getErrorMessage(error)}
-        />
+      {isOnline && error && !hasErrorCode(error, 'purchase_required') && (
+        <Notice kind={hasFailed ? 'failed' : 'info'} text={getErrorMessage(error)} />
       )}
-      <Button label={hasFailed ? 'Retry' : 'Submit'} onPress={onSubmit} />
+      <Button label={hasFailed ? 'Retry' : 'Submit'} isBusy={isBusy} onPress={onSubmit} />
     </>
   );
 }

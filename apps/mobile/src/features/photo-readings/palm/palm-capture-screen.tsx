@@ -20,13 +20,14 @@ const HAND_HINTS: Record<PalmInputs['hand'], string> = {
 
 export function PalmCaptureScreen() {
   const [hand, setHand] = useState<PalmInputs['hand']>('own');
-  const hasEarlierReading = usePagedRecords('reading', 'palm').records.length > 0;
+  const hasEarlierReading = usePagedRecords('reading', 'palm').records.some(
+    ({ data }) => data.status === 'done',
+  );
   const options = HAND_OPTIONS.filter(({ value }) => value !== 'afresh' || hasEarlierReading);
 
   return (
     <CaptureScreen
       kind="palm"
-      title="Palm"
       guide={<PalmGuide />}
       validateFields={(onValid) => onValid({ kind: 'palm', inputs: { hand } })}
     >

@@ -14,6 +14,7 @@ import { Notice } from '../../../ui/notice';
 import { Reading } from '../../../ui/reading';
 import { ReadingSections } from '../../../ui/reading-sections';
 import { Segmented } from '../../../ui/segmented';
+import { useHardwareBack } from '../../../ui/use-hardware-back';
 import { getSection } from '../result/get-section';
 import { PhotoReadingFrame } from '../result/photo-reading-frame';
 import { UnfinishedReading } from '../result/unfinished-reading';
@@ -34,8 +35,7 @@ export function PalmReadingScreen() {
   const correction = useCorrection();
   const reading = record?.kind === 'palm' ? record : undefined;
 
-  if (!reading?.facts)
-    return <UnfinishedReading kind="palm" title="Palm" id={id} reading={reading} />;
+  if (!reading?.facts) return <UnfinishedReading kind="palm" id={id} reading={reading} />;
   return (
     <PalmReading key={id} id={id} reading={reading} facts={reading.facts} correction={correction} />
   );
@@ -54,6 +54,7 @@ function PalmReading({ id, reading, facts, correction }: Props) {
   const [selection, setSelection] = useState<PalmSelection>();
   const [isShapeSheetOpen, setIsShapeSheetOpen] = useState(false);
   const clearSelection = () => setSelection(undefined);
+  useHardwareBack(selection && clearSelection);
 
   function showLayer(nextLayer: PalmLayer) {
     setLayer(nextLayer);
@@ -91,7 +92,6 @@ function PalmReading({ id, reading, facts, correction }: Props) {
     <PhotoReadingFrame
       id={id}
       reading={reading}
-      title="Palm"
       caption={`${facts.isOwnHand ? 'Your' : 'Their'} ${facts.side} hand`}
       dock={dock}
       renderPhoto={(uri) => (

@@ -1,26 +1,20 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DARK_COLORS } from '../../../ui/palette';
 import { Text } from '../../../ui/text';
 import { RADII, SPACING } from '../../../ui/theme';
+import { useContentWidth } from '../../../ui/use-content-width';
 
 /** Marks lie on a photo, so they keep these colors in both color schemes. */
 export const MARK_COLORS = { paper: DARK_COLORS.ink, shade: `${DARK_COLORS.page}CC` };
 
 type Props = { aspectRatio: number; children: (width: number) => ReactNode };
 
-/** A rounded surface for a photo and its marks, which are drawn once its width is known. */
+/** A rounded surface for a photo and its marks, as wide as the screen's content. */
 export function PhotoCanvas({ aspectRatio, children }: Props) {
-  const [width, setWidth] = useState(0);
-  return (
-    <View
-      style={[styles.canvas, { aspectRatio }]}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
-      {width > 0 && children(width)}
-    </View>
-  );
+  const width = useContentWidth();
+  return <View style={[styles.canvas, { width, aspectRatio }]}>{children(width)}</View>;
 }
 
 type TagProps = { label: string; color?: string };

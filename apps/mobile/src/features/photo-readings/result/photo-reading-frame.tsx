@@ -1,7 +1,8 @@
 import type { PhotoKind } from '@fsf/contract/images';
 import type { ReadingOfKind } from '@fsf/contract/readings';
 import { formatDay } from '@fsf/lore/dates';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
 
 import { getLocalDate } from '../../../data/local-date';
 import { usePhotoUri } from '../../../data/photo-cache';
@@ -12,12 +13,12 @@ import { ReadingFooter } from '../../../ui/reading-footer';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
+import { PHOTO_TOOL_TITLES } from '../titles';
 import { getSection } from './get-section';
 
 type Props = {
   id: string;
   reading: ReadingOfKind<PhotoKind>;
-  title: string;
   /** What the photo shows, such as "Left hand". */
   caption: string;
   /** `uri` is undefined until the photo is on this device. */
@@ -27,28 +28,34 @@ type Props = {
 };
 
 /** The heading, photo and closing lines that finished palm and room readings share. */
-export function PhotoReadingFrame({
-  id,
-  reading,
-  title,
-  caption,
-  renderPhoto,
-  dock,
-  children,
-}: Props) {
+export function PhotoReadingFrame({ id, reading, caption, renderPhoto, dock, children }: Props) {
   const photo = usePhotoUri(reading.imageRef);
   const report = useReport('reading', id);
   const date = formatDay(getLocalDate(new Date(reading.createdAt)));
+  const scrollRef = useRef<ScrollView>(null);
+  const photoOffset = useRef(0);
+  const hasDock = Boolean(dock);
+
+  // On a short screen, the dock would otherwise cover the mark that it describes.
+  useEffect(() => {
+    if (hasDock) scrollRef.current?.scrollTo({ y: photoOffset.current });
+  }, [hasDock]);
 
   return (
-    <Screen header={<NavBar title={title} fallbackHref="/history" />} dock={dock}>
+    <Screen
+      header={<NavBar title={PHOTO_TOOL_TITLES[reading.kind]} fallbackHref="/history" />}
+      dock={dock}
+      scrollRef={scrollRef}
+    >
       <Stack gap="sm">
         <Text variant="label" align="center">{`${caption} · ${date}`}</Text>
         <Text variant="title" size={28} align="center">
           {getSection(reading.sections, 'overview').title}
         </Text>
       </Stack>
-      {renderPhoto(photo.data)}
+      <View onLayout={({ nativeEvent }) => (photoOffset.current = nativeEvent.layout.y)}>
+        {renderPhoto(photo.data)}
+      </View>
       {photo.isError && (
         <Notice
           kind="offline"

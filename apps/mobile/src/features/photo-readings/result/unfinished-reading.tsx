@@ -6,22 +6,22 @@ import { getErrorMessage, hasErrorCode } from '../../../data/api-error';
 import { useStoredPhotoRequest } from '../../../data/photo-readings';
 import { useReadingStatus } from '../../../data/readings';
 import { EmptyState } from '../../../ui/empty-state';
-import { CameraIcon } from '../../../ui/icons';
+import { CameraIcon, CircleAlertIcon } from '../../../ui/icons';
 import { NavBar } from '../../../ui/nav-bar';
-import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Skeleton } from '../../../ui/skeleton';
 import { getRetakeAdvice } from '../retake-advice';
+import { PHOTO_TOOL_TITLES } from '../titles';
 
-type Props = { kind: PhotoKind; title: string; id: string; reading?: ReadingOfKind<PhotoKind> };
+type Props = { kind: PhotoKind; id: string; reading?: ReadingOfKind<PhotoKind> };
 
 /** The screen of a reading that is pending, has failed or does not exist. */
-export function UnfinishedReading({ kind, title, id, reading }: Props) {
+export function UnfinishedReading({ kind, id, reading }: Props) {
   const retry = useStoredPhotoRequest();
   const advice = retry.data?.status === 'no_subject' && getRetakeAdvice(kind, retry.data.reason);
 
   return (
-    <Screen header={<NavBar title={title} fallbackHref="/history" />}>
+    <Screen header={<NavBar title={PHOTO_TOOL_TITLES[kind]} fallbackHref="/history" />}>
       {reading && !advice ? (
         <ReadingState id={id} reading={reading} retry={retry} />
       ) : (
@@ -65,15 +65,16 @@ function ReadingState({ id, reading, retry }: StateProps) {
   }
 
   return (
-    <Notice
-      kind="failed"
+    <EmptyState
+      icon={CircleAlertIcon}
       title="This reading wasn’t finished"
       text={
         retry.error
           ? getErrorMessage(retry.error)
           : 'It has cost you nothing, and your photo is kept.'
       }
-      onRetry={retryReading}
+      action="Retry"
+      onPress={retryReading}
     />
   );
 }

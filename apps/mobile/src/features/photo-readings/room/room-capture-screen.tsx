@@ -24,7 +24,6 @@ export function RoomCaptureScreen() {
   return (
     <CaptureScreen
       kind="room"
-      title="Room"
       guide={<RoomGuide />}
       validateFields={(onValid) =>
         void handleSubmit((inputs) => onValid({ kind: 'room', inputs }))()

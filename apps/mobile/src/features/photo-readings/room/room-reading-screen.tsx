@@ -34,8 +34,7 @@ export function RoomReadingScreen() {
   const correction = useCorrection();
   const reading = record?.kind === 'room' ? record : undefined;
 
-  if (!reading?.facts)
-    return <UnfinishedReading kind="room" title="Room" id={id} reading={reading} />;
+  if (!reading?.facts) return <UnfinishedReading kind="room" id={id} reading={reading} />;
   return (
     <RoomReading key={id} id={id} reading={reading} facts={reading.facts} correction={correction} />
   );
@@ -66,7 +65,6 @@ function RoomReading({ id, reading, facts, correction }: Props) {
     <PhotoReadingFrame
       id={id}
       reading={reading}
-      title="Room"
       caption={PHOTO_ROOM_NAMES[facts.roomType]}
       renderPhoto={(uri) => <RoomPhoto uri={uri} facts={facts} />}
     >

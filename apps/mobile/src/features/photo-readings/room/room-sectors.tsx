@@ -45,7 +45,7 @@ export function RoomSectors({ facts: { sectors, view, year }, onSelect }: Props)
           {isInView && <Icon icon={CameraIcon} size={isNarrow ? 14 : 17} />}
         </Row>
         <Stack align="center">
-          <Text variant="row" size={18} align="center">
+          <Text variant="row" size={isNarrow ? 16 : 18} align="center">
             {lifeArea}
           </Text>
           <Text variant="note" align="center">
