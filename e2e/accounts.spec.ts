@@ -22,6 +22,13 @@ async function readMailedCode(page: Page, email: string): Promise<string> {
   return (await listMessages())[0].code;
 }
 
+async function requestResetCode(page: Page, email: string) {
+  await page.goto('/sign-in');
+  await pressButton(page, 'Forgot password?');
+  await getField(page, 'E-mail').fill(email);
+  await pressButton(page, 'Send code');
+}
+
 async function signInWithGoogle(page: Page) {
   await page.goto('/sign-in');
   await pressButton(page, 'Continue with Google');
@@ -77,10 +84,7 @@ test('an impossible birth date gets a message and keeps what was typed', async (
 
 test('a forgotten password is reset with a mailed code', async ({ page, createSeeker }) => {
   const { email } = await createSeeker();
-  await page.goto('/sign-in');
-  await pressButton(page, 'Forgot password?');
-  await getField(page, 'E-mail').fill(email);
-  await pressButton(page, 'Send code');
+  await requestResetCode(page, email);
 
   await getField(page, 'Code').fill(await readMailedCode(page, email));
   await getField(page, 'New password').fill(PASSWORD);
@@ -90,6 +94,42 @@ test('a forgotten password is reset with a mailed code', async ({ page, createSe
   await signIn(page, { email, password: PASSWORD });
 
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+});
+
+test('a new code is confirmed, and keeps the typed password', async ({ page, createSeeker }) => {
+  const { email } = await createSeeker();
+  await requestResetCode(page, email);
+  const firstCode = await readMailedCode(page, email);
+  await getField(page, 'New password').fill(PASSWORD);
+
+  await pressButton(page, 'Send a new code');
+  await expect(getVisibleText(page, 'A new code is on its way')).toBeVisible();
+  await expect.poll(() => readMailedCode(page, email)).not.toBe(firstCode);
+  await getField(page, 'Code').fill(await readMailedCode(page, email));
+  await pressButton(page, 'Set password');
+
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+});
+
+test('Back from the password reset returns to sign-in with the typed address', async ({ page }) => {
+  await page.goto('/sign-in');
+  await getField(page, 'E-mail').fill('seeker@example.com');
+  await pressButton(page, 'Forgot password?');
+
+  await pressButton(page, 'Back');
+
+  await expect(getVisibleText(page, 'Welcome back')).toBeVisible();
+  await expect(getField(page, 'E-mail')).toHaveValue('seeker@example.com');
+});
+
+test('an account without a profile can be deleted', async ({ page }) => {
+  await signInWithGoogle(page);
+
+  await pressButton(page, 'Delete this account');
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete everything');
+
+  await expect(getVisibleText(page, 'Your account and its data have been deleted.')).toBeVisible();
 });
 
 test('an unreachable server is named at sign-in', async ({ page }) => {

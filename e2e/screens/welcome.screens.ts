@@ -51,7 +51,7 @@ test('sign-up', async ({ page, captureState }) => {
   await getField(page, 'E-mail').fill(`${randomUUID()}@example.com`);
   await getField(page, 'Password').fill('seven cranes at dusk');
   await pressButton(page, 'Create account');
-  await captureState('code', 'Check your e-mail');
+  await captureState('code', 'Check your inbox');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Continue with Google');
@@ -67,6 +67,16 @@ test('sign-up', async ({ page, captureState }) => {
   await page.getByRole('radio', { name: 'Female' }).click();
   await pressButton(page, 'Reveal my chart');
   await captureState('chart', 'You are a Fire Tiger');
+});
+
+test('password reset', async ({ page, captureState }) => {
+  await page.goto('/sign-in');
+  await pressButton(page, 'Forgot password?');
+  await captureState('reset', 'Reset your password');
+  await getField(page, 'E-mail').fill(`${randomUUID()}@example.com`);
+  await pressButton(page, 'Send code');
+  await getField(page, 'Code').fill('204816');
+  await captureState('new-password', 'New password');
 });
 
 test('a second tab', async ({ page, context, captureState }) => {

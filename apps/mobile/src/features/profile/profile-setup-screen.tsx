@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { useSignOut } from '../../data/account-actions';
@@ -12,6 +13,7 @@ import { ProfileFields, useProfileForm } from './profile-fields';
 
 export function ProfileSetupScreen() {
   const form = useProfileForm();
+  const router = useRouter();
   const signOut = useSignOut();
   const [details, setDetails] = useState<ProfileDetails>();
 
@@ -44,6 +46,12 @@ export function ProfileSetupScreen() {
         </Text>
       </Stack>
       <ProfileFields form={form} />
+      {/* Settings needs a profile, which someone under the minimum age cannot save. */}
+      <Button
+        label="Delete this account"
+        variant="text"
+        onPress={() => router.push('/settings/delete-account')}
+      />
     </Screen>
   );
 }

@@ -15,7 +15,11 @@ import { TextField } from '../../ui/text-field';
 import { AuthenticationError } from './authentication-error';
 import { PasswordField } from './password-field';
 
-const codeFormSchema = passwordResetConfirmRequestSchema.partial({ password: true });
+const codeFormSchema = passwordResetConfirmRequestSchema
+  .omit({ challengeId: true })
+  .partial({ password: true });
+
+const CODE_STYLE = { fontSize: 24, letterSpacing: 8, textAlign: 'center' } as const;
 
 type Props = {
   challenge: ChallengeResponse;
@@ -28,27 +32,32 @@ type Props = {
 
 export function CodeForm({ challenge, request, isBusy, error, onSubmit }: Props) {
   const isPasswordReset = request.action === 'password-reset';
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, resetField, setFocus } = useForm({
     resolver: zodResolver(codeFormSchema),
     defaultValues: {
-      challengeId: challenge.challengeId,
       code: '',
       password: isPasswordReset ? '' : undefined,
     },
   });
+  const { challengeId } = challenge;
   const submitForm = () =>
-    void handleSubmit(({ password, ...body }) =>
+    void handleSubmit(({ code, password }) =>
       onSubmit(
         password === undefined
-          ? { action: 'confirm', body }
-          : { action: 'password-reset/confirm', body: { ...body, password } },
+          ? { action: 'confirm', body: { challengeId, code } }
+          : { action: 'password-reset/confirm', body: { challengeId, code, password } },
       ),
     )();
+
+  function requestNewCode() {
+    resetField('code');
+    onSubmit(request);
+  }
 
   return (
     <>
       <Stack gap="xs">
-        <Text variant="title">Check your e-mail</Text>
+        <Text variant="title">Check your inbox</Text>
         <Text color="secondary">
           {`Look for our message to ${challenge.email}, and enter its ${CODE_LENGTH}-digit code. It may be in your spam folder.`}
         </Text>
@@ -61,7 +70,8 @@ export function CodeForm({ challenge, request, isBusy, error, onSubmit }: Props)
             autoFocus
             inputMode="numeric"
             autoComplete="one-time-code"
-            onSubmitEditing={submitForm}
+            onSubmitEditing={isPasswordReset ? () => setFocus('password') : submitForm}
+            style={CODE_STYLE}
           />
         )}
       </FormField>
@@ -83,7 +93,7 @@ export function CodeForm({ challenge, request, isBusy, error, onSubmit }: Props)
           label="Send a new code"
           variant="text"
           isDisabled={isBusy}
-          onPress={() => onSubmit(request)}
+          onPress={requestNewCode}
         />
       </Stack>
     </>

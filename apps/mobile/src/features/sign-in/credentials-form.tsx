@@ -14,9 +14,9 @@ import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { usePageTitle } from '../../ui/use-page-title';
 import { AuthenticationError } from './authentication-error';
 import { PasswordField } from './password-field';
-import { usePageTitle } from '../../ui/use-page-title';
 
 export type CredentialsMode = 'sign-up' | 'sign-in' | 'password-reset';
 

@@ -11,6 +11,7 @@ import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { NavBar } from '../../ui/nav-bar';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
+import { showToast } from '../../ui/toast';
 import { CodeForm } from './code-form';
 import { CredentialsForm, type CredentialsMode } from './credentials-form';
 import { IdentityButtons } from './identity-buttons';
@@ -32,8 +33,9 @@ export function SignInScreen() {
   function submitRequest(request: AuthenticationRequest) {
     authentication.mutate(request, {
       onSuccess: (response) => {
-        if (response.status === 'codeSent')
-          setPendingCode({ challenge: response.challenge, request });
+        if (response.status !== 'codeSent') return;
+        if (pendingCode) showToast('A new code is on its way');
+        setPendingCode({ challenge: response.challenge, request });
       },
     });
   }
@@ -44,21 +46,16 @@ export function SignInScreen() {
     setMode(nextMode);
   }
 
+  const hasPreviousStep = pendingCode !== undefined || mode === 'password-reset';
+  const showPreviousStep = () => showCredentials(pendingCode ? mode : 'sign-in');
   const formProps = { isBusy: authentication.isPending, onSubmit: submitRequest };
   return (
     <Screen
       header={
-        <NavBar fallbackHref="/welcome" onBack={pendingCode && (() => showCredentials(mode))} />
+        <NavBar fallbackHref="/welcome" onBack={hasPreviousStep ? showPreviousStep : undefined} />
       }
     >
-      {pendingCode && (
-        <CodeForm
-          key={pendingCode.challenge.challengeId}
-          {...pendingCode}
-          {...formProps}
-          error={authentication.error}
-        />
-      )}
+      {pendingCode && <CodeForm {...pendingCode} {...formProps} error={authentication.error} />}
       {/* Hidden rather than unmounted, so that going back keeps what was typed. */}
       <Stack gap="lg" style={pendingCode && { display: 'none' }}>
         <CredentialsForm

@@ -44,7 +44,7 @@ const FEATURES = [
   {
     character: '问',
     color: 'water',
-    title: 'Ask the Master',
+    title: 'Ask the master',
     subtitle: 'An AI guide that knows your chart. It can read a palm or a room too.',
   },
 ] as const;

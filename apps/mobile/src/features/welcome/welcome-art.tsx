@@ -60,6 +60,12 @@ export function WelcomeArt({ height }: { height: number }) {
 
 const styles = StyleSheet.create({
   painting: { overflow: 'hidden' },
-  framed: { alignSelf: 'center', marginTop: GUTTER, borderRadius: RADII.sheet },
+  framed: {
+    alignSelf: 'center',
+    marginTop: GUTTER,
+    borderWidth: 1,
+    borderRadius: RADII.sheet,
+    borderColor: LIGHT_COLORS.hairline,
+  },
   inscription: { position: 'absolute', top: SPACING.xl, left: SPACING.xl },
 });

@@ -33,7 +33,7 @@ export function WelcomeScreen({ endReason }: { endReason?: Session['endReason'] 
 
   return (
     <Screen background={<WelcomeArt height={artHeight} />}>
-      <Stack gap="xl" justify="flex-end" style={{ flexGrow: 1, marginTop: artHeight - SPACING.lg }}>
+      <Stack gap="xl" justify="center" style={{ flexGrow: 1, marginTop: artHeight - SPACING.lg }}>
         <Stack gap="sm">
           <Text variant="title" align="center">
             Feng Shui Fortune
