@@ -36,10 +36,27 @@ test('privacy settings', async ({ page, createSeeker, captureState }) => {
   await page.unrouteAll();
   await pressButton(page, 'Retry');
   await captureState('default', 'Our server measures');
+  await page.getByRole('switch', { name: 'Palm measurements' }).click();
+  await captureState('confirmation', 'Withdraw this consent?');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Delete my data');
   await captureState('default', 'Everything goes');
   await pressButton(page, 'Delete my account');
   await captureState('confirmation', 'Delete for good?');
+});
+
+test('unsaved and unsent changes', async ({ page, createSeeker, captureState }) => {
+  await openApp(page, await createSeeker(), '/settings');
+  await pressButton(page, /^Edit profile/);
+  await getField(page, 'Your name').fill('Mei Ling');
+  await pressButton(page, 'Back');
+  await captureState('discard', 'Leave without saving?');
+  await pressButton(page, 'Keep editing');
+
+  await page.route('/sync', (route) => route.abort());
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Sign out');
+  await captureState('unsent', 'Some changes aren’t sent yet');
 });

@@ -7,6 +7,7 @@ import type { Product } from '../../services';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
+import { findSpreadOfProduct } from './product-spread';
 
 const AWAITED_PURCHASE_NOTICES = {
   pending: {
@@ -40,6 +41,13 @@ function ResultNotice({ result }: { result: PurchaseResult | undefined }) {
   }
 }
 
+/** Names the spread, since its option may have scrolled out of view. */
+function describeTerms({ productId, price, period }: Product): string {
+  return period
+    ? `Renews at ${price} every ${period} until you cancel. Your daily reading, card and calculators stay free.`
+    : `Pay once to keep ${findSpreadOfProduct(productId)?.title ?? 'it'}, with no ads.`;
+}
+
 type Props = {
   product: Product;
   isPurchasing: boolean;
@@ -49,13 +57,8 @@ type Props = {
   onPurchase: () => void;
 };
 
-export function Checkout({
-  product: { productId, price, period },
-  isPurchasing,
-  result,
-  error,
-  onPurchase,
-}: Props) {
+export function Checkout({ product, isPurchasing, result, error, onPurchase }: Props) {
+  const { productId, price, period } = product;
   const isOnline = useIsOnline();
   const attemptStatus = usePurchaseAttemptStatus(productId);
   const { isRefreshing, refresh } = useEntitlements();
@@ -85,9 +88,7 @@ export function Checkout({
         onPress={onPurchase}
       />
       <Text variant="note" align="center">
-        {period
-          ? `Renews at ${price} every ${period} until you cancel. Your daily reading, card and calculators stay free.`
-          : 'One payment. Yours to keep, and no more ads.'}
+        {describeTerms(product)}
       </Text>
     </>
   );

@@ -6,8 +6,11 @@ import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { NavBar } from '../../ui/nav-bar';
 import { Notice } from '../../ui/notice';
+import { Panel } from '../../ui/panel';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { ExportRow } from './export-row';
 
 export function DeleteAccountScreen() {
   const deleteAccount = useDeleteAccount();
@@ -17,7 +20,12 @@ export function DeleteAccountScreen() {
     <Screen
       header={<NavBar title="Delete my data" fallbackHref="/settings" />}
       footer={
-        <Button label="Delete my account" isDestructive onPress={() => setIsConfirming(true)} />
+        <>
+          {deleteAccount.isError && (
+            <Notice kind="failed" text={getErrorMessage(deleteAccount.error)} />
+          )}
+          <Button label="Delete my account" isDestructive onPress={() => setIsConfirming(true)} />
+        </>
       }
     >
       <Text variant="title">Everything goes</Text>
@@ -25,14 +33,15 @@ export function DeleteAccountScreen() {
         This removes your account with its profile, readings, photos, chat, people and homes, from
         our server and from this device. Your other devices clear themselves when they next connect.
       </Text>
-      <Text>To keep a copy, choose “Export my data” in Settings first.</Text>
       <Notice
         title="A subscription keeps renewing"
         text="Deleting your account doesn’t cancel it. If you have one, cancel it first, under “Manage subscription” in Settings."
       />
-      {deleteAccount.isError && (
-        <Notice kind="failed" text={getErrorMessage(deleteAccount.error)} />
-      )}
+      <Section title="Keep a copy first">
+        <Panel isFlush>
+          <ExportRow />
+        </Panel>
+      </Section>
       <ConfirmDialog
         isOpen={isConfirming}
         isDestructive

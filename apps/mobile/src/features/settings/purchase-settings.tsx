@@ -2,40 +2,42 @@ import { SPREADS } from '@fsf/lore/spreads';
 import { openURL } from 'expo-linking';
 import { useRouter } from 'expo-router';
 
-import { useEntitlements } from '../../data/entitlements';
+import { useEntitlements, type Access } from '../../data/entitlements';
 import { useManagementUrl } from '../../data/purchases';
-import { Icon } from '../../ui/icon';
 import { ExternalLinkIcon, LayersIcon } from '../../ui/icons';
-import { ListRow } from '../../ui/list-row';
 import { Panel } from '../../ui/panel';
 import { Section } from '../../ui/section';
+import { SettingsRow } from './settings-row';
 
-function describePurchases(isSubscribed: boolean, spreadCount: number): string {
+function describePurchases(isSubscribed: boolean, spreadAccesses: Access[]): string {
   if (isSubscribed) return 'Your subscription is active';
-  return spreadCount > 0
-    ? `${spreadCount} of ${SPREADS.length} spreads unlocked`
+  if (spreadAccesses.includes('unconfirmed')) return 'Connect to confirm your purchases';
+
+  const unlockedCount = spreadAccesses.filter((access) => access === 'unlocked').length;
+  return unlockedCount > 0
+    ? `${unlockedCount} of ${SPREADS.length} spreads unlocked`
     : 'Buy or restore';
 }
 
 export function PurchaseSettings() {
   const { isSubscribed, getAccess } = useEntitlements();
-  const unlockedSpreads = SPREADS.filter(({ productId }) => getAccess(productId) === 'unlocked');
+  const spreadAccesses = SPREADS.map(({ productId }) => getAccess(productId));
   const managementUrl = useManagementUrl();
   const router = useRouter();
 
   return (
     <Section title="Purchases">
       <Panel isFlush>
-        <ListRow
-          leading={<Icon icon={LayersIcon} color="secondary" />}
+        <SettingsRow
+          icon={LayersIcon}
           title="Spreads and subscription"
-          subtitle={describePurchases(isSubscribed, unlockedSpreads.length)}
+          subtitle={describePurchases(isSubscribed, spreadAccesses)}
           onPress={() => router.push('/paywall')}
         />
         {managementUrl && (
-          <ListRow
+          <SettingsRow
             hasDivider
-            leading={<Icon icon={ExternalLinkIcon} color="secondary" />}
+            icon={ExternalLinkIcon}
             title="Manage subscription"
             onPress={() => void openURL(managementUrl)}
           />

@@ -4,7 +4,6 @@ import { useRouter } from 'expo-router';
 
 import { useSeeker } from '../../data/seeker';
 import { CharacterDisc } from '../../ui/character-disc';
-import { Icon } from '../../ui/icon';
 import {
   BookOpenIcon,
   CompassIcon,
@@ -22,6 +21,7 @@ import { Text } from '../../ui/text';
 import { PrivacySettings } from './privacy-settings';
 import { PurchaseSettings } from './purchase-settings';
 import { ReminderSettings } from './reminder-settings';
+import { SettingsRow } from './settings-row';
 import { SignOutButton } from './sign-out-button';
 
 export function SettingsScreen() {
@@ -39,16 +39,16 @@ export function SettingsScreen() {
           subtitle={`${formatYearSign(chart)} · Kua ${chart.kua}`}
           onPress={() => router.push('/settings/chart')}
         />
-        <ListRow
+        <SettingsRow
           hasDivider
-          leading={<Icon icon={PencilIcon} color="secondary" />}
+          icon={PencilIcon}
           title="Edit profile"
           subtitle={`Born ${formatDay(profile.birthDate)}`}
           onPress={() => router.push('/settings/profile')}
         />
-        <ListRow
+        <SettingsRow
           hasDivider
-          leading={<Icon icon={HistoryIcon} color="secondary" />}
+          icon={HistoryIcon}
           title="History"
           onPress={() => router.push('/history')}
         />
@@ -58,26 +58,26 @@ export function SettingsScreen() {
       <PrivacySettings />
       <Section title="About">
         <Panel isFlush>
-          <ListRow
-            leading={<Icon icon={BookOpenIcon} color="secondary" />}
+          <SettingsRow
+            icon={BookOpenIcon}
             title="Glossary"
             onPress={() => router.push('/glossary')}
           />
-          <ListRow
+          <SettingsRow
             hasDivider
-            leading={<Icon icon={CompassIcon} color="secondary" />}
+            icon={CompassIcon}
             title="How we calculate"
             onPress={() => router.push('/settings/about')}
           />
-          <ListRow
+          <SettingsRow
             hasDivider
-            leading={<Icon icon={LockIcon} color="secondary" />}
+            icon={LockIcon}
             title="Privacy policy"
             onPress={() => router.push('/privacy')}
           />
-          <ListRow
+          <SettingsRow
             hasDivider
-            leading={<Icon icon={FileTextIcon} color="secondary" />}
+            icon={FileTextIcon}
             title="Terms"
             onPress={() => router.push('/terms')}
           />
