@@ -54,3 +54,14 @@ test('an overlong name and a future date each get a message, and stay typed', as
   ]);
   await expect(getField(page, 'Name')).toHaveValue('x'.repeat(41));
 });
+
+test('the longest name stays inside the result and its saved copy', async ({ page }) => {
+  const name = 'W'.repeat(40);
+  await addPerson(page, name, '1984-06-15');
+  await expect(getVisibleText(page, new RegExp(`^${name}$`))).toBeInViewport({ ratio: 1 });
+
+  await restartApp(page, '/history');
+  await pressButton(page, /Compatibility ·/);
+
+  await expect(page.getByRole('heading', { name })).toBeInViewport({ ratio: 1 });
+});

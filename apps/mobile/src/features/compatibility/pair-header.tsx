@@ -12,13 +12,15 @@ function Partner({ name, sign }: { name: string; sign: YearSign }) {
   const isInRow = !useLargeText();
 
   return (
-    <Stack flex={isInRow} gap="xs" align="center">
-      <CharacterDisc
-        character={ANIMAL_CHARACTERS[sign.zodiac]}
-        color={sign.yearElement}
-        size={64}
-      />
-      <Text variant="strong" align="center">
+    <Stack flex={isInRow} gap="xs">
+      <Stack align="center">
+        <CharacterDisc
+          character={ANIMAL_CHARACTERS[sign.zodiac]}
+          color={sign.yearElement}
+          size={64}
+        />
+      </Stack>
+      <Text variant="strong" size={15} align="center" numberOfLines={2}>
         {name}
       </Text>
       <Text variant="note" align="center">
@@ -39,9 +41,11 @@ export function PairHeader({ seekerSign, personSign, personName, compatibility }
   const Layout = useLargeText() ? Stack : Row;
 
   return (
-    <Layout gap="sm" align="center">
+    <Layout gap="xs">
       <Partner name="You" sign={seekerSign} />
-      <ScoreRing score={compatibility.score} />
+      <Stack align="center">
+        <ScoreRing score={compatibility.score} />
+      </Stack>
       <Partner name={personName} sign={personSign} />
     </Layout>
   );

@@ -6,6 +6,7 @@ import { Reading } from '../../ui/reading';
 import { Row } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { CrystalArt } from './crystal-art';
 
 export function CrystalInsight({ ownedIds }: { ownedIds: string[] }) {
@@ -13,7 +14,7 @@ export function CrystalInsight({ ownedIds }: { ownedIds: string[] }) {
   if (!insight) return null;
 
   return (
-    <Panel>
+    <Panel style={{ gap: SPACING.md }}>
       <Row gap="md">
         <CrystalArt crystal={insight.crystal} size={84} />
         <Stack flex gap="sm">

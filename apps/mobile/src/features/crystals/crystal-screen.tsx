@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StoredRecord } from '../../data/record-store';
+import { useRecords } from '../../data/records';
 import { Button } from '../../ui/button';
 import { DetailRow } from '../../ui/detail-row';
 import { EmptyState } from '../../ui/empty-state';
@@ -16,6 +17,7 @@ import { GemIcon, HouseIcon, PlusIcon, SparklesIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { NavBar } from '../../ui/nav-bar';
 import { Panel } from '../../ui/panel';
+import { RatingChip } from '../../ui/rating-chip';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -29,6 +31,7 @@ export function CrystalScreen() {
   const { getTint } = useTheme();
   const [draft, setDraft] = useState<StoredRecord<'ownedCrystal'>>();
   const crystal = findCrystal(crystalId);
+  const isOwned = useRecords('ownedCrystal').some(({ data }) => data.crystalId === crystalId);
   const header = <NavBar title="Crystals" fallbackHref="/crystals" />;
 
   function createDraft() {
@@ -57,7 +60,14 @@ export function CrystalScreen() {
   return (
     <Screen
       header={header}
-      footer={<Button label="Add to my collection" icon={PlusIcon} onPress={createDraft} />}
+      footer={
+        <Button
+          label={isOwned ? 'Add another' : 'Add to my collection'}
+          variant={isOwned ? 'outline' : 'filled'}
+          icon={PlusIcon}
+          onPress={createDraft}
+        />
+      }
     >
       <Stack align="center" gap="sm">
         <View style={[styles.halo, { backgroundColor: getTint(crystal.element) }]}>
@@ -72,6 +82,7 @@ export function CrystalScreen() {
         <Text variant="reading" color="secondary" align="center">
           A stone for {crystal.use}.
         </Text>
+        {isOwned && <RatingChip rating="good" label="In your collection" />}
       </Stack>
       <Panel isFlush>
         <ListRow

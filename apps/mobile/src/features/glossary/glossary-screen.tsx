@@ -19,6 +19,11 @@ function searchGlossary(query: string): GlossaryTerm[] {
   return [...titleMatches, ...textMatches];
 }
 
+/** Every entry opens with its definition, which ends at the first colon or full stop. */
+function getDefinition(text: string): string {
+  return text.replace(/[.:].*/, '');
+}
+
 export function GlossaryScreen() {
   const [query, setQuery] = useState('');
   const [openTerm, setOpenTerm] = useState<GlossaryTerm>();
@@ -32,12 +37,13 @@ export function GlossaryScreen() {
         onQueryChange={setQuery}
         data={searchGlossary(query)}
         keyExtractor={(term) => term}
-        initialNumToRender={16}
+        initialNumToRender={10}
         renderItem={({ item: term, index }) => {
-          const { title, characters } = GLOSSARY[term];
+          const { title, characters, text } = GLOSSARY[term];
           return (
             <ListRow
               title={title}
+              subtitle={getDefinition(text)}
               hasDivider={index > 0}
               trailing={
                 <Text variant="characters" size={17} color="secondary" aria-hidden>
