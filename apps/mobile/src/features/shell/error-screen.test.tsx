@@ -36,3 +36,11 @@ test('"Try again" repeats the read that failed', async () => {
 
   expect(await screen.findByText('Add your first crystal')).toBeOnTheScreen();
 });
+
+test('a screen that a link opened offers a way to Today', async () => {
+  await renderFailingScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Go to Today' }));
+
+  expect(await screen.findByText('Lucky items')).toBeOnTheScreen();
+});

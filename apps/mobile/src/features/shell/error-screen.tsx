@@ -31,7 +31,13 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
           action="Try again"
           onPress={retryScreen}
         />
-        {router.canGoBack() && <Button label="Go back" variant="text" onPress={router.back} />}
+        {router.canGoBack() ? (
+          <Button label="Go back" variant="text" onPress={router.back} />
+        ) : (
+          client && (
+            <Button label="Go to Today" variant="text" onPress={() => router.replace('/')} />
+          )
+        )}
       </Stack>
     </Screen>
   );
