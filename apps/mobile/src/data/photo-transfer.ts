@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import type { Photos } from '../device/photos';
 import type { Api } from './api';
-import { createTransport } from './transport';
+import { createDownloadTransport, createTransport } from './transport';
 
 /** Enough for a megabyte on a slow mobile connection. */
 const TRANSFER_TIMEOUT_MS = 90_000;
@@ -25,10 +25,8 @@ export async function uploadPhoto(
 }
 
 export function downloadPhoto(api: Api, imageRef: string): Promise<ArrayBuffer> {
-  const transport = createTransport(TRANSFER_TIMEOUT_MS, async (url, headers, signal) => {
-    const response = await fetch(url, { headers, signal });
-    const body: unknown = await (response.ok ? response.arrayBuffer() : response.json());
-    return { status: response.status, body };
-  });
+  const transport = createDownloadTransport(TRANSFER_TIMEOUT_MS, (response) =>
+    response.arrayBuffer(),
+  );
   return api.requestWithTransport(`/images/${imageRef}`, transport, z.custom<ArrayBuffer>());
 }
