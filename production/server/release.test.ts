@@ -9,7 +9,7 @@ import {
   DAILY_REQUEST,
   SPREAD_REQUEST,
 } from '../../apps/server/test/sample-data';
-import { findStoredTraces, matchDeletionMarker } from '../../apps/server/test/stored-traces';
+import { findStoredTraces } from '../../apps/server/test/stored-traces';
 import { drawPalm } from '../../packages/vision/test/drawn-palm';
 import { drawEmptyRoom } from '../../packages/vision/test/drawn-room';
 import { prepareRelease } from './test/release';
@@ -75,9 +75,7 @@ test.each(['anthropic', 'openai'] as const)(
 
     await seeker.request('DELETE', '/account');
     expect((await seeker.get('/entitlements')).status).toBe(410);
-    expect(await findStoredTraces(release, [seeker.userId, seeker.email])).toEqual([
-      matchDeletionMarker(seeker.userId),
-    ]);
+    expect(await findStoredTraces(release, [seeker.userId, seeker.email])).toEqual([]);
     expect(release.revenueCat.customers.has(seeker.userId)).toBe(false);
   },
 );

@@ -6,7 +6,7 @@ import * as z from 'zod';
 import type { S3Settings } from './settings';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const MARKER_PREFIX = 'deleted-accounts/';
+const MARKER_PREFIX = 'markers/';
 
 const listingSchema = z.object({
   ListBucketResult: z.object({
@@ -77,15 +77,15 @@ export function createS3ImageStore(settings: S3Settings): ImageStore {
       await sendRequest('DELETE', getImageKey(userId, imageId));
     },
     deleteUserImages,
-    async putDeletionMarker(name) {
+    async putMarker(name) {
       await sendRequest('PUT', `${MARKER_PREFIX}${name}`);
     },
-    async listDeletionMarkers(afterName) {
+    async listMarkers(afterName) {
       const { keys } = await listKeys(MARKER_PREFIX, afterName);
       // A console or a copy tool may have stored the prefix itself as a key, whose name is empty.
       return keys.map((key) => key.slice(MARKER_PREFIX.length)).filter(Boolean);
     },
-    async deleteDeletionMarker(name) {
+    async deleteMarker(name) {
       await sendRequest('DELETE', `${MARKER_PREFIX}${name}`);
     },
   };

@@ -49,7 +49,7 @@ export async function createServer(services: Services): Promise<App> {
   };
   await repairRestoredDatabase(dependencies).catch(async (error: unknown) => {
     await dependencies.db.$client.end();
-    throw new Error('The database was restored, and its deletion markers could not be applied', {
+    throw new Error('The database was restored, and its restore markers could not be applied', {
       cause: error,
     });
   });

@@ -2,7 +2,8 @@ import { lt, sql } from 'drizzle-orm';
 import { attemptCounters, challenges, sessions } from './db/schema';
 import type { Dependencies } from './dependencies';
 import { deleteExpiredImages } from './images/cleanup';
-import { deleteExpiredMarkers, retryErasures } from './privacy/erasures';
+import { retryErasures } from './privacy/erasures';
+import { deleteExpiredMarkers } from './privacy/restore-markers';
 
 const DEFAULT_INTERVAL_MS = 60_000;
 

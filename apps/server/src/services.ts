@@ -46,18 +46,18 @@ export interface ReadingEngine {
 }
 
 /**
- * Keeps JPEG files under `users/{userId}/`, and deletion markers, which are empty files, under
- * `deleted-accounts/`. Deleting what does not exist succeeds.
+ * Keeps JPEG files under `users/{userId}/`, and restore markers, which are empty files, under
+ * `markers/`. Deleting what does not exist succeeds.
  */
 export interface ImageStore {
   putImage(userId: string, imageId: string, jpeg: Uint8Array): Promise<void>;
   getImage(userId: string, imageId: string): Promise<Buffer | undefined>;
   deleteImage(userId: string, imageId: string): Promise<void>;
   deleteUserImages(userId: string): Promise<void>;
-  putDeletionMarker(name: string): Promise<void>;
+  putMarker(name: string): Promise<void>;
   /** One page of the names that sort after `afterName`, ascending. It is empty only at the end. */
-  listDeletionMarkers(afterName: string): Promise<string[]>;
-  deleteDeletionMarker(name: string): Promise<void>;
+  listMarkers(afterName: string): Promise<string[]>;
+  deleteMarker(name: string): Promise<void>;
 }
 
 export interface MailMessage {

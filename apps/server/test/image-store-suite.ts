@@ -55,24 +55,24 @@ export function describeImageStore(
       expect(await store.getImage(unrelated.userId, unrelated.id)).toEqual(unrelated.bytes);
     });
 
-    test('lists the deletion markers after a name, in ascending order', async () => {
-      for (const name of ['order-c', 'order-a', 'order-b']) await store.putDeletionMarker(name);
+    test('lists the restore markers after a name, in ascending order', async () => {
+      for (const name of ['order-c', 'order-a', 'order-b']) await store.putMarker(name);
 
-      expect(await store.listDeletionMarkers('order-a')).toEqual(['order-b', 'order-c']);
+      expect(await store.listMarkers('order-a')).toEqual(['order-b', 'order-c']);
     });
 
-    test('no longer lists a deletion marker that was deleted', async () => {
-      await store.putDeletionMarker('deleted');
+    test('no longer lists a restore marker that was deleted', async () => {
+      await store.putMarker('deleted');
 
-      await store.deleteDeletionMarker('deleted');
+      await store.deleteMarker('deleted');
 
-      expect(await store.listDeletionMarkers('')).not.toContain('deleted');
+      expect(await store.listMarkers('')).not.toContain('deleted');
     });
 
     test('deleting what does not exist succeeds', async () => {
       await expect(store.deleteImage(randomUUID(), randomUUID())).resolves.toBeUndefined();
       await expect(store.deleteUserImages(randomUUID())).resolves.toBeUndefined();
-      await expect(store.deleteDeletionMarker('missing')).resolves.toBeUndefined();
+      await expect(store.deleteMarker('missing')).resolves.toBeUndefined();
     });
   });
 }

@@ -1,5 +1,4 @@
 import { readdir } from 'node:fs/promises';
-import { expect } from 'vitest';
 import type { TestServer } from './test-server';
 
 /** Walks every table and the image directory, and names those in which one of `texts` occurs. */
@@ -17,9 +16,4 @@ export async function findStoredTraces(
     if (hasText(JSON.stringify(rows))) traces.push(name);
   }
   return [...traces, ...(await readdir(imageDirectory, { recursive: true })).filter(hasText)];
-}
-
-/** Matches the one trace that a deleted account leaves. */
-export function matchDeletionMarker(userId: string): unknown {
-  return expect.stringMatching(`^deleted-accounts/[0-9-]{10}_${userId}$`);
 }

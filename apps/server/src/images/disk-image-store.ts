@@ -14,7 +14,7 @@ function ignoreMissingPath(error: unknown): undefined {
 
 /** Keeps each photo at `{directory}/users/{userId}/{imageId}.jpg`. */
 export function createDiskImageStore(directory: string): ImageStore {
-  const markerDirectory = join(directory, 'deleted-accounts');
+  const markerDirectory = join(directory, 'markers');
   const getUserDirectory = (userId: string) => join(directory, 'users', userId);
   const getImagePath = (userId: string, imageId: string) =>
     join(getUserDirectory(userId), `${imageId}.jpg`);
@@ -24,11 +24,11 @@ export function createDiskImageStore(directory: string): ImageStore {
     getImage: (userId, imageId) => readFile(getImagePath(userId, imageId)).catch(ignoreMissingPath),
     deleteImage: (userId, imageId) => rm(getImagePath(userId, imageId), { force: true }),
     deleteUserImages: (userId) => rm(getUserDirectory(userId), { recursive: true, force: true }),
-    putDeletionMarker: (name) => writePrivateFile(join(markerDirectory, name), new Uint8Array()),
-    async listDeletionMarkers(afterName) {
+    putMarker: (name) => writePrivateFile(join(markerDirectory, name), new Uint8Array()),
+    async listMarkers(afterName) {
       const names = (await readdir(markerDirectory).catch(ignoreMissingPath)) ?? [];
       return names.filter((name) => name > afterName).toSorted();
     },
-    deleteDeletionMarker: (name) => rm(join(markerDirectory, name), { force: true }),
+    deleteMarker: (name) => rm(join(markerDirectory, name), { force: true }),
   };
 }

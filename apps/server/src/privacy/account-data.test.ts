@@ -6,7 +6,7 @@ import { pauseEngine } from '../../test/generation-faults';
 import { populateAccount } from '../../test/populate-account';
 import { SPREAD_REQUEST } from '../../test/sample-data';
 import { SAMPLE_PHOTOS } from '../../test/sample-photos';
-import { findStoredTraces, matchDeletionMarker } from '../../test/stored-traces';
+import { findStoredTraces } from '../../test/stored-traces';
 import { POLLING, startServerForTest, startSuiteServer } from '../../test/suite-server';
 
 const [{ jpeg: PHOTO }] = SAMPLE_PHOTOS;
@@ -68,7 +68,7 @@ describe('export', () => {
 });
 
 describe('deletion', () => {
-  test('leaves only its marker, even with an upload and a reading in flight', async () => {
+  test('leaves nothing in any table or the image store, with an upload and a reading in flight', async () => {
     const seeker = await createSeeker();
     await populateAccount(seeker, 'Deleted');
     await server.guest.post('/auth/password-reset', { email: seeker.email });
@@ -93,7 +93,7 @@ describe('deletion', () => {
     uploadBarrier.release();
 
     expect(await requests).toMatchObject([{ status: 410 }, { status: 410 }]);
-    expect(await findTraces()).toEqual([matchDeletionMarker(seeker.userId)]);
+    expect(await findTraces()).toEqual([]);
   });
 
   test('answers 410 to the account’s other devices', async () => {
@@ -132,6 +132,6 @@ describe('deletion', () => {
     expect(await findTraces()).toContain(`users/${seeker.userId}`);
     vi.restoreAllMocks();
 
-    await expect.poll(findTraces, POLLING).toEqual([matchDeletionMarker(seeker.userId)]);
+    await expect.poll(findTraces, POLLING).toEqual([]);
   });
 });

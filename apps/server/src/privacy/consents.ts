@@ -1,8 +1,9 @@
 import type { ConsentKind, ConsentsResponse } from '@fsf/contract/consents';
 import { eq, sql } from 'drizzle-orm';
-import type { Queryable } from '../db/database';
+import type { Queryable, Transaction } from '../db/database';
 import { consents } from '../db/schema';
 import { ApiError } from '../http/api-error';
+import { deletePalmData } from '../images/cleanup';
 
 /** An `ai` answer holds only for the provider that it named. */
 export async function getConsents(
@@ -18,17 +19,19 @@ export async function getConsents(
   return statuses;
 }
 
+/** Withdrawing `palm` also deletes the palm data, so `tx` must hold the account's lock. */
 export async function saveConsent(
-  db: Queryable,
+  tx: Transaction,
   answer: { userId: string; kind: ConsentKind; isGranted: boolean; providerName: string | null },
 ): Promise<void> {
-  await db
+  await tx
     .insert(consents)
     .values(answer)
     .onConflictDoUpdate({
       target: [consents.userId, consents.kind],
       set: { ...answer, answeredAt: sql`now()` },
     });
+  if (answer.kind === 'palm' && !answer.isGranted) await deletePalmData(tx, answer.userId);
 }
 
 /** An engine without a `providerName` sends nothing outside, and needs no consent. */

@@ -6,14 +6,15 @@ import {
 } from '@fsf/contract/consents';
 import * as z from 'zod';
 import { runAccountTransaction } from '../db/account-transaction';
-import { deleteExpiredImages, deletePalmData } from '../images/cleanup';
+import { deleteExpiredImages } from '../images/cleanup';
 import type { App, Dependencies } from '../dependencies';
 import { deleteAccount } from './account-deletion';
 import { serializeAccount } from './account-export';
 import { getConsents, saveConsent } from './consents';
+import { saveMarker } from './restore-markers';
 
 export function registerPrivacyRoutes(app: App, dependencies: Dependencies): void {
-  const { db } = dependencies;
+  const { db, monitoring } = dependencies;
   const { providerName } = dependencies.engine;
 
   app.get(
@@ -33,17 +34,18 @@ export function registerPrivacyRoutes(app: App, dependencies: Dependencies): voi
       },
     },
     async ({ userId, params: { kind }, body: { granted } }) => {
-      const isPalmWithdrawn = kind === 'palm' && !granted;
-      await runAccountTransaction(db, userId, async (tx) => {
-        await saveConsent(tx, {
-          userId,
-          kind,
-          isGranted: granted,
-          providerName: providerName ?? null,
-        });
-        if (isPalmWithdrawn) await deletePalmData(tx, userId);
-      });
-      if (isPalmWithdrawn) await deleteExpiredImages(dependencies, userId);
+      await runAccountTransaction(db, userId, (tx) =>
+        saveConsent(tx, { userId, kind, isGranted: granted, providerName: providerName ?? null }),
+      );
+      if (!granted) {
+        // The withdrawal is committed, so an outage of the image store does not fail the request.
+        await Promise.all([
+          saveMarker(dependencies, kind, userId).catch((error: unknown) =>
+            monitoring.captureError(error, { task: 'saveMarker' }),
+          ),
+          deleteExpiredImages(dependencies, userId),
+        ]);
+      }
       return getConsents(db, userId, providerName);
     },
   );

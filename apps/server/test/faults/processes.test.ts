@@ -15,7 +15,7 @@ import {
   SPREAD_REQUEST,
 } from '../sample-data';
 import { startServerProcess } from '../server-process';
-import { findStoredTraces, matchDeletionMarker } from '../stored-traces';
+import { findStoredTraces } from '../stored-traces';
 import { POLLING, startServerForTest, startSuiteServer } from '../suite-server';
 import type { TestSeeker } from '../test-server';
 
@@ -167,9 +167,7 @@ describe('a process killed with SIGKILL', async () => {
   test('during a deletion leaves it for another process to finish', async () => {
     await startReplacement();
 
-    await expect
-      .poll(() => findStoredTraces(server, [deletingSeeker.userId]), POLLING)
-      .toEqual([matchDeletionMarker(deletingSeeker.userId)]);
+    await expect.poll(() => findStoredTraces(server, [deletingSeeker.userId]), POLLING).toEqual([]);
   });
 
   test('during a sync commits none of it, and the retry is applied', async () => {

@@ -49,7 +49,7 @@ const PRIVACY_POLICY: LegalText = {
     {
       title: 'How long we keep it',
       paragraphs: [
-        'We keep your data until you delete it. “Delete my data” erases your account, everything listed above, your RevenueCat record and our link to your Apple account. Your other devices erase their copies when they next connect. Copies in our backups expire within 30 days. We keep your account number, and nothing else, for 35 days, so that restoring a backup cannot bring your account back.',
+        'We keep your data until you delete it. “Delete my data” erases your account, everything listed above, your RevenueCat record and our link to your Apple account. Your other devices erase their copies when they next connect. Copies in our backups expire within 30 days. For 35 days we keep a one-way fingerprint of your account number, so that restoring a backup cannot undo a deletion or a withdrawn consent.',
       ],
     },
     {
