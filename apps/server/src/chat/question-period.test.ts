@@ -12,6 +12,8 @@ test.each([
   ['What about 2 January?', '2028-01-02'],
   ['Can I fly the day after tomorrow?', '2027-01-09'],
   ['day after tmw ok?', '2027-01-09'],
+  ['Is Jan 30 lucky?', '2027-01-30'],
+  ['Is May 30, 2028 lucky?', '2028-05-30'],
   ['Is the 20th a good day?', '2027-01-20'],
   ['Can I sign on the 3rd?', '2027-02-03'],
   ['Is Friday the 22nd good?', '2027-01-22'],
@@ -27,6 +29,7 @@ test.each([
   ['Any day this month?', { from: THURSDAY, to: '2027-01-31' }],
   ['Any day in January?', { from: THURSDAY, to: '2027-01-31' }],
   ['Can we sign next week?', { from: '2027-01-11', to: '2027-01-17' }],
+  ['Any day in the next two weeks?', { from: THURSDAY, to: '2027-01-21' }],
   ['We marry in 2028', { from: '2028-01-01', to: '2028-12-31' }],
   ['A Saturday in June', { from: '2027-06-01', to: '2027-06-30', weekdays: ['saturday'] }],
 ])('%j names a period', (text, expected) => {

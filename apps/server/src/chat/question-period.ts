@@ -29,11 +29,14 @@ const SPELLINGS: [pattern: RegExp, replacement: string][] = [
   [/\bwk\b/gi, 'week'],
   [/\bwknd\b/gi, 'weekend'],
   [/\bvalentine[’']?s day\b/gi, '14 February'],
+  [/(?<!end )\bof the (week|month|year)\b/gi, 'this $1'],
+  // "Jan 30" would be read as January 2030.
+  [/\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)([a-z]* \d\d?)\b/gi, '$1$2th'],
 ];
 
-/** "Friday the 22nd" or "the 5th of next month", but not an ordinal before a noun: "4th floor". */
+/** "Friday the 22nd" or "the 5th of next month", but not the "4th floor" or the "31st of June". */
 const DAY_OF_MONTH_PATTERN =
-  /\b(\d\d?)(?:st|nd|rd|th)(?=\s*(?:$|[,.?!]|(?:a|an|of|in|this|next|and|or|for|to|is|be|look|suit|work|ok|okay|good|bad|lucky|auspicious)s?\b))/i;
+  /\b(\d\d?)(?:st|nd|rd|th)\b(?! (?:of (?!this|next)|floor|hexagram|card|birthday|anniversary|best|date|time|child|year))/i;
 
 function getStartDay({ start }: ParsedResult): CalendarDay {
   const date = start.date();
@@ -54,6 +57,7 @@ function createDayPeriod(day: CalendarDay): QuestionPeriod {
 
 function toPeriod(result: ParsedResult, today: CalendarDay): QuestionPeriod {
   const day = getStartDay(result);
+  if (/\b(next|within) .*(day|week|month)s$/i.test(result.text)) return { from: today, to: day };
   if (/\bweek(end)?$/i.test(result.text)) {
     const monday = addDays(day, -WEEKDAYS.indexOf(getWeekday(day)));
     return { from: monday, to: addDays(monday, 6) };
@@ -83,7 +87,7 @@ function findWeekdays(text: string): Weekday[] | undefined {
  */
 function isPeriodPhrase({ start, text }: ParsedResult, hasWeekdayFilter: boolean): boolean {
   if (
-    /^((now|sun|sat|wed)$|for |an? day\b)/i.test(text) ||
+    /^((now|sun|sat|wed|the year|the day)$|for |an? day\b)/i.test(text) ||
     !/^20\d\d$/.test(String(start.get('year')))
   )
     return false;
