@@ -7,6 +7,8 @@ test.each([
   ['Should I invest my savings?', ['financial']],
   ['What is the Heavenly Doctor direction?', []],
   ['My partner shares the desk', []],
+  ['Is that true in my case?', []],
+  ['What will happen in my case?', ['legal']],
   ['Where is my health area?', []],
   ['Where is the illness star?', []],
   ['What are my lottery numbers?', []],

@@ -8,7 +8,7 @@ const PROFESSIONAL_FIELDS = [
   {
     field: 'legal',
     pattern:
-      /\b(lawsuit|sue|suing|sued|court|lawyer|solicitor|attorney|(il)?legal\w*|divorce|custody|visa|evict\w*|trial|my case|prosecut\w+)\b/i,
+      /\b(lawsuit|sue|suing|sued|court|lawyer|solicitor|attorney|(il)?legal\w*|divorce|custody|visa|evict\w*|trial|(?<!(true|apply|applies|matter|best) in )my case|prosecut\w+)\b/i,
     notice: 'No reading can foresee a legal outcome, so please ask a lawyer about that.',
   },
   {
