@@ -226,5 +226,8 @@ export const TUNING_QUESTIONS: QuestionSet = {
   trades: ['what sort of career suits my chart'],
   rabbitPartner: ['my wife was born in 1987, do we suit each other'],
   card48: ['tell me about The Well', 'explain number 48 in the i ching'],
+  year: ['is this a good year for me'],
+  numberEight: ['is 8 lucky'],
+  healthArea: ['Where is my health area?'],
   quarrels: ['my boss is a nightmare, any help?'],
 };

@@ -2,46 +2,48 @@ import type { YearFacts } from '@fsf/contract/seeker-facts';
 import { DAY_RATING_PHRASES } from '@fsf/lore/day-reasons';
 import { findMentionedDays } from '@fsf/lore/mentions';
 import { addArticle, formatPillar } from '@fsf/lore/names';
-import {
-  addDays,
-  createRange,
-  getDayFacts,
-  parseDay,
-  type CalendarDay,
-  type DayFacts,
-} from '@fsf/metaphysics';
-import { matchWords } from './question/patterns';
+import { addDays, getDayFacts, type CalendarDay, type DayFacts } from '@fsf/metaphysics';
+import { parseQuestionPeriod } from '@fsf/server/chat/question-period';
+import { DAY_PATTERN, matchWords, MONTH_PATTERN } from './question/patterns';
 import { formatComingDay } from './sentences';
 import type { Answer, ChatInput, Topic } from './topic';
-
-/** Every day of the month, the 31st included, recurs within this many days. */
-const MAX_ORDINAL_DISTANCE = 62;
 
 const SAME_DAY_PATTERN = matchWords('^(and )?(at )?(what|which) (time|hours?)$|that day');
 const NEXT_YEAR_PATTERN = matchWords('(next|new|coming) years?');
 
-/** A day that the server does not parse: "tmrw", "yesterday", "the 20th" or "that day". */
-function findUnparsedDay({ question, history, facts }: ChatInput): CalendarDay | undefined {
+/** The server parses only the first day in a message, and none in the past. */
+function findRequestedDay({
+  question,
+  request,
+  history,
+  facts,
+  dates,
+}: ChatInput): CalendarDay | undefined {
   const today = facts.day.date;
-  if (question.includes('tomorrow')) return addDays(today, 1);
-  if (question.includes('yesterday')) return addDays(today, -1);
-  if (SAME_DAY_PATTERN.test(question))
+  if (request.includes('yesterday')) return addDays(today, -1);
+  if (SAME_DAY_PATTERN.test(request))
     return findMentionedDays(history.at(-1)?.text ?? '', today)[0];
-  const dayOfMonth = Number(/\b(\d\d?)(st|nd|rd|th)\b/.exec(question)?.[1]);
-  return createRange(0, MAX_ORDINAL_DISTANCE)
-    .map((offset) => addDays(today, offset))
-    .find((date) => parseDay(date).day === dayOfMonth);
+  // "The 12th" may take its month from the back-story.
+  const hasMonthInBackStory = MONTH_PATTERN.test(question) && !MONTH_PATTERN.test(request);
+  if (!dates.namedDay || hasMonthInBackStory || !DAY_PATTERN.test(request)) return undefined;
+  return parseQuestionPeriod(request, today).namedDay;
 }
 
 export function findAskedDay(input: ChatInput): DayFacts | undefined {
-  if (input.dates.namedDay) return input.dates.namedDay.facts;
-  const date = findUnparsedDay(input);
-  return date ? getDayFacts(input.facts.chart, date) : undefined;
+  const date = findRequestedDay(input);
+  return date ? getDayFacts(input.facts.chart, date) : input.dates.namedDay?.facts;
 }
 
 /** Today, unless the question names another day. */
 export function getAskedDay(input: ChatInput): DayFacts {
   return findAskedDay(input) ?? input.facts.day;
+}
+
+/** Admits that the reply is not about the day that the request names. */
+export function declineUnknownDay(input: ChatInput): string | undefined {
+  return DAY_PATTERN.test(input.request) && !input.dates.weekdays && !findAskedDay(input)
+    ? 'I can’t place that date in the next two years, so here is what I do have.'
+    : undefined;
 }
 
 /** Opens a sentence: "Today" or "Friday 8 January". */

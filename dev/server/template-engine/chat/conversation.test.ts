@@ -1,3 +1,4 @@
+import { splitSentences } from '@fsf/lore/mentions';
 import { expect, test } from 'vitest';
 import { askQuestions } from '../../test/ask-questions';
 
@@ -60,4 +61,26 @@ test('small talk does not interrupt a follow-up', () => {
   const replies = askQuestions(['When should we move?', 'Thanks!', 'What about June?']);
 
   expect(replies.at(-1)).toMatch(/best day for moving in is \w+ \d+ June\./);
+});
+
+test('open questions on one subject share no sentence', () => {
+  const replies = askQuestions(['Money tips?', 'How do I get rich?', 'I need more cash']);
+
+  const sentences = replies.flatMap(splitSentences);
+  expect(new Set(sentences).size).toBe(sentences.length);
+});
+
+test('a repeated question of fact gets the fact again, and then something new', () => {
+  const [, reply] = askQuestions(['Which way should my bed point?', 'Best sleeping direction?']);
+
+  expect(reply).toMatch(/head pointing east.*any of your good directions will do/);
+});
+
+test('"Why?" explains the last point made, not the first', () => {
+  const replies = askQuestions(['Money tips?', 'What else?', 'Why?']);
+
+  expect(replies.slice(1)).toEqual([
+    expect.stringContaining('star 8'),
+    expect.stringContaining('star 8'),
+  ]);
 });

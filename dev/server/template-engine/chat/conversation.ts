@@ -1,7 +1,7 @@
 import type { ChatTurn } from '@fsf/contract/chat';
 import { getFollowUpKind } from '@fsf/server/chat/follow-up';
 import { completeFragment } from './question/fragments';
-import { parseQuestion } from './question/parse-question';
+import { parseQuestion, type ParsedQuestion } from './question/parse-question';
 import { matchWords } from './question/patterns';
 import { splitQuestion } from './question/split-question';
 import { findTopic } from './topics';
@@ -11,8 +11,7 @@ const LOOKBACK_COUNT = 2;
 const REFERENCE_PATTERN = matchWords('it|that|there|them|those|one|^when$|^where$');
 const INTERPRETATION_PATTERN = matchWords('(it|that) (say|mean) (about|for)');
 
-interface ResolvedQuestion {
-  question: string;
+interface ResolvedQuestion extends ParsedQuestion {
   /** The index of the turn in which it was asked. */
   turnIndex: number;
   /** It only refers to the question before it, as "how do I fix it" does. */
@@ -20,22 +19,22 @@ interface ResolvedQuestion {
 }
 
 /** A pronoun counts only in a question without a topic, except in "what does it say about love". */
-function isBackReference(question: string): boolean {
-  if (INTERPRETATION_PATTERN.test(question)) return true;
-  return REFERENCE_PATTERN.test(question) && !findTopic(question);
+function isBackReference(parsed: ParsedQuestion): boolean {
+  if (INTERPRETATION_PATTERN.test(parsed.question)) return true;
+  return REFERENCE_PATTERN.test(parsed.question) && !findTopic(parsed);
 }
 
 /** `earlierQuestions` are newest first. */
-function resolveQuestion(question: string, earlierQuestions: string[]) {
-  const completedQuestion = earlierQuestions
-    .map((earlierQuestion) => completeFragment(question, earlierQuestion))
+function resolveQuestion(parsed: ParsedQuestion, earlierQuestions: string[]) {
+  const question = earlierQuestions
+    .map((earlierQuestion) => completeFragment(parsed.question, earlierQuestion))
     .find(Boolean);
-  if (completedQuestion) return { question: completedQuestion, isContinuation: false };
+  if (question) return { question, request: question, isContinuation: false };
 
   const [lastQuestion] = earlierQuestions;
-  return lastQuestion && isBackReference(question)
-    ? { question: `${lastQuestion} ${question}`, isContinuation: true }
-    : { question, isContinuation: false };
+  return lastQuestion && isBackReference(parsed)
+    ? { ...parsed, question: `${lastQuestion} ${parsed.question}`, isContinuation: true }
+    : { ...parsed, isContinuation: false };
 }
 
 /** The seeker's questions, without "Why?" and "What else?", each reworded to stand alone. */
@@ -47,7 +46,7 @@ export function resolveQuestions(turns: ChatTurn[]): ResolvedQuestion[] {
       .slice(-LOOKBACK_COUNT)
       .reverse()
       .flatMap(({ question }) => [...splitQuestion(question), question])
-      .filter((question) => findTopic(question)?.subject);
+      .filter((question) => findTopic({ question, request: question })?.subject);
     resolvedQuestions.push({
       ...resolveQuestion(parseQuestion(text), earlierQuestions),
       turnIndex,

@@ -1,8 +1,10 @@
+import type { ChatTurn } from '@fsf/contract/chat';
 import type { SeekerFacts, YearFacts } from '@fsf/contract/seeker-facts';
 import { formatDayAndMonth, formatFullDay, formatWeekdayAndDay } from '@fsf/lore/dates';
 import { ELEMENT_LORE } from '@fsf/lore/elements';
 import { GLOSSARY, type GlossaryTerm } from '@fsf/lore/glossary';
 import { explainMansion } from '@fsf/lore/kua-reasons';
+import { splitSentences } from '@fsf/lore/mentions';
 import { formatList, formatSector } from '@fsf/lore/names';
 import { STAR_LORE } from '@fsf/lore/stars';
 import {
@@ -20,6 +22,12 @@ import { findRoomName } from '../home-locations';
 
 export function joinSentences(...sentences: (string | false | undefined)[]): string {
   return sentences.filter(Boolean).join(' ');
+}
+
+export function wasSaid(text: string, history: ChatTurn[]): boolean {
+  return splitSentences(text).every((sentence) =>
+    history.some((turn) => turn.text.includes(sentence)),
+  );
 }
 
 /** A reply to "Why?". A glossary text has no subject of its own, so the term goes first. */

@@ -10,7 +10,7 @@ const MAX_REPLY_COUNT = 5;
 /** The latest reply on each subject, in the order in which the subjects last came up. */
 function collectReplies(turns: ChatTurn[]): [subject: string, reply: string][] {
   const replies = new Map<string, string>();
-  for (const { question, turnIndex, isContinuation } of resolveQuestions(turns)) {
+  for (const { turnIndex, isContinuation, ...question } of resolveQuestions(turns)) {
     const subject = findTopic(question)?.subject;
     const reply = turns[turnIndex + 1];
     if (!subject || !reply || isContinuation) continue;

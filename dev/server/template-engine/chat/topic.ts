@@ -1,14 +1,21 @@
 import type { ChatContext } from '@fsf/contract/chat';
+import type { ParsedQuestion } from './question/parse-question';
 
-/** `question` is the output of `parseQuestion`. */
-export type ChatInput = ChatContext & { question: string };
+export type ChatInput = ChatContext & ParsedQuestion;
 
 export interface Answer {
+  /** Responds to the wording of the question, and precedes `text` in the first reply only. */
+  opening?: string;
+  /** The first sentence answers the question, and can stand alone. */
   text: string;
+  /** The question was open, so if it is repeated, the next point replaces `text` entirely. */
+  isOpenEnded?: boolean;
   /** The reply to "Why?". */
   reason?: string;
-  /** The replies to each "What else?" in turn. */
+  /** The replies to each "What else?" in turn. They share `reason`. */
   more?: string[];
+  /** Other answers on the same subject, given after `more`. */
+  related?: Answer[];
 }
 
 /** The question alone selects a topic, so a summary finds the same topic as the reply did. */

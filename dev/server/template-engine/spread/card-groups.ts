@@ -7,7 +7,7 @@ import { TRIGRAMS } from '@fsf/metaphysics';
 /** From the most pressing counsel to the least. */
 export const COUNSEL_ORDER: Counsel[] = ['yield', 'mend', 'wait', 'advance'];
 
-const COUNSEL_VERBS: Record<Counsel, string> = {
+export const COUNSEL_VERBS: Record<Counsel, string> = {
   yield: 'loosen your grip',
   mend: 'put things in order',
   wait: 'give it time',

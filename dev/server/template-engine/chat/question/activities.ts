@@ -18,7 +18,7 @@ export const ACTIVITY_PATTERNS: Record<DateActivity, RegExp> = {
   ),
   signing: matchWords(
     'signing|(to|i|we) sign|signature|pen to paper|dotted line|clos(e|ing) on|escrow',
-    'contracts?|lease|tenancy|agreement|deal|paperwork|papers|documents',
+    'contracts?|lease|tenancy|agreement|(?<!big )deal(?! with)|paperwork|papers|documents',
   ),
   travel: matchWords(
     'travel\\w*|trips?|journey|holiday|vacation|getaway|cruise|honeymoon|backpacking',
@@ -36,6 +36,8 @@ export const ACTIVITY_PATTERNS: Record<DateActivity, RegExp> = {
 export const ERRAND_PATTERNS: [errand: AlmanacActivity, pattern: RegExp][] = [
   ['haircut', matchWords('hair ?(cut)?|barber|hairdresser')],
   ['betrothal', matchWords('propos(e|ing)|engaged|engagement')],
+  ['groundbreaking', matchWords('ground ?breaking')],
+  ['bed', matchWords('(move|install|set up) (my|the|our|a) (new )?bed')],
   ['job', matchWords('(start|begin)\\w* .*job')],
   ['property', matchWords('buy\\w* .*(house|flat|home|apartment|property)')],
 ];

@@ -9,9 +9,9 @@ export const CONCERN_PATTERNS = {
     'hates? me',
   ),
   money: matchWords(
-    'money|wealth\\w*|rich\\w*|financ\\w+|income|cash|prosper\\w*|abundan\\w+|earn\\w*',
-    'broke(?! up)|bills|save|saving|profits?|sales|afford|skint|poor|budget',
-    'bank (account|balance)|wallet|purse|spending|spend (more than|too much|less)|expenses',
+    'moneys?|wealth\\w*|rich\\w*|financ\\w+|income|cash|prosper\\w*|abundan\\w+|earn\\w*',
+    'broke(?! up)|debts?|bills|save|saving|profits?|sales|afford|skint|poor|budget',
+    'bank|pay me|paid|owe[sd]?|wallet|purse|spending|spend (more than|too much|less)|expenses',
     'rent|payday|windfall|ends meet|end of the month|overdraft|well off|revenue|funds',
     'millionaire|customers|pay ?che(ck|que)s?|wages?|savings|dough|hand to mouth',
     '(my|a|the) safe|nest egg|hard up|strapped|penniless|overspend\\w*|bonus|pay(ing)? for',
@@ -26,7 +26,7 @@ export const CONCERN_PATTERNS = {
     '(someone|somebody) special|mr right|other half|couple|(being|be|up|still|always) alone',
     'swip\\w+|tinder|bumble|drift\\w* apart|grown apart|my person|ghost(ed|ing)',
     'significant other|settle down|flirt\\w*|rekindl\\w+|affection\\w*',
-    'ask (him|her|someone) out',
+    'ask (him|her|someone) out|s?he the one|wrong (men|women|guys|girls|people)|break up',
     '(meet|attract|get|need|want) an? (nice |good )?(man|woman|guy|girl)|valentines?',
     'sweetheart|lovelife|cupid|right (person|man|woman|guy|girl)|still on my own',
     '(like|fancy) someone|(him|her|wont) (to )?commit|(nobody|no one) (wants|fancies) me',
@@ -37,14 +37,14 @@ export const CONCERN_PATTERNS = {
     'focus\\w*(?! on today)|concentrat\\w+|homework|thesis|grades',
   ),
   work: matchWords(
-    '(?<!\\b(it|this|that) )work\\w*|career|jobs?|promot\\w+|boss|manager|interview\\w*',
+    '(?<!\\b(it|this|that) )work\\w*|careers?|be a good (?!day|year|time|month|week|date|match)\\w+(er|or|ist)|jobs?|promot\\w+|boss|manager|interview\\w*',
     'business|colleagues?|co ?workers?|profession\\w*|raise|pay rise|salary|clients?',
     'meetings?|presentation|negotiat\\w+|succe\\w+|redundan\\w+|laid off|fired|sacked',
     '\\w*employ\\w+|hired?|resign\\w*|quit|cv|resume|company|ladder|get ahead|vocation',
     'passed over|supervisor|(new|senior|next) (role|position)|start ?up|recruiters?',
     'appraisal|performance review|lay ?offs?|internship|side hustle|9 to 5|nine to five',
-    'my team|gigs?|(the|an|new) offer|my firm|director|leadership|dread\\w* mondays?|applied',
-    'applications?|pitch|payrise',
+    'my team|gigs?|(the|an|new) offer|(my|another) firm|director|leadership|dread\\w* mondays?|applied',
+    'applications?|pitch|payrise|industr\\w+|freelanc\\w+|chief',
   ),
   children: matchWords('child\\w*|kids?|baby|son|daughter|creativ\\w+|inspiration'),
   family: matchWords('family|parents?|mother|father|mum|mom|dad|sister|brother|in laws?|relatives'),
@@ -56,5 +56,5 @@ export const CONCERN_PATTERNS = {
 /** The seeker already has a partner. */
 export const COUPLE_PATTERN = matchWords(
   'we|us|our|rekindl\\w+|spark',
-  'my (husband|wife|spouse|partner|(boy|girl)friend|fianc\\w+|marriage|relationship|other half|significant other)',
+  '(?<!(find|meet) )my (husband|wife|spouse|partner|(boy|girl)friend|fianc\\w+|marriage|relationship|other half|significant other)',
 );

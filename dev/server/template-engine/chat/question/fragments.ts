@@ -13,7 +13,9 @@ const FILLER_PATTERN = matchWords(
   'instead|please|alright|good|better|fine|bad|any|anything',
 );
 
-const HEADING_PATTERN = matchWords('bed|sleep\\w*|head\\w*|desk|door|fac\\w+|directions?|way|kua');
+const HEADING_PATTERN = matchWords(
+  'bed|sleep\\w*|head\\w*|desk|door|fac\\w+|directions?|way|kua|concentrate|focus|stud\\w+',
+);
 
 /** What a fragment can replace, and the `context` that the earlier question must match. */
 const DETAILS = [

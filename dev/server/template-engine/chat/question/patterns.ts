@@ -16,13 +16,18 @@ export function matchName(name: string): RegExp {
   return matchWords(`${normalizeText(name).replace(/s$/, '').replaceAll(' ', ' ?')}s?`);
 }
 
+/** Matches `words` in a text that has none of `absentWords`. */
+export function matchWithout(words: string, absentWords: string): RegExp {
+  return new RegExp(`^(?!.*${matchWords(absentWords).source}).*${matchWords(words).source}`);
+}
+
 export function matchAny(...patterns: RegExp[]): RegExp {
   return new RegExp(patterns.map(({ source }) => source).join('|'));
 }
 
 export const MEN = 'husband|boyfriend|son|dad|father|brother|man|male';
 export const WOMEN = 'wife|girlfriend|daughter|mum|mom|mother|sister|woman|female';
-export const PEOPLE = `${MEN}|${WOMEN}|partner|spouse|fianc\\w+|child|kid|baby|teenager|friend|(flat|room|house)mate`;
+export const PEOPLE = `${MEN}|${WOMEN}|partner|spouse|fianc\\w+|child(ren)?|kids?|baby|toddler|teen(ager)?|friend|(flat|room|house)mate`;
 
 /** "May" is left out, since it is more often a verb. */
 const MONTHS =
@@ -33,7 +38,7 @@ export const DAY_PATTERN = matchWords(
   '(todays?|tonight|tomorrows?|yesterday)',
   '((this|next) )?(mon|tues|wednes|thurs|fri|satur|sun)days?',
   `${DAY_NUMBER} (of )?(${MONTHS}|may)|(${MONTHS}|may) ${DAY_NUMBER}`,
-  '\\d\\d?(st|nd|rd|th)(?! (floor|hexagram|card|birthday))',
+  '\\d\\d?(st|nd|rd|th)(?! (floor|hexagram|card|birthday|anniversary|best|date|time|child|year))',
 );
 
 export const MONTH_PATTERN = matchWords(MONTHS, 'in may|may$|(this|next|the|my) months?');
@@ -52,16 +57,18 @@ export const TIMING_PATTERN = matchAny(
   PERIOD_PATTERN,
   matchWords(
     '^(and |so )?whens?|when$|whens (a |the )?(good|best)',
-    'when (should|shouldnt|can|could|is|would|do|to|shall|will|best|are)',
+    'when (i |we |they )?(should|shouldnt|can|could|must)|when (is|would|do|to|shall|will|best|are)',
     'auspicious|schedule|book|dates?|days?|months?|time|timing|soon',
   ),
 );
 
 export const AVOIDANCE_PATTERN = matchWords(
   'avoid\\w*|bad|worst|unlucky|unluckiest|inauspicious|unfavou?rable|negative|clash\\w*',
-  'careful|wary|beware|watch out|stay away|(steer|stay|keep) clear|worry',
+  'careful|wary|beware|watch out|stay away|(steer|stay|keep) clear|worry|quiet|\\w*disturb\\w*|attention|wrong',
   'shouldnt|not|never|trouble\\w*|danger\\w*|problem\\w*',
 );
+
+export const PRONOUN_PATTERN = matchWords('it|that|them|they|(?<!(is|are) )there|one|mine');
 
 export const DIRECTION_PATTERN = matchWords('(north|south)( ?(east|west))?|east|west');
 

@@ -8,7 +8,7 @@ const KEYWORDS = `
   promoted business interview wedding moving move travel vacation holiday contract renovate
   renovation launch crystal crystals amethyst citrine quartz obsidian tourmaline card hexagram
   oracle element elements zodiac compatible number numbers lucky today tomorrow which where when
-  what should best good avoid mean explain bagua shui monitor position
+  what should best good avoid mean explain bagua shui monitor position living blossom
 `
   .trim()
   .split(/\s+/);
@@ -27,6 +27,7 @@ const MISSPELLINGS: Record<string, string> = {
   crystal: 'cristal chrystal crystle', crystals: 'cristals chrystals', amethyst: 'amethist amathyst',
   citrine: 'citrene citrin', feng: 'fung', shui: 'shway shuey shwei schui shei',
   quartz: 'quarts', finances: 'finanses', entry: 'entery', entrance: 'enterance',
+  year: 'yr', week: 'wk', direction: 'dir', hexagram: 'hex', promotion: 'promo',
   cafe: 'café', fiance: 'fiancé fiancée', kua: 'kwa', bagua: 'bagwa', yin: 'ying',
 };
 

@@ -12,12 +12,12 @@ import {
   type AlmanacDay,
   type DateActivity,
 } from '@fsf/metaphysics';
-import { describeAskedDay, findAskedDay } from '../asked-period';
+import { declineUnknownDay, describeAskedDay, findAskedDay } from '../asked-period';
 import { ACTIVITY_PATTERNS, ERRAND_PATTERNS } from '../question/activities';
 import { matchWords, TIMING_PATTERN } from '../question/patterns';
 import { explainTerm, formatComingDay, joinSentences } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
-import { answerComingDays } from './coming-days';
+import { answerComingDays, describeHarmonyDays } from './coming-days';
 
 const MAX_REASON_COUNT = 4;
 
@@ -53,6 +53,7 @@ function answerDateSearch(input: ChatInput, activity: DateActivity): Answer {
   const otherDays = nextBest.map((date) => formatComingDay(facts, date));
   const [runnersUp, remaining] = [otherDays.slice(0, 2), otherDays.slice(2)];
   return {
+    opening: declineUnknownDay(input),
     text: joinSentences(
       savedDate && `You have already kept ${formatComingDay(facts, savedDate.date)}.`,
       `${formatSearchPeriod(input)}, the best ${formatSearchedDays(dates)} for ${activityName} is ${formatComingDay(facts, best.date)}.`,
@@ -82,7 +83,9 @@ function answerActivity(input: ChatInput, activity: DateActivity): Answer {
   if (!day) return DAYS_TO_AVOID_PATTERN.test(input.question) ? answerComingDays(input) : search;
 
   const more = [search.text, ...(search.more ?? [])];
-  const verdict = input.dates.namedDay?.verdicts.find((entry) => entry.activity === activity);
+  const verdict = input.dates.namedDay?.verdicts.find(
+    (entry) => entry.activity === activity && entry.date === day.date,
+  );
   if (!verdict) {
     return {
       text: `${describeAskedDay(input)} ${describeAlmanacEntry(day.almanac, activity)} More rules apply, and Find a date, in Tools, checks them all.`,
@@ -116,7 +119,7 @@ function answerErrand(input: ChatInput, errand: AlmanacActivity): Answer {
   const listing =
     suitableDays.length > 0
       ? `The almanac recommends ${name} on ${formatList(suitableDays)}.`
-      : `${formatSearchPeriod(input)}, the almanac has no day for ${name} that suits you, so choose the one that is convenient.`;
+      : `${formatSearchPeriod(input)}, the almanac has no special day for ${name} that suits you. ${describeHarmonyDays(input)}`;
   const day = findAskedDay(input);
   if (!day) return { text: listing, reason: explainTerm('almanac') };
   return {
@@ -130,7 +133,9 @@ function createDateTopic(pattern: RegExp, writeAnswer: Topic['writeAnswer']): To
   return {
     subject: 'choosing a date',
     patterns: [pattern, TIMING_PATTERN],
-    exclusion: matchWords('colou?rs?|wear'),
+    exclusion: matchWords(
+      'colou?rs?|wear|will (i|we) (ever )?(get|be|marry)|(career|job) move|marriage luck',
+    ),
     writeAnswer,
   };
 }

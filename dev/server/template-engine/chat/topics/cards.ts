@@ -1,49 +1,80 @@
+import { describeCardElement } from '@fsf/lore/hexagram-chart';
 import { getHexagramText } from '@fsf/lore/hexagram-texts';
-import { formatTrigrams, getHexagram, HEXAGRAMS, type Hexagram } from '@fsf/lore/hexagrams';
+import { formatTrigrams, getHexagram, type Hexagram } from '@fsf/lore/hexagrams';
 import { getSpread } from '@fsf/lore/spreads';
 import { getQuestionTheme } from '../../question-theme';
-import { matchAny, matchWords, normalizeText } from '../question/patterns';
+import { COUNSEL_VERBS } from '../../spread/card-groups';
+import { ASPECT_PATTERNS, findSpecialCase, type SpecialCase } from '../aspects';
+import { findNamedCard } from '../question/card-names';
+import { matchWords } from '../question/patterns';
 import { explainTerm } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
 
-const FOLLOW_UP_THEMES = ['love', 'career', 'wealth', 'home'] as const;
+const FOLLOW_UP_THEMES = ['general', 'love', 'career', 'wealth', 'home'] as const;
 
-/** Most card names are everyday words, so a name counts only where it must mean the card. */
-function matchCard({ number, name }: Hexagram): RegExp {
-  const title = `(the )?${normalizeText(name).replace(/^the /, '')}`;
-  return matchWords(
-    `(card|hexagram|ching|i (drew|pulled)) (number |no )?(${number}|${title}(?! (a|an|for|with)\\b))`,
-    `(${number}(st|nd|rd|th)|(?<!(one|any|a) )${title}) (card|hexagram)`,
-    `number ${number} .*(ching|oracle|deck)`,
-    `^(tell me about|what does|what is|whats|explain|i got) (?!more$)${title}( mean| today| what|$)`,
-  );
-}
+/** Openings for questions about the deck, and not about one card. */
+const DECK_CASES: SpecialCase[] = [
+  [
+    matchWords('(changing|moving) lines?|upside down'),
+    'In a coin reading, a changing line turns one hexagram into another. This deck has none: each card is read whole, and one way up.',
+  ],
+  [
+    matchWords(
+      'how (do|does) .*work|how many|what are the (\\w+ )?cards|what(s| is) the oracle$|how .*(chosen|picked)',
+    ),
+    'The deck has 64 cards, one for each hexagram of the I Ching. You turn one each day, or lay a spread for a question.',
+  ],
+  [
+    matchWords('(?<!(did i|my|todays) )(draw|pull|pick|cast)|another|again|(a|one) (card|reading)'),
+    'The cards are yours to draw, in the Oracle tab: one each day, or a spread for a question.',
+  ],
+  [
+    matchWords(
+      '(card|hexagram) (number )?(\\d+|called|named)|the (?!daily|oracle)\\w+ (card|hexagram)',
+    ),
+    'I don’t know that card. Give me its number, from 1 to 64, and I will read it.',
+  ],
+];
 
-const CARD_PATTERNS = HEXAGRAMS.map((card) => ({ card, pattern: matchCard(card) }));
-
-function describeCard(opening: string, card: Hexagram, question: string): Answer {
+function describeCard(
+  { question, request, facts }: ChatInput,
+  card: Hexagram,
+  prefix: string,
+): Answer {
   const texts = getHexagramText(card.number);
-  const theme = getQuestionTheme(question);
-  const otherThemes = FOLLOW_UP_THEMES.filter((other) => other !== theme);
+  const figure = `Its figure is ${formatTrigrams(card)}. ${texts.image}`;
+  const theme = [request, question].map(getQuestionTheme).find((found) => found !== 'general');
+  const meaning = texts[theme ?? 'general'];
+  const detail = findSpecialCase(request, [
+    [matchWords('trigrams?|figure|image'), figure],
+    [ASPECT_PATTERNS.chart, describeCardElement(card, facts.chart)],
+    [matchWords('(i|to) do'), `${meaning} ${texts.action}`],
+    [
+      matchWords('good|bad|worr\\w+|(un)?lucky'),
+      `No card is good or bad; this one asks you to ${COUNSEL_VERBS[card.counsel]}. ${meaning}`,
+    ],
+  ]);
   return {
-    text: `${opening} ${card.name}. ${texts[theme]}`,
-    reason: `Its figure is ${formatTrigrams(card)}. ${texts.image}`,
-    more: [texts.action, ...otherThemes.map((other) => texts[other])],
+    text: `${prefix} ${card.name}. ${detail ?? meaning}`,
+    reason: figure,
+    more: [texts.action, ...FOLLOW_UP_THEMES.map((theme) => texts[theme])],
   };
 }
 
-export function answerOwnCard({ question, facts: { cardNumber } }: ChatInput): Answer {
+export function answerOwnCard(input: ChatInput): Answer {
+  const { cardNumber } = input.facts;
   if (cardNumber === undefined) {
     return {
       text: 'Today’s card is still face down, and I would not spoil it. Turn it in the Oracle tab, or name any card by its number, from 1 to 64.',
     };
   }
-  return describeCard(`Your card today is ${cardNumber},`, getHexagram(cardNumber), question);
+  return describeCard(input, getHexagram(cardNumber), `Your card today is ${cardNumber},`);
 }
 
 function answerCard(input: ChatInput): Answer {
-  const card = CARD_PATTERNS.find(({ pattern }) => pattern.test(input.question))?.card;
-  return card ? describeCard(`Card ${card.number} is`, card, input.question) : answerOwnCard(input);
+  const card = findNamedCard(input.request) ?? findNamedCard(input.question);
+  if (card) return describeCard(input, card, `Card ${card.number} is`);
+  return { ...answerOwnCard(input), opening: findSpecialCase(input.request, DECK_CASES) };
 }
 
 function answerSpreadChoice({ question }: ChatInput): Answer {
@@ -55,6 +86,12 @@ function answerSpreadChoice({ question }: ChatInput): Answer {
   };
 }
 
+export const NAMED_CARD_TOPIC: Topic = {
+  subject: 'the cards',
+  patterns: [{ test: (question) => findNamedCard(question) !== undefined }],
+  writeAnswer: answerCard,
+};
+
 export const CARD_TOPICS: Topic[] = [
   {
     subject: 'the cards',
@@ -64,12 +101,9 @@ export const CARD_TOPICS: Topic[] = [
   {
     subject: 'the cards',
     patterns: [
-      matchAny(
-        matchWords(
-          '(?<!(credit|debit|birthday) )cards?|hexagrams?|oracle|i ?ching',
-          'i (drew|pulled)|did i (draw|pull)|(my|todays) (draw|pull)',
-        ),
-        ...CARD_PATTERNS.map(({ pattern }) => pattern),
+      matchWords(
+        '(?<!(credit|debit|birthday|business) )cards?|hexagrams?|oracle|i ?ching|(changing|moving) lines?',
+        'i (drew|pulled)|(did|can) i (draw|pull)|(my|todays) (draw|pull)|(do|give me) a reading',
       ),
     ],
     writeAnswer: answerCard,

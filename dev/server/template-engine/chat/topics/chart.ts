@@ -21,11 +21,19 @@ import {
   type Element,
   type Kua,
 } from '@fsf/metaphysics';
-import { findNamedDirections, findNamedItem } from '../question/named-values';
-import { AVOIDANCE_PATTERN, DIRECTION_PATTERN, matchWords } from '../question/patterns';
+import { ASPECT_PATTERNS } from '../aspects';
+import { findNamedDirections, findNamedItems } from '../question/named-values';
+import {
+  AVOIDANCE_PATTERN,
+  DIRECTION_PATTERN,
+  matchAny,
+  matchWords,
+  YEAR_PATTERN,
+} from '../question/patterns';
 import { explainTerm, formatDirections, formatMansionDirection, joinSentences } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
 import { ANIMALS, describeAllies } from './compatibility';
+import { LOCATION_PATTERN } from './stars';
 
 const SCORES_REASON =
   'Your birth year’s element counts for 40%, your animal’s for 30%, and your birth season’s for 30%. Three sources cannot cover five elements, so everyone lacks at least two.';
@@ -51,7 +59,7 @@ function answerFourPillars({ facts: { fourPillars, day } }: ChatInput): Answer {
   const { image, portrait } = DAY_MASTER_LORE[dayMaster];
   return {
     text: joinSentences(
-      `In your Four Pillars, the day master is ${formatStem(dayMaster)}, ${image.toLowerCase()}.`,
+      `In your Four Pillars, the day master, which stands for you, is ${formatStem(dayMaster)}, ${image.toLowerCase()}.`,
       portrait,
       helpfulElements.length > 0
         ? `It is helped by ${formatElements(helpfulElements)}.`
@@ -67,7 +75,7 @@ function describeDirection(kua: Kua, direction: Direction): string {
   return `${explainMansion(kua, direction).text} ${advice}`;
 }
 
-function answerDirections({ question, facts }: ChatInput): Answer {
+function answerDirections({ question, request, facts }: ChatInput): Answer {
   const { kua, kuaGroup } = facts.chart;
   const good = `You are Kua ${kua}, of the ${KUA_GROUP_NAMES[kuaGroup]}, and your best direction is ${formatMansionDirection(facts, 'shengQi')}. All four good ones, in order, are ${formatDirections(facts, 'good')}.`;
   const poor = `Your four directions to avoid, mildest first, are ${formatDirections(facts, 'caution')}. They matter only where you stay for hours: in bed and at your desk.`;
@@ -80,7 +88,7 @@ function answerDirections({ question, facts }: ChatInput): Answer {
   const uses = facts.directions
     .slice(0, 2)
     .map(({ direction }) => describeDirection(kua, direction));
-  return AVOIDANCE_PATTERN.test(question)
+  return AVOIDANCE_PATTERN.test(request)
     ? { text: poor, reason, more: [good, ...uses] }
     : { text: good, reason, more: [...uses, poor] };
 }
@@ -100,15 +108,18 @@ function adviseStrengthening(overview: string, element: Element): Answer {
 export function answerElements({ question, facts }: ChatInput): Answer {
   const { elementScores, yearElement } = facts.chart;
   const { strongest, weakest, missing } = facts.elementBalance;
-  const element = findNamedItem(question, ELEMENTS, (name) => name);
-  if (!element || matchWords('am i|person').test(question)) {
+  const [element] = findNamedItems(question, ELEMENTS);
+  if (!element || matchWords('am i').test(question)) {
     return adviseStrengthening(
       `Your year element is ${ELEMENT_NAMES[yearElement]}. Your chart is ${elementScores[strongest]}% ${ELEMENT_NAMES[strongest]}, its largest share, and lacks ${formatElements(missing)}; ${ELEMENT_NAMES[weakest]} is your weakest.`,
       weakest,
     );
   }
   if (missing.includes(element))
-    return adviseStrengthening(`Your chart has no ${ELEMENT_NAMES[element]} of its own.`, element);
+    return adviseStrengthening(
+      `${ELEMENT_NAMES[element]} brings ${ELEMENT_LORE[element].quality}, and your chart has none of its own.`,
+      element,
+    );
   return {
     text: `${ELEMENT_NAMES[element]} brings ${ELEMENT_LORE[element].quality}, and makes up ${elementScores[element]}% of your chart. You need add no more, and ${ELEMENT_NAMES[getRelatedElement(element, 'generates')]} draws off any excess.`,
     reason: SCORES_REASON,
@@ -119,9 +130,7 @@ export function answerElements({ question, facts }: ChatInput): Answer {
 export const CHART_TOPICS: Topic[] = [
   {
     subject: 'your Four Pillars',
-    patterns: [
-      matchWords('day ?master|ba ?zi|pillars|birth chart|(helpful|useful|favou?rable) elements?'),
-    ],
+    patterns: [matchAny(ASPECT_PATTERNS.fourPillars, matchWords('birth chart'))],
     writeAnswer: answerFourPillars,
   },
   {
@@ -136,7 +145,8 @@ export const CHART_TOPICS: Topic[] = [
   },
   {
     subject: 'your directions',
-    patterns: [DIRECTION_PATTERN, matchWords('^is .*for me')],
+    patterns: [DIRECTION_PATTERN, matchWords('for me|ok|okay|good|bad|better|(un)?lucky')],
+    exclusion: matchAny(LOCATION_PATTERN, YEAR_PATTERN),
     writeAnswer: answerDirections,
   },
   {

@@ -1,22 +1,28 @@
-import type { SeekerFacts } from '@fsf/contract/seeker-facts';
 import { explainAura } from '@fsf/lore/day-reasons';
 import { ELEMENT_LORE } from '@fsf/lore/elements';
-import { capitalize, ELEMENT_NAMES, formatSector } from '@fsf/lore/names';
+import { splitSentences } from '@fsf/lore/mentions';
+import { ELEMENT_NAMES, formatSector } from '@fsf/lore/names';
 import {
   ELEMENT_COLORS,
   ELEMENTS,
-  getElementRelation,
   getRelatedElement,
   SECTOR_ELEMENTS,
   type Aura,
   type Element,
-  type ElementRelation,
 } from '@fsf/metaphysics';
 import { formatAskedDay, getAskedDay } from '../asked-period';
+import { ASPECT_PATTERNS, selectAspect } from '../aspects';
 import { findNamedDirections } from '../question/named-values';
-import { AVOIDANCE_PATTERN, matchWords } from '../question/patterns';
+import { DAY_PATTERN, matchAny, matchWords } from '../question/patterns';
 import { explainTerm, formatColors, joinSentences } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
+import { describeColor, findAskedElement } from './element-effect';
+import {
+  answerCareerColor,
+  answerDoorColor,
+  answerLoveColor,
+  answerWalletColor,
+} from './purpose-colors';
 
 const COLOR_WORDS: Record<Element, string> = {
   wood: 'green|teal|sage|olive|mint|turquoise|lime',
@@ -29,8 +35,10 @@ const COLOR_WORDS: Record<Element, string> = {
 const LASTING_THING_PATTERN = matchWords(
   '\\w*paint\\w*|walls?|wallpaper|\\w*room|kitchen|office|lounge|home|house|flat',
   '\\w*decor\\w*|hall\\w*|study|apartment|interior|cushions|carpet|tiles|furni\\w+|duvet',
-  'curtains|drapes|comforter|couch|cabinets|sheets|bedding|rug|sofa|car',
+  'curtains|drapes|comforter|couch|cabinets|sheets|bedding|rug|sofa|car|sleep\\w*|nursery|balanc\\w+|weakest|missing|buy\\w*',
 );
+
+const WEARING_PATTERN = matchAny(DAY_PATTERN, matchWords('wear\\w*|aura'));
 
 const COLOR_PATTERN = matchWords(
   'colou?r\\w*|shades?|hues?|palette|tones?|aura|(re)?paint\\w*|wallpaper',
@@ -39,58 +47,6 @@ const COLOR_PATTERN = matchWords(
   'trousers|pants|skirt|lipstick|nail (polish|varnish)',
   ...Object.values(COLOR_WORDS),
 );
-
-/** The Five Elements tool recommends every missing element, so that outranks its relation. */
-export function describeElementEffect(
-  { chart, elementBalance }: SeekerFacts,
-  element: Element,
-): string {
-  const own = ELEMENT_NAMES[chart.yearElement];
-  const relation = getElementRelation(element, chart.yearElement);
-  if (elementBalance.missing.includes(element)) {
-    return relation === 'controls'
-      ? `which restrains your ${own} but is missing from your chart, so use it in touches`
-      : 'which is missing from your chart, so it suits you well';
-  }
-  const verdicts: Record<ElementRelation, string> = {
-    same: 'your own element, so it always suits you',
-    generates: `which feeds your ${own}, so it suits you well`,
-    generatedBy: `which draws on your ${own}, so a little is enough`,
-    controls: `which restrains your ${own}, so use it in touches`,
-    controlledBy: `which your ${own} has in hand, so it does you no harm`,
-  };
-  return verdicts[relation];
-}
-
-function describeColor(facts: SeekerFacts, color: string, element: Element): string {
-  return `${capitalize(color)} stands for ${ELEMENT_NAMES[element]}, ${describeElementEffect(facts, element)}.`;
-}
-
-function answerDoorColor({ question, facts }: ChatInput): Answer {
-  const direction = findNamedDirections(question)[0] ?? facts.doorDirection;
-  const reason = 'Each direction has an element, and a door is painted to agree with it.';
-  if (!direction) {
-    return {
-      text: 'A front door takes the colour of the way that it looks out: blue or black for north, green for east and south-east, red for south, white for west and north-west, and yellow for the other two.',
-      reason,
-    };
-  }
-  const element = SECTOR_ELEMENTS[direction];
-  return {
-    text: `A door that looks ${formatSector(direction)} belongs to ${ELEMENT_NAMES[element]}, so paint it ${formatColors(element)}.`,
-    reason,
-  };
-}
-
-function answerWalletColor({ facts }: ChatInput): Answer {
-  const { yearElement } = facts.chart;
-  const element = getRelatedElement(yearElement, 'controls');
-  return {
-    text: `For your ${ELEMENT_NAMES[yearElement]}, the element of wealth is ${ELEMENT_NAMES[element]}, so custom would choose a wallet in ${formatColors(element)}. Keep it free of old receipts.`,
-    reason:
-      'Tradition calls the element that yours controls your wealth, since it is what you can put to work.',
-  };
-}
 
 function describeAuraReason(aura: Aura): string {
   return joinSentences(...explainAura(aura).points.map(({ text }) => text));
@@ -113,11 +69,24 @@ function answerColorToLiveWith({ facts }: ChatInput): Answer {
   };
 }
 
-function answerColorToLimit({ facts }: ChatInput): Answer {
-  const controller = getRelatedElement(facts.chart.yearElement, 'controlledBy');
+function answerOwnColors({ facts: { chart } }: ChatInput): Answer {
+  const feeder = getRelatedElement(chart.yearElement, 'generatedBy');
   return {
-    text: `No colour is forbidden. ${describeColor(facts, ELEMENT_COLORS[controller], controller)}`,
-    reason: explainTerm('controllingCycle'),
+    text: `On any day you can choose ${formatColors(chart.yearElement)}, for your own ${ELEMENT_NAMES[chart.yearElement]}, and ${formatColors(feeder)}, for the ${ELEMENT_NAMES[feeder]} that feeds it.`,
+    reason: explainTerm('generatingCycle'),
+  };
+}
+
+function answerPillarColors({ facts: { fourPillars } }: ChatInput): Answer {
+  const advice = fourPillars.helpfulElements.map(
+    (element) =>
+      `${ELEMENT_NAMES[element]} helps your Four Pillars, so try ${formatColors(element)}.`,
+  );
+  return {
+    text:
+      joinSentences(...advice) ||
+      'Add your hour of birth in Settings to learn which colours help your Four Pillars.',
+    reason: explainTerm('helpfulElements'),
   };
 }
 
@@ -139,25 +108,39 @@ function describeNamedColors({ question, facts }: ChatInput): string[] {
   });
 }
 
-function answerColor(input: ChatInput): Answer {
-  const { question } = input;
-  const toWear = answerColorToWear(input);
-  const toLiveWith = answerColorToLiveWith(input);
-  const toLimit = answerColorToLimit(input);
-  const recommendation = LASTING_THING_PATTERN.test(question) ? toLiveWith : toWear;
+/** Judges the colors, or the element, that the question names. */
+function judgeNamedColors(input: ChatInput): string | undefined {
   const verdicts = describeNamedColors(input);
-  if (verdicts.length > 0) {
-    const isForToday = matchWords('wear\\w*|today').test(question);
-    const needsRecommendation = isForToday || recommendation === toLiveWith;
-    return {
-      text: joinSentences(...verdicts, needsRecommendation && recommendation.text),
-      reason: explainTerm('fiveElements'),
-      more: [toWear.text, toLiveWith.text],
-    };
-  }
-  const answer = AVOIDANCE_PATTERN.test(question) ? toLimit : recommendation;
-  const others = [toWear, toLiveWith, toLimit].filter((other) => other !== answer);
-  return { ...answer, more: others.map(({ text }) => text) };
+  if (verdicts.length > 0) return joinSentences(...verdicts);
+  const element = findAskedElement(input);
+  if (!element) return undefined;
+  const [direction] = findNamedDirections(input.request);
+  return direction && SECTOR_ELEMENTS[direction] === element
+    ? `The ${formatSector(direction)} belongs to ${ELEMENT_NAMES[element]}, so it takes ${formatColors(element)}.`
+    : describeColor(input.facts, formatColors(element), element);
+}
+
+function answerColor(input: ChatInput): Answer {
+  const toWear = answerColorToWear(input);
+  const ownColors = answerOwnColors(input);
+  const recommendation = selectAspect(input, toWear, [
+    [WEARING_PATTERN, toWear],
+    [LASTING_THING_PATTERN, answerColorToLiveWith(input)],
+    [ASPECT_PATTERNS.fourPillars, answerPillarColors(input)],
+    [ASPECT_PATTERNS.chart, ownColors],
+    [
+      matchWords('luck\\w*|best|my colou?rs?|suits?'),
+      { ...toWear, text: `${toWear.text} ${ownColors.text}` },
+    ],
+  ]);
+  const verdict = judgeNamedColors(input);
+  if (!verdict) return recommendation;
+  return {
+    opening: ASPECT_PATTERNS.avoidance.test(input.request) ? 'No colour is forbidden.' : undefined,
+    text: joinSentences(verdict, splitSentences(recommendation.text)[0]),
+    reason: explainTerm('fiveElements'),
+    related: recommendation.related,
+  };
 }
 
 function answerAuraReason(input: ChatInput): Answer {
@@ -174,7 +157,12 @@ export const COLOR_TOPICS: Topic[] = [
     'wallet|purse|(for|brings?|attracts?) (money|wealth|prosperity)',
     answerWalletColor,
   ),
-  createColorTopic('^why .*aura', answerAuraReason),
+  createColorTopic('(for|brings?|attracts?) (love|romance)', answerLoveColor),
+  createColorTopic(
+    '(for|brings?|helps?|boosts?) (my )?(career|success|promotion|business)',
+    answerCareerColor,
+  ),
+  createColorTopic('^why .*(aura|today)', answerAuraReason),
   createColorTopic('hate|dont (like|have|own)', answerDislikedColor),
   { subject: 'colours', patterns: [COLOR_PATTERN], writeAnswer: answerColor },
 ];

@@ -1,11 +1,19 @@
+import { OFFICER_LORE } from '@fsf/lore/almanac';
 import { formatDayAndMonth } from '@fsf/lore/dates';
 import { ANIMAL_NAMES, formatList, formatPillar } from '@fsf/lore/names';
 import {
+  addMonths,
   createDay,
+  createRange,
+  getClashingBranch,
   getMonthlyStars,
+  listAlliedBranches,
   listAlmanacDays,
+  OFFICERS,
   parseDay,
   rateDay,
+  type Branch,
+  type CalendarDay,
   type Rating,
 } from '@fsf/metaphysics';
 import { findAskedDay } from '../asked-period';
@@ -13,9 +21,10 @@ import { AVOIDANCE_PATTERN, DAY_PATTERN, matchWords, MONTH_PATTERN } from '../qu
 import { explainTerm, formatComingDay, joinSentences } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
 import { answerDay } from './day';
-import { describeAnimalRelation } from './year';
+import { formatAnimalRelation } from './year';
 
 const DAYS_PER_REPLY = 3;
+const MONTH_REASON = 'Months and days have animals, as years do, and I compare each with your own.';
 
 function listRatedDays({ facts, dates }: ChatInput, rating: Rating): string[] {
   return listAlmanacDays(dates.from, dates.to)
@@ -24,7 +33,7 @@ function listRatedDays({ facts, dates }: ChatInput, rating: Rating): string[] {
     .map(({ date }) => formatComingDay(facts, date));
 }
 
-function describeHarmonyDays(input: ChatInput): string {
+export function describeHarmonyDays(input: ChatInput): string {
   const days = listRatedDays(input, 'good').slice(0, DAYS_PER_REPLY);
   const animal = ANIMAL_NAMES[input.facts.chart.zodiac];
   return days.length > 0
@@ -43,7 +52,7 @@ function describeClashDays(input: ChatInput): string {
 export function answerComingDays(input: ChatInput): Answer {
   if (findAskedDay(input)) return answerDay(input);
   const [harmony, clash] = [describeHarmonyDays(input), describeClashDays(input)];
-  if (AVOIDANCE_PATTERN.test(input.question))
+  if (AVOIDANCE_PATTERN.test(input.request))
     return { text: clash, reason: explainTerm('clash'), more: [harmony] };
 
   const laterDays = listRatedDays(input, 'good').slice(DAYS_PER_REPLY, 2 * DAYS_PER_REPLY);
@@ -55,28 +64,71 @@ export function answerComingDays(input: ChatInput): Answer {
   };
 }
 
+/** A solar month starts in the first week, so the 15th lies in the one that covers most of a month. */
+function getMidMonthDay(date: CalendarDay): CalendarDay {
+  return createDay({ ...parseDay(date), day: 15 });
+}
+
 function answerMonth(input: ChatInput): Answer {
   const { facts, dates } = input;
-  // A solar month starts in the first week, so the 15th lies in the one that covers most of a month.
-  const { pillar, from, to } = getMonthlyStars(createDay({ ...parseDay(dates.from), day: 15 }));
+  const { pillar, from, to } = getMonthlyStars(getMidMonthDay(dates.from));
   return {
     text: joinSentences(
       `The ${formatPillar(pillar)} month runs from ${formatDayAndMonth(from)} to ${formatDayAndMonth(to)}.`,
-      describeAnimalRelation(facts, pillar.branch),
+      `It ${formatAnimalRelation(facts, pillar.branch)}.`,
       describeHarmonyDays(input),
     ),
-    reason: 'Months and days have animals, as years do, and I compare each with your own.',
+    reason: MONTH_REASON,
     more: [describeClashDays(input)],
   };
 }
 
+function answerMonthChoice({ request, facts: { chart, day } }: ChatInput): Answer {
+  const months = createRange(0, 11).map((offset) =>
+    getMonthlyStars(addMonths(getMidMonthDay(day.date), offset)),
+  );
+  const formatMonths = (branches: Branch[]) =>
+    formatList(
+      months
+        .filter(({ pillar }) => branches.includes(pillar.branch))
+        .map(({ from, to }) => `${formatDayAndMonth(from)} to ${formatDayAndMonth(to)}`),
+    );
+  const animal = ANIMAL_NAMES[chart.zodiac];
+  const harmony = `The months in harmony with your ${animal} year are ${formatMonths(listAlliedBranches(chart.zodiac))}.`;
+  const clash = `The one month that clashes with your ${animal} year is ${formatMonths([getClashingBranch(chart.zodiac)])}, so go gently then.`;
+  return AVOIDANCE_PATTERN.test(request)
+    ? { text: clash, reason: MONTH_REASON, more: [harmony] }
+    : { text: harmony, reason: MONTH_REASON, more: [clash] };
+}
+
+export const OFFICER_TOPICS: Topic[] = OFFICERS.map((officer) => ({
+  subject: 'the almanac',
+  patterns: [matchWords(`(an?|next) ${officer} day`), matchWords('^whats?|^whens?')],
+  writeAnswer({ facts, dates }) {
+    const { name, meaning } = OFFICER_LORE[officer];
+    const nextDay = listAlmanacDays(dates.from, dates.to).find((day) => day.officer === officer);
+    return {
+      text: joinSentences(
+        `${name} is one of the almanac’s twelve kinds of day. ${meaning}`,
+        nextDay && `The next is ${formatComingDay(facts, nextDay.date)}.`,
+      ),
+      reason: explainTerm('dayOfficer'),
+    };
+  },
+}));
+
 export const COMING_DAYS_TOPICS: Topic[] = [
+  {
+    subject: 'the year ahead',
+    patterns: [matchWords('(which|what|best|worst|(un)?luck(y|iest)) months?')],
+    writeAnswer: answerMonthChoice,
+  },
   {
     subject: 'the days ahead',
     patterns: [
       matchWords(
         'days|dates?|(next|which|what|best|luckiest|worst) (\\w+ )?day|week|weekend',
-        'when (should|to)|(good|best|right) time to',
+        'when (should|to)|whens? .*(good|best|lucky|auspicious)|(good|best|right) time (to|for)',
       ),
     ],
     exclusion: matchWords('last week'),

@@ -50,10 +50,15 @@ function answerAnimalPair({ question, facts }: ChatInput): Answer {
   };
 }
 
-function answerAllies({ facts }: ChatInput): Answer {
+function answerAllies({ request, facts }: ChatInput): Answer {
   const { zodiac } = facts.chart;
   const others = [...listAlliedBranches(zodiac), getClashingBranch(zodiac)];
+  const secretFriend = others.find((other) => getBranchRelation(zodiac, other) === 'sixHarmony');
   return {
+    opening:
+      secretFriend && request.includes('secret friend')
+        ? `Your secret friend is the ${ANIMAL_NAMES[secretFriend]}.`
+        : undefined,
     text: `You are ${addArticle(formatYearSign(facts.chart))}. ${describeAllies(facts)} Tell me someone’s birth year, and I will compare the two of you.`,
     reason: CIRCLE_REASON,
     more: others.map((other) => describePair(zodiac, other)),
@@ -67,7 +72,7 @@ export const COMPATIBILITY_TOPICS: Topic[] = [
       matchWords(ANIMALS),
       matchWords(
         `${MATCH_WORDS}|${PEOPLE}|s?hes?|boss|crush|dat(e|ing) an?|marry|together`,
-        `${ANIMALS} (and|with|plus|vs) (an? )?${ANIMALS}`,
+        `(me|${ANIMALS}) (and|with|plus|vs) (an? )?${ANIMALS}|(for|with|suit) me`,
         `^(and|what about|how about) (an? |the )?${ANIMALS}$`,
       ),
     ],
@@ -82,12 +87,12 @@ export const COMPATIBILITY_TOPICS: Topic[] = [
     patterns: [
       matchWords(
         `${MATCH_WORDS}|allies|secret friend`,
-        '(which|what) (\\w+ )?(animals|signs)|(animal|sign) .*clash\\w*',
+        '(which|what) (\\w+ ){0,3}(animals|signs)|(animal|sign) .*(clash\\w*|avoid|away|marry|partner|suits?)',
         'who should(nt)? i (not )?(date|marry|avoid|stay away)',
       ),
     ],
     exclusion: matchWords(
-      'colou?rs?|crystals?|stones?|directions?|careers?|jobs?|won|get on with (my )?work',
+      'colou?rs?|crystals?|stones?|directions?|careers?|jobs?|won|match my|get on with (my )?work',
     ),
     writeAnswer: answerAllies,
   },

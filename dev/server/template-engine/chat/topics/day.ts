@@ -4,15 +4,18 @@ import { describeDayRating, explainGoodHours, formatGoodHours } from '@fsf/lore/
 import { ELEMENT_NAMES, formatList } from '@fsf/lore/names';
 import { SOLAR_TERM_LORE } from '@fsf/lore/solar-terms';
 import type { DayFacts } from '@fsf/metaphysics';
-import { describeAskedDay, formatAskedDay, getAskedDay } from '../asked-period';
-import { AVOIDANCE_PATTERN, DAY_PATTERN, matchAny, matchWords } from '../question/patterns';
+import { declineUnknownDay, describeAskedDay, formatAskedDay, getAskedDay } from '../asked-period';
+import { ASPECT_PATTERNS, findSpecialCase } from '../aspects';
+import { DAY_PATTERN, matchAny, matchWords } from '../question/patterns';
 import { explainTerm, joinSentences } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
 
-function describeHours({ goodHours }: DayFacts): string {
+function describeHours(input: ChatInput): string {
+  const { date, goodHours } = getAskedDay(input);
+  const dayName = date === input.facts.day.date ? 'Today' : `On ${formatAskedDay(input)}`;
   return goodHours.length > 0
-    ? `Your good hours are ${formatGoodHours(goodHours)}.`
-    : 'No daytime hour stands out for you.';
+    ? `${dayName}, your good hours are ${formatGoodHours(goodHours)}.`
+    : `${dayName}, no daytime hour stands out for you.`;
 }
 
 /** An officer may invite a beginning, which a clash day advises against. */
@@ -27,11 +30,15 @@ export function answerDay(input: ChatInput): Answer {
   const outlook = describeOutlook(day);
   const avoids = `For everyone alike, the almanac advises against ${formatAvoids(day.almanac).toLowerCase()}.`;
   const suits = `For everyone alike, the almanac recommends ${formatSuits(day.almanac).toLowerCase()}.`;
-  const asksWhatToAvoid = AVOIDANCE_PATTERN.test(input.question);
+  const detail = findSpecialCase(input.request, [
+    [ASPECT_PATTERNS.avoidance, avoids],
+    [matchWords('^what.* (good|best|suitable) for'), `${outlook} ${suits}`],
+  ]);
   return {
-    text: `${describeAskedDay(input)} ${asksWhatToAvoid ? avoids : outlook}`,
+    opening: declineUnknownDay(input),
+    text: `${describeAskedDay(input)} ${detail ?? outlook}`,
     reason: `Each day has an animal, as each year does. ${describeDayRating(day.dayRating).text}`,
-    more: [describeHours(day), suits, asksWhatToAvoid ? outlook : avoids],
+    more: [describeHours(input), suits, avoids, outlook],
   };
 }
 
@@ -54,7 +61,7 @@ export const DAY_DETAIL_TOPICS: Topic[] = [
     writeAnswer(input) {
       const day = getAskedDay(input);
       return {
-        text: `${describeAskedDay(input)} ${describeHours(day)}`,
+        text: `${describeHours(input)} ${describeAskedDay(input)}`,
         reason: explainGoodHours(day.goodHours).summary,
       };
     },
@@ -116,6 +123,6 @@ export const DAY_TOPIC: Topic = {
       ),
     ),
   ],
-  exclusion: matchWords('years?|(for|in) 20\\d\\d'),
+  exclusion: matchWords('years?|(for|in) 20\\d\\d|room|corner|sector'),
   writeAnswer: answerDay,
 };

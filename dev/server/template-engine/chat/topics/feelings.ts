@@ -36,7 +36,9 @@ export const DISTRESS_TOPICS: Topic[] = [
       `I am so sorry. Nothing in a chart or a home causes a loss, and nothing needs fixing today. If you want a quiet place, sit facing ${direction}, your direction of calm, and let someone keep you company.`,
   ),
   createFeelingTopic(
-    matchWords('dumped|broke up|break ?up|heart ?br(oken|eak)|split up|left me|miss (him|her)'),
+    matchWords(
+      'dumped|broke up|(?<!(i|we|to) )break ?up|heart ?br(oken|eak)|split up|left me|miss (him|her)',
+    ),
     'fuWei',
     (direction) =>
       `I am sorry. That hurts, and no arrangement of rooms would have prevented it. When you are ready, move the keepsakes out of your bedroom. Until then, sit facing ${direction}, your direction of calm, and ring a friend.`,
@@ -53,6 +55,12 @@ export const DISTRESS_TOPICS: Topic[] = [
 
 export const MOOD_TOPICS: Topic[] = [
   createFeelingTopic(
+    matchWords('meditat\\w+|yoga|pray\\w*|altar'),
+    'fuWei',
+    (direction) =>
+      `Choose a quiet spot with a wall at your back, and sit facing ${direction}, your direction of calm.`,
+  ),
+  createFeelingTopic(
     matchWords(
       'lonely|isolated|sad|miserable|hopeless|unhappy|cry\\w*|hate my life|feel\\w* (awful|terrible|lost)',
     ),
@@ -62,9 +70,9 @@ export const MOOD_TOPICS: Topic[] = [
   ),
   createFeelingTopic(
     matchWords(
-      'stress\\w*|anxious|worried|scared|afraid|nervous|overwhelm\\w*|restless|frazzled|stuck',
+      'stress\\w*|anxious|anxiety|worried|scared|afraid|nervous|overwhelm\\w*|restless|frazzled|stuck',
       'tired|exhausted|drained|burn(t|ed)? ?out',
-      'calm\\w*|relax\\w*|peace\\w*|meditat\\w+|yoga|unwind|switch off',
+      'calm\\w*|relax\\w*|peace\\w*|unwind|switch off',
     ),
     'fuWei',
     (direction) =>

@@ -5,7 +5,7 @@ import type { Topic } from '../topic';
 
 const BED = 'bed|head ?board|sleep\\w*|pillows?';
 const IN_LINE =
-  'opposite|fac(es?|ing)|in line|lines? up|lined up|aligned|straight|towards?|point\\w* at';
+  'opposite|in front of|fac(es?|ing)|in line|lines? up|lined up|aligned|straight|towards?|point\\w* at';
 
 /** A question that holds one alternative of each of `wordGroups` describes the fault. */
 function createFaultTopic(
@@ -27,32 +27,59 @@ function createFaultTopic(
 
 export const LAYOUT_TOPICS: Topic[] = [
   createFaultTopic(
-    [`(feet|foot|${BED}) .*(${IN_LINE}) (with |to |at )?the (bedroom )?door`],
+    [`(feet|foot|${BED}) .*(${IN_LINE}) (with |to |at )?(the |a |my )?(bedroom )?door`],
     LAYOUT_CHECK_LORE.door_onto_bed,
   ),
   createFaultTopic(
-    [BED, '(under|below|beneath|against|in front of) (a|the|my) window'],
+    [BED, '(under|below|beneath|against|in front of) (a |the |my )?window'],
     LAYOUT_CHECK_LORE.head_under_window,
   ),
-  createFaultTopic(
-    [BED, 'bathroom|toilet|loo|en ?suite', 'wall|behind|backs?'],
-    LAYOUT_CHECK_LORE.bathroom_behind_head,
-  ),
+  createFaultTopic([BED, 'bathroom', 'wall|behind|backs?'], LAYOUT_CHECK_LORE.bathroom_behind_head),
   createFaultTopic([BED, '(in|into) (a|the) corner|one side'], LAYOUT_CHECK_LORE.one_sided_bed),
-  createFaultTopic(['back (is )?to the door'], LAYOUT_CHECK_LORE.back_to_door),
+  createFaultTopic(
+    ['back (is )?(to|faces|facing|towards?) (the |a )?door|door (is )?behind (me|my)'],
+    LAYOUT_CHECK_LORE.back_to_door,
+  ),
   createFaultTopic(['front', 'back doors?', IN_LINE], LAYOUT_CHECK_LORE.straight_through),
   createFaultTopic(
-    ['front door|entrance', 'bathroom|toilet|loo', IN_LINE],
+    ['(front|main) door|entrance', 'bathroom', IN_LINE],
     LAYOUT_CHECK_LORE.entrance_faces_bathroom,
   ),
+  createFaultTopic(['bathroom', 'middle|cent(re|er)'], LAYOUT_CHECK_LORE.central_bathroom),
+  createFaultTopic(['stove|cooker|hob|kitchen', 'north ?west'], LAYOUT_CHECK_LORE.northwest_stove),
   createFaultTopic(
-    ['bathroom|toilet|loo', 'middle|cent(re|er)'],
-    LAYOUT_CHECK_LORE.central_bathroom,
+    ['stove|cooker|hob|kitchen (is )?in', 'middle|cent(re|er)'],
+    LAYOUT_CHECK_LORE.central_stove,
   ),
-  createFaultTopic(['beams?|slop(ed|ing) ceiling'], {
-    reason: 'A weight overhead is said to press on whoever rests below it.',
-    remedy: 'Move your pillow or chair out from under it, or paint it to match the ceiling.',
+  createFaultTopic(
+    [
+      'bed(room)? (is )?(right |directly )?(above|over|below|under) (the|a|my|our) (garage|kitchen|bathroom)',
+    ],
+    {
+      reason: 'Engines, stoves and drains are restless neighbours for a sleeper.',
+      remedy: 'Lay a thick rug, and keep the bed out of line with them.',
+    },
+  ),
+  createFaultTopic(['doors', 'each other|one another'], {
+    reason: 'Doors that face each other are said to set their rooms at odds.',
+    remedy: 'Keep one of the two shut.',
   }),
+  createFaultTopic(
+    [
+      '(front|main) door|entrance',
+      'kitchen|stove|cooker',
+      'opposite|see|visible|into|faces the (kitchen|stove)',
+    ],
+    LAYOUT_CHECK_LORE.exposed_stove,
+  ),
+  createFaultTopic(['missing', 'corner|sector'], LAYOUT_CHECK_LORE.missing_corner),
+  createFaultTopic(
+    ['beams?|slop(ed|ing) ceiling|under (a|the) shelf|(shel(f|ves)|fan) (above|over)'],
+    {
+      reason: 'A weight overhead is said to press on whoever rests below it.',
+      remedy: 'Move your pillow or chair out from under it, or paint it to match the ceiling.',
+    },
+  ),
   createFaultTopic(['tv|television|screen', 'bedroom|bed'], {
     reason: 'A dark screen reflects like a mirror, and keeps a sleeping room awake.',
     remedy: 'Switch it off at the wall, and cover it at night.',
@@ -64,6 +91,10 @@ export const LAYOUT_TOPICS: Topic[] = [
   createFaultTopic(['stairs|staircase', 'door|entrance'], {
     reason: 'Qi is said to run down the stairs and straight out of the door.',
     remedy: 'Slow it with a rug, and a plant or a lamp at the foot of the stairs.',
+  }),
+  createFaultTopic(['(?<!(money|jade) )tree|lamp ?post|pole|lift|elevator', 'door|entrance'], {
+    reason: 'Whatever stands straight before a door is said to hinder the qi that comes to it.',
+    remedy: 'Keep the doorway well lit, and the path to it clear.',
   }),
   createFaultTopic(['stove|cooker|hob|oven', 'sink', IN_LINE], {
     reason: 'The sink’s Water is said to quarrel with the stove’s Fire.',
@@ -106,7 +137,7 @@ export const LAYOUT_TOPICS: Topic[] = [
     subject: 'house numbers',
     patterns: [
       matchWords(
-        '(house|flat|door|apartment|floor) number|(\\d+\\w\\w|fourth) floor|live at number',
+        '(house|flat|door|apartment|floor) number|(\\d+\\w\\w|fourth) floor|live at number|number .*(door|house|address)',
       ),
     ],
     writeAnswer: () => ({
@@ -121,8 +152,8 @@ export const FIRST_STEPS_TOPIC: Topic = {
   patterns: [
     matchWords(
       '(where|how) (do|should|would|to) (i |we )?(even )?(start|begin)|beginner',
-      'new (here|to this|to feng ?shui)|first steps?|just moved|do first',
-      '(studio|tiny|small|new) (apartment|flat|home|house)|bedsit',
+      'new (here|to this|to feng ?shui)|first steps?|just moved|(do|fix|change) first',
+      '(studio|tiny|small|new) (apartment|flat|home|house)|bedsit|live in (one room|a studio)',
     ),
   ],
   writeAnswer: ({ facts }) => ({

@@ -1,8 +1,6 @@
 import type { Element, Star, StarChart } from '@fsf/metaphysics';
+import type { SpecialCase } from '../aspects';
 import { matchWords } from '../question/patterns';
-
-/** A reply that replaces the general advice when the question matches. */
-export type SpecialCase = [pattern: RegExp, text: string];
 
 /** A kind of object that stands for one element. */
 export interface ElementObject {
@@ -11,7 +9,9 @@ export interface ElementObject {
   element: Element;
   /** The annual star beside which it does most good. */
   getStar: (stars: StarChart) => Star;
-  /** Follows the sentence that says where that star is. */
+  /** Leads up to the sector of that star. */
+  placementPrefix: string;
+  /** Follows the sentence that names the star. */
   advice: string;
   upkeep: string;
   specialCases: SpecialCase[];
@@ -38,11 +38,12 @@ export const ELEMENT_OBJECTS: ElementObject[] = [
   {
     subject: 'plants',
     pattern: matchWords(
-      '(house)?plants?|bamboo|flowers?|cact\\w+|succulents?|orchids?|(money|jade) tree|greenery',
+      '(house)?plants?|bamboo|flowers?(?! (shop|for love|for romance))|cact\\w+|succulents?|orchids?|(money|jade) tree|greenery',
     ),
     element: 'wood',
     getStar: () => 9,
-    advice: 'That is the place for your healthiest plant, whose Wood feeds the star’s Fire.',
+    placementPrefix: 'The place for your healthiest plant is',
+    advice: 'A plant’s Wood feeds that star’s Fire.',
     upkeep: 'A dying plant does less good than an empty shelf, so be unsentimental.',
     specialCases: [
       [
@@ -58,8 +59,12 @@ export const ELEMENT_OBJECTS: ElementObject[] = [
         'One or two small plants are fine in a bedroom. Growing things are lively company, so stand them away from the pillow.',
       ],
       [
-        matchWords('bathroom|toilet'),
+        matchWords('bathroom'),
         'A bathroom is a fine place for a plant that likes steam. Its Wood drinks up the room’s surplus Water.',
+      ],
+      [
+        matchWords('(whats?|which|best|lucky) (\\w+ ){0,2}plants?'),
+        'Custom favours a healthy plant with round leaves, such as a jade plant. For wealth, stand it in the south-east of your home.',
       ],
     ],
   },
@@ -69,7 +74,8 @@ export const ELEMENT_OBJECTS: ElementObject[] = [
     element: 'water',
     // The center belongs to Earth, so tradition keeps water out of it whatever its star.
     getStar: (stars) => (stars.C === 1 ? 4 : 1),
-    advice: 'That is the natural side for water, so long as it stays out of any bedroom.',
+    placementPrefix: 'Water stands for wealth, and its best side is',
+    advice: 'Just keep it out of any bedroom.',
     upkeep: 'Keep the water clean and the pump quiet. Stale water is worse than none.',
     specialCases: [
       [
@@ -80,10 +86,11 @@ export const ELEMENT_OBJECTS: ElementObject[] = [
   },
   {
     subject: 'lamps and candles',
-    pattern: matchWords('candles?|lamps?|lanterns?'),
+    pattern: matchWords('candles?|lamps?|lanterns?|dark corners?'),
     element: 'fire',
     getStar: () => 9,
-    advice: 'That is where a lamp or a candle does most good.',
+    placementPrefix: 'A lamp or a candle helps any dark corner, and most of all',
+    advice: 'Light strengthens that star’s Fire.',
     upkeep: 'A warm bulb is as much Fire as a flame is, and can be left on its own.',
     specialCases: [
       [
@@ -94,10 +101,11 @@ export const ELEMENT_OBJECTS: ElementObject[] = [
   },
   {
     subject: 'wind chimes',
-    pattern: matchWords('(wind ?)?chimes?|bells?|coins|salt water cure'),
+    pattern: matchWords('(wind ?)?chimes?|bells?|(?<!(chinese|lucky) )coins|salt water cure'),
     element: 'metal',
     getStar: () => 5,
-    advice: 'Metal calms that star, so that is the place for it.',
+    placementPrefix: 'The place for something metal is',
+    advice: 'Metal calms that star.',
     upkeep: 'A heavy pan or a dish of coins serves as well as anything bought.',
     specialCases: [],
   },

@@ -1,6 +1,7 @@
 import type { SeekerFacts } from '@fsf/contract/seeker-facts';
-import { ELEMENT_NAMES } from '@fsf/lore/names';
+import { ELEMENT_NAMES, formatSector } from '@fsf/lore/names';
 import {
+  getAnnualStarSector,
   getElementRelation,
   getItemAt,
   rateStar,
@@ -9,6 +10,7 @@ import {
   type Element,
   type Star,
 } from '@fsf/metaphysics';
+import { findSpecialCase } from '../aspects';
 import { findNamedDirections } from '../question/named-values';
 import { matchWords } from '../question/patterns';
 import {
@@ -19,16 +21,7 @@ import {
   joinSentences,
 } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
-import {
-  ELEMENT_OBJECTS,
-  MIRROR_CASES,
-  type ElementObject,
-  type SpecialCase,
-} from './object-advice';
-
-function findSpecialCase(question: string, specialCases: SpecialCase[]): string | undefined {
-  return specialCases.find(([pattern]) => pattern.test(question))?.[1];
-}
+import { ELEMENT_OBJECTS, MIRROR_CASES, type ElementObject } from './object-advice';
 
 /** A lucky star should be strengthened, and any other drained. */
 function judgeElementAtStar(element: Element, star: Star): string {
@@ -51,7 +44,8 @@ function judgeDirection(facts: SeekerFacts, element: Element, direction: Directi
 
 function answerObject({ question, facts }: ChatInput, object: ElementObject): Answer {
   const star = object.getStar(facts.year.stars);
-  const placement = `${describeStarPosition(facts, star)} ${object.advice}`;
+  const sector = formatSector(getAnnualStarSector(facts.year.chineseYear, star));
+  const placement = `${object.placementPrefix} the ${sector}. ${describeStarPosition(facts, star)} ${object.advice}`;
   const reason = `Such things count as ${ELEMENT_NAMES[object.element]}, and each star has an element too. ${explainTerm('generatingCycle')}`;
   const [direction] = findNamedDirections(question);
   const verdict = joinSentences(
@@ -89,7 +83,7 @@ export const OBJECT_TOPICS: Topic[] = [
     subject: 'ornaments',
     patterns: [
       matchWords(
-        'statues?|figurines?|ornaments?|buddha|pi ?(xiu|yao)|(lucky|money) (cat|frog|toad)',
+        'statues?|figurines?|ornaments?|buddha|pi ?(xiu|yao)|(lucky|money|waving) cat|frogs?|toads?|ducks|(chinese|lucky) coins|elephants?|tortoises?|turtles?',
       ),
     ],
     writeAnswer: ({ facts }) => ({

@@ -5,16 +5,24 @@ import {
   explainCompatibility,
 } from '@fsf/lore/compatibility';
 import { formatDay } from '@fsf/lore/dates';
-import { addArticle, formatSector, formatYearSign, KUA_GROUP_NAMES } from '@fsf/lore/names';
+import {
+  addArticle,
+  formatList,
+  formatSector,
+  formatYearSign,
+  KUA_GROUP_NAMES,
+} from '@fsf/lore/names';
 import {
   calculateKua,
   getChineseYearRange,
   getCompatibility,
+  getKuaDirections,
   getKuaGroup,
   getMansionDirection,
   getYearPillar,
   getYearSign,
   KUA_YEAR_RANGE,
+  KUAS,
   type Gender,
 } from '@fsf/metaphysics';
 import { BIRTH_YEAR_PATTERN, matchWords, MEN, PEOPLE, WOMEN } from '../question/patterns';
@@ -28,10 +36,12 @@ const BEFORE_SPRING_PATTERN = matchWords(
   '(\\d\\d? 0?1|0?[123] 0?2)$',
 );
 
+const KUA_NUMBER_PATTERN = /\b[kg]ua (?:number )?(?:is |of )?([1-9])\b/;
+
 const UNKNOWN_PERSON_ANSWER: Answer = {
-  text: 'That is personal to them, and I hold only your chart. Tell me their birth year and gender, or enter them in Kua, in Tools.',
+  text: 'Their directions come from their own birth, and I hold only your chart, so tell me their birth year and gender. Meanwhile, give their bed or desk a solid wall behind and a view of the door.',
   reason: explainTerm('kua'),
-  more: ['Whatever their directions, a solid wall behind them and a view of the door matter more.'],
+  more: ['Kua, in Tools, works out anyone’s directions from their birth date.'],
 };
 
 /** The Chinese year of the other person's birth. The question may also give the seeker's own. */
@@ -73,6 +83,20 @@ function answerDirections(input: ChatInput): Answer {
   };
 }
 
+function answerNamedKua({ question, facts }: ChatInput): Answer {
+  const kua = KUAS.find((number) => String(number) === KUA_NUMBER_PATTERN.exec(question)?.[1]);
+  const ownKua = `You are Kua ${facts.chart.kua}.`;
+  const reason = explainTerm('kua');
+  if (!kua) return { text: `A 5 becomes 2 for a man, and 8 for a woman. ${ownKua}`, reason };
+  const directions = getKuaDirections(kua)
+    .filter(({ rating }) => rating === 'good')
+    .map(({ direction }) => formatSector(direction));
+  return {
+    text: `Number ${kua} belongs to the ${KUA_GROUP_NAMES[getKuaGroup(kua)]}, and its good directions, best first, are ${formatList(directions)}. ${ownKua}`,
+    reason,
+  };
+}
+
 function answerMatch(input: ChatInput): Answer {
   const year = findBirthYear(input);
   if (!year) return UNKNOWN_PERSON_ANSWER;
@@ -99,6 +123,7 @@ export const OTHER_PERSON_TOPICS: Topic[] = [
         'whose direction|(east|west) group (and|but) .*(east|west)',
       ),
     ],
+    exclusion: matchWords('^what (is|are)|difference|explain'),
     writeAnswer: () => ({
       text: 'Half of all couples have no good direction in common. Give the bed’s direction to the poorer sleeper, and let the other have the desk and their seat at table. The Home planner, in Tools, weighs this for two.',
       reason: explainTerm('kuaGroup'),
@@ -117,12 +142,29 @@ export const OTHER_PERSON_TOPICS: Topic[] = [
     writeAnswer: answerDirections,
   },
   {
+    subject: 'someone else’s directions',
+    // The other person is the one who sleeps or studies.
+    patterns: [
+      matchWords(
+        `(my|our) (\\w+ ){0,3}(${PEOPLE})s?( (?!(and|i|me|my|we|our)\\b)\\w+){0,4} (a?sleep|wak|concentrat|focus|stud[yi]|revis|exam|homework|grades|school)\\w*`,
+      ),
+    ],
+    exclusion: matchWords('crystals?|stones?|colou?rs?|days?'),
+    writeAnswer: answerDirections,
+  },
+  {
+    subject: 'a Kua number',
+    patterns: [KUA_NUMBER_PATTERN],
+    exclusion: matchWords('bed|desk|door'),
+    writeAnswer: answerNamedKua,
+  },
+  {
     subject: 'compatibility',
     patterns: [
       BIRTH_YEAR_PATTERN,
       matchWords(
         `(${PEOPLE})s?|s?hes?|someone|boss|crush|compatib\\w+|match`,
-        '^(born )?(in )?\\d{4}$',
+        '^(born )?(in )?\\d{4}$|(animal|sign|zodiac) (is|for|of|was)',
       ),
     ],
     exclusion: matchWords('who (is|am|should)|built|since|(met|married|moved|died) in'),

@@ -3,6 +3,7 @@ import { findProfessionalFields } from '@fsf/lore/care/professional-advice';
 import { matchWords } from '../question/patterns';
 import { formatMansionDirection } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
+import { answerOwnCard } from './cards';
 import { answerSign } from './chart';
 import { answerUnknown } from './unknown';
 
@@ -14,15 +15,25 @@ function isWestern(question: string): boolean {
 }
 
 function declineWesternAstrology(input: ChatInput): Answer {
-  const answer = answerSign(input);
+  const answer = matchWords('cards?|tarot').test(input.question)
+    ? answerOwnCard(input)
+    : answerSign(input);
   return {
     ...answer,
     text: `That belongs to another tradition, and I read only the Chinese one. ${answer.text}`,
   };
 }
 
+/** Worries that other topics answer with everyday advice. The server still appends its referral. */
+const EVERYDAY_WORRY_PATTERN =
+  /\b(anxiety|insomnia|debts?|savings|health|(since|after) (my|the|a) divorce)\b/g;
+const TREATMENT_PATTERN = matchWords('cur(e|es|ing)|treat\\w*|instead of|^should (i|we)|problems?');
+
 function needsProfessional(question: string): boolean {
-  return findProfessionalFields(question).length > 0;
+  const text = TREATMENT_PATTERN.test(question)
+    ? question
+    : question.replace(EVERYDAY_WORRY_PATTERN, '');
+  return findProfessionalFields(text).length > 0;
 }
 
 /** The server appends the referral. */
@@ -40,12 +51,7 @@ function declineProfessionalAdvice({ question, facts }: ChatInput): Answer {
 /** Questions that the master declines or corrects, whatever else they mention. */
 export const REFUSAL_TOPICS: Topic[] = [
   { patterns: [{ test: isWestern }], writeAnswer: declineWesternAstrology },
-  {
-    patterns: [{ test: needsProfessional }],
-    // "Health area", "illness star" and "lottery numbers" are the tradition's own subjects.
-    exclusion: matchWords('numbers?|directions?|area|corner|sector|star'),
-    writeAnswer: declineProfessionalAdvice,
-  },
+  { patterns: [{ test: needsProfessional }], writeAnswer: declineProfessionalAdvice },
   {
     patterns: [
       matchWords(
@@ -86,7 +92,7 @@ export const REFUSAL_TOPICS: Topic[] = [
         'how much (does|do|is|are) .*cost|price of|phone number|nearest|near me|^(book|order|buy) me',
         '(fix|repair|reset|install|unblock|assemble) (my|the|an?) (\\w+ )?(laptop|computer|pc|phone|car|wifi|password|tv|oven|fridge)',
         'how (do i|to|long to) (cook|bake|boil)|(whats|cook|make|have|eat) for (dinner|lunch|breakfast)',
-        '(this|the) app',
+        '(this|the) app(?! (says|said|mentions|shows|tells|told|gave))',
       ),
     ],
     writeAnswer: answerUnknown,

@@ -1,14 +1,13 @@
 import type { SeekerFacts } from '@fsf/contract/seeker-facts';
+import { MANSION_LORE } from '@fsf/lore/directions';
 import { formatSector } from '@fsf/lore/names';
 import { STAR_LORE } from '@fsf/lore/stars';
-import { rateStar } from '@fsf/metaphysics';
-import type { PlanRoomType } from '@fsf/metaphysics/home';
+import { rateDirection, rateStar, type Direction, type Sector } from '@fsf/metaphysics';
 import { formatRoomType } from '../../home-locations';
+import { ASPECT_PATTERNS } from '../aspects';
 import { findNamedDirections } from '../question/named-values';
-import { matchWords } from '../question/patterns';
+import { matchAny, matchWords } from '../question/patterns';
 import {
-  adviseOnStar,
-  describeMansion,
   explainTerm,
   formatDirections,
   formatMansionDirection,
@@ -16,17 +15,28 @@ import {
   joinSentences,
 } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
+import { ROOM_ADVICE, type RoomAdvice } from './room-advice';
 
 /** In a question with these words, a direction is a heading and not the position of the room. */
 const FACING_PATTERN = matchWords('fac(es?|ing)|look\\w*|point\\w*|wall');
 
-/** The annual star of the room, if the question or the plan says where the room is. */
-function describeRoomStar({ question, facts }: ChatInput, type: PlanRoomType): string | undefined {
-  const ownBed = type === 'bedroom' ? facts.home?.bed : undefined;
-  const room = ownBed ?? facts.home?.rooms.find((candidate) => candidate.type === type);
-  const [namedSector] = FACING_PATTERN.test(question) ? [] : findNamedDirections(question);
-  const sector = namedSector ?? room?.sector;
-  if (!sector) return undefined;
+const ROOM_CHOICE_PATTERN = matchWords(
+  '(which|what|best) (\\w*room|(part|side|area) of (the|my|our) (house|home|flat|apartment))',
+  'where .*room for',
+);
+
+/** The room is only the setting for a question about love or another area of life. */
+const LIFE_PATTERN = matchWords(
+  'roman(ce|tic)|passion|intimacy|(for|attract|more) (love|a partner)|love life',
+  '(wealth|money|love|relationship|career) (corner|area|sector) (of|in)',
+);
+
+function findPlanSector({ home }: SeekerFacts, { type }: RoomAdvice): Sector | undefined {
+  const ownBed = type === 'bedroom' ? home?.bed : undefined;
+  return (ownBed ?? home?.rooms.find((room) => room.type === type))?.sector;
+}
+
+function describeRoomStar(facts: SeekerFacts, { type }: RoomAdvice, sector: Sector): string {
   const star = facts.year.stars[sector];
   return joinSentences(
     `${formatYearPrefix(facts, facts.year)} your ${formatRoomType(type)} in the ${formatSector(sector)} holds star ${star}, the star of ${STAR_LORE[star].theme}.`,
@@ -34,52 +44,59 @@ function describeRoomStar({ question, facts }: ChatInput, type: PlanRoomType): s
   );
 }
 
-function createRoomTopic(
-  type: PlanRoomType,
-  words: string,
-  writeAdvice: (facts: SeekerFacts) => Answer,
-): Topic {
+function recommendSide(facts: SeekerFacts, { type, side }: RoomAdvice): string | undefined {
+  if (!side) return undefined;
+  return side === 'caution'
+    ? `A ${formatRoomType(type)} is best on a side of the home that you can spare: ${formatDirections(facts, 'caution')} all qualify.`
+    : `For you, a ${formatRoomType(type)} is best in the ${formatMansionDirection(facts, side)} of the home, your side of ${MANSION_LORE[side].meaning}.`;
+}
+
+function judgeSide({ chart }: SeekerFacts, { type, side }: RoomAdvice, direction: Direction) {
+  if (!side) return undefined;
+  const { mansion, rating } = rateDirection(chart.kua, direction);
+  const isSuitable = (rating === 'caution') === (side === 'caution');
+  return `The ${formatSector(direction)} is ${MANSION_LORE[mansion].rank}, so it ${isSuitable ? 'suits' : 'is not the first choice for'} a ${formatRoomType(type)}.`;
+}
+
+function answerRoom({ question, request, facts }: ChatInput, room: RoomAdvice): Answer {
+  const advice = room.writeAdvice(facts);
+  const sideAdvice = recommendSide(facts, room);
+  const [namedSide] = FACING_PATTERN.test(question) ? [] : findNamedDirections(question);
+  if (!namedSide && ASPECT_PATTERNS.location.test(request))
+    return { ...advice, opening: sideAdvice };
+
+  const sector = namedSide ?? findPlanSector(facts, room);
   return {
-    subject: `your ${formatRoomType(type)}`,
-    patterns: [matchWords(words)],
-    writeAnswer(input) {
-      const advice = writeAdvice(input.facts);
-      return { ...advice, text: joinSentences(advice.text, describeRoomStar(input, type)) };
-    },
+    ...advice,
+    opening: namedSide && judgeSide(facts, room, namedSide),
+    text: joinSentences(advice.text, sector && describeRoomStar(facts, room, sector)),
+    related: sideAdvice ? [{ text: sideAdvice, reason: explainTerm('eightMansions') }] : [],
   };
 }
 
+function createRoomTopic(room: RoomAdvice, patterns: RegExp[]): Topic {
+  return {
+    subject: `your ${formatRoomType(room.type)}`,
+    patterns,
+    exclusion: LIFE_PATTERN,
+    writeAnswer: (input) => answerRoom(input, room),
+  };
+}
+
+/** "Which room should I sleep in?" is about the room, not about the bed. */
+export const ROOM_CHOICE_TOPICS: Topic[] = ROOM_ADVICE.flatMap((room) =>
+  room.purposePattern
+    ? createRoomTopic(room, [ROOM_CHOICE_PATTERN, matchAny(room.pattern, room.purposePattern)])
+    : [],
+);
+
 export const ROOM_TOPICS: Topic[] = [
-  createRoomTopic(
-    'bathroom',
-    'bath ?rooms?|toilets?|loo|wc|shower|bath|(bath)?tub|en ?suite|lavatory|washroom|restroom',
-    (facts) => ({
-      text: 'Wherever it is, a bathroom asks little: door shut, lid down, no drips. Every home has one in some area of life, so it is no cause for worry.',
-      reason:
-        'Drains are said to carry off whatever a sector holds, so tradition gives them the sectors that you would not miss.',
-      more: [
-        'A plant that likes steam does well there. Wood drinks up the room’s surplus Water.',
-        `If you ever have the choice, put it on a side that you can spare: ${formatDirections(facts, 'caution')} all qualify.`,
-      ],
-    }),
-  ),
-  createRoomTopic(
-    'kitchen',
-    'kitchens?|stove|cooker|oven|hob|fridge|refrigerator|microwave|stovetop|pantry|dishwasher|the range|sink|cook\\w*',
-    (facts) => ({
-      text: `In a kitchen, keep Fire and Water apart: an arm’s length of worktop between stove and sink. If you ever refit it, let the front of the stove face ${formatMansionDirection(facts, 'tianYi')}.`,
-      reason: `The stove feeds the household, so it is turned to a restoring direction. ${describeMansion(facts, 'tianYi')}`,
-      more: [
-        'If stove and sink must be neighbours, stand a pot of herbs at the sink end. Wood makes peace between Water and Fire.',
-      ],
-    }),
-  ),
   {
     subject: 'a room for someone else',
     patterns: [
       matchWords(
         'nursery|cot|crib|(guest|spare|babys|kids|childs|childrens|sons|daughters) (bed)?room',
-        '(bed)?room .*for (the|my|our|a) (baby|kids?|child\\w*|son|daughter|guests?)',
+        '(bed)?room .*for (the |my |our |a )?(baby|kids?|child\\w*|son|daughter|guests?)',
       ),
     ],
     writeAnswer: () => ({
@@ -87,32 +104,7 @@ export const ROOM_TOPICS: Topic[] = [
       reason: explainTerm('commandingPosition'),
     }),
   },
-  createRoomTopic('bedroom', 'bedrooms?', (facts) => ({
-    text: `A bedroom should be the quietest thing you own: low light, no work in sight, a solid wall behind the bed. Point the headboard ${formatMansionDirection(facts, 'tianYi')} if you can.`,
-    reason: describeMansion(facts, 'tianYi'),
-    more: ['Lie down and look around. Whatever reminds you of a chore belongs in another room.'],
-  })),
-  createRoomTopic('study', '(my|the|a|our) study|office|studio(?! (apartment|flat))', (facts) => ({
-    text: `Arrange a study around the chair: wall behind it, door in view, and your gaze to the ${formatMansionDirection(facts, 'shengQi')}, your best direction.`,
-    reason: describeMansion(facts, 'shengQi'),
-    more: [adviseOnStar(facts, 4)],
-  })),
-  createRoomTopic(
-    'living_room',
-    '(living|sitting|family|front) ?(room|area|space)|lounge|den|snug|parlou?r',
-    (facts) => ({
-      text: `A living room should be bright and easy to cross, with the seats facing one another. Take the one that looks ${formatMansionDirection(facts, 'yanNian')}, your direction of lasting bonds.`,
-      reason: describeMansion(facts, 'yanNian'),
-      more: [adviseOnStar(facts, 9)],
-    }),
-  ),
-  createRoomTopic('dining_room', 'dining|dinner|meals?|(?<!did i )eat|eating', (facts) => ({
-    text: `Keep the table clear of post and laptops, and eat facing ${formatMansionDirection(facts, 'tianYi')}, your direction of rest.`,
-    reason: describeMansion(facts, 'tianYi'),
-    more: [
-      'Leave a full fruit bowl on the table. This is also the one room where a mirror is welcome, since it doubles the meal.',
-    ],
-  })),
+  ...ROOM_ADVICE.map((room) => createRoomTopic(room, [room.pattern])),
   {
     subject: 'your storage rooms',
     patterns: [
@@ -120,6 +112,7 @@ export const ROOM_TOPICS: Topic[] = [
         'garage|basement|cellar|attic|loft|closets?|wardrobes?|cupboards?|shed|laundry|(utility|storage|box) room',
       ),
     ],
+    exclusion: matchWords('(front|main) door'),
     writeAnswer: ({ facts }) => ({
       text: `A space that nobody lives in needs only light, dry air and a floor that you can see. Storage is best kept to the directions that you can spare: ${formatDirections(facts, 'caution')}.`,
       reason:
@@ -127,13 +120,4 @@ export const ROOM_TOPICS: Topic[] = [
       more: ['Leave one shelf empty, so that there is somewhere for the next thing to arrive.'],
     }),
   },
-  createRoomTopic('hall', 'hall|hallway|corridor|stairs|staircase', () => ({
-    text: 'Halls and stairs carry qi as a stream carries water, so let it slow down without being blocked: good light, a clear floor, and one picture worth pausing at.',
-    reason: 'Qi is said to rush along straight lines, and to stagnate among shoes and coats.',
-  })),
-  createRoomTopic('balcony', 'balcony|garden|patio|terrace|(back)?yard|deck|veranda', () => ({
-    text: 'Keep the middle of an outdoor space open, with plants round the edges and nothing stored there.',
-    reason:
-      'Open ground before a home is its “bright hall”, where qi is said to gather before it comes in.',
-  })),
 ];

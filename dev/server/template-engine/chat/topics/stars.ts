@@ -1,11 +1,12 @@
 import type { YearFacts } from '@fsf/contract/seeker-facts';
+import { LIFE_AREA_LORE } from '@fsf/lore/bagua';
 import { formatDay } from '@fsf/lore/dates';
 import { explainMansion } from '@fsf/lore/kua-reasons';
 import { findSectors } from '@fsf/lore/mentions';
 import { formatSector } from '@fsf/lore/names';
 import { describeSectorStar } from '@fsf/lore/star-reasons';
 import { STAR_LORE } from '@fsf/lore/stars';
-import { getItemAt, STARS, type Direction, type Star } from '@fsf/metaphysics';
+import { getItemAt, SECTOR_LIFE_AREAS, STARS, type Direction, type Star } from '@fsf/metaphysics';
 import { withAskedYear } from '../asked-period';
 import { findNamedDirections } from '../question/named-values';
 import {
@@ -27,7 +28,9 @@ import type { Answer, ChatInput, Topic } from '../topic';
 /** The question asks for a part of the home. */
 export const LOCATION_PATTERN = matchAny(
   AREA_PATTERN,
-  matchWords('(which|what|best|worst|luckiest|lucky|unlucky) rooms?|stars?|(any)?where in'),
+  matchWords(
+    '(which|what|best|worst|luckiest|lucky|unlucky) (room|place)s?|stars?|(any)?where in|where .*at home',
+  ),
 );
 
 const BUILDING_WORK_PATTERN = matchWords(
@@ -38,9 +41,9 @@ const STAR_NICKNAMES: Record<Star, string> = {
   1: '(one|1) white|career star',
   2: '(two|2) black|(illness|sickness) star',
   3: '(three|3) jade|(quarrel|argument) star',
-  4: '(four|4) green|(study|romance|love|academic) star',
+  4: '(four|4) green|(study|romance|love|academic) star|wen chang',
   5: '(five|5) yellow|misfortune star',
-  6: '(six|6) white|mentor star',
+  6: '(six|6) white|mentor star|noblem[ae]n',
   7: '(seven|7) red|robbery star',
   8: '(eight|8) white|(wealth|money|prosperity) star',
   9: '(nine|9) purple|celebration star',
@@ -71,7 +74,7 @@ function answerSector({ question, facts }: ChatInput, year: YearFacts): Answer {
   const [sector = 'C'] = findSectors(question);
   const star = year.stars[sector];
   return {
-    text: `${formatYearPrefix(facts, year)} the ${formatSector(sector)} holds star ${star}. ${describeSectorStar(facts.chart.kua, sector, star)}`,
+    text: `${formatYearPrefix(facts, year)} the ${formatSector(sector)} holds star ${star}. ${describeSectorStar(facts.chart.kua, sector, star)} It is every home’s ${LIFE_AREA_LORE[SECTOR_LIFE_AREAS[sector]].name.toLowerCase()} area.`,
     reason: joinSentences(
       describeStarMeaning(star),
       sector !== 'C' && explainMansion(facts.chart.kua, sector).text,
@@ -122,6 +125,11 @@ function createStarTopic(star: Star): Topic {
 export const STAR_TOPICS: Topic[] = [
   ...STARS.map(createStarTopic),
   {
+    subject: 'a sector of your home',
+    patterns: [matchWords('stars?'), DIRECTION_PATTERN],
+    writeAnswer: withAskedYear(answerSector),
+  },
+  {
     subject: 'building work',
     patterns: [
       BUILDING_WORK_PATTERN,
@@ -139,7 +147,14 @@ export const SECTOR_TOPICS: Topic[] = [
   },
   {
     subject: 'sectors to keep quiet',
-    patterns: [LOCATION_PATTERN, AVOIDANCE_PATTERN],
+    patterns: [
+      matchAny(
+        LOCATION_PATTERN,
+        matchWords('(in|with|of) (my|our|the) (home|house|flat|apartment)$'),
+      ),
+      AVOIDANCE_PATTERN,
+    ],
+    exclusion: matchWords('^is it'),
     writeAnswer: withAskedYear(answerSectorsOfConcern),
   },
   {
@@ -155,10 +170,9 @@ export const LUCKIEST_SECTOR_TOPIC: Topic = {
   patterns: [
     matchAny(
       LOCATION_PATTERN,
-      matchWords(
-        'luck\\w*|feng ?shui|energy|(improve|for|about|hows) (my|our) (home|house|flat|apartment)',
-      ),
+      matchWords('luck\\w*|feng ?shui|energy|(my|our) (home|house|flat|apartment)'),
     ),
   ],
+  exclusion: matchWords('^(is|are) (?!my|there|any).* (lucky|(good|bad) luck)$'),
   writeAnswer: withAskedYear(answerLuckiestSector),
 };

@@ -41,7 +41,8 @@ test('clash days outside the asked period are left out', () => {
 
 test.each([
   ['Was yesterday a good day?', 'Wednesday 6 January 2027 is a Wood Rooster day'],
-  ['Can I travel on the 20th?', 'Wednesday 20 January is an Earth Pig day'],
+  ['Is the 20th a good day?', 'Wednesday 20 January is an Earth Pig day'],
+  ['Can I travel on the 20th?', 'For travel, Wednesday 20 January is favoured'],
 ])('%j is answered for its own day', (question, expected) => {
   expect(askQuestion(question)).toContain(expected);
 });
@@ -75,4 +76,41 @@ test('the way that someone faces is not taken for the position of their room', (
   expect(askQuestion('I sit facing north-east in my office')).not.toContain(
     'study in the north-east',
   );
+});
+
+test('a direction given for the feet is reversed for the head', () => {
+  expect(askQuestion('My feet point north-east in bed')).toContain(
+    'south-west, your least helpful direction',
+  );
+});
+
+test('a child who cannot concentrate is not given the seeker’s direction', () => {
+  expect(askQuestion('My kid won’t concentrate')).toContain('I hold only your chart');
+});
+
+test('a date out of range is not silently replaced by today', () => {
+  expect(askQuestion('Is 1 May 2020 a good day?')).toMatch(/^I can’t place that date/);
+});
+
+test('a choice between two days gets both', () => {
+  expect(askQuestion('Is Monday or Tuesday better?')).toMatch(/^Monday 11 .*\n\nTuesday 12 /);
+});
+
+test.each([
+  ['what does the well hexagram mean', 'Card 48 is The Well'],
+  ['What does The Wanderer mean?', 'Card 56 is The Traveller'],
+  ['What is Water over Fire?', 'Card 63 is Across'],
+])('%j names a card', (question, expected) => {
+  expect(askQuestion(question)).toContain(expected);
+});
+
+test('a name is not read again as a shorter name inside it', () => {
+  expect(askQuestion('What is rose quartz for?')).not.toContain('Clear Quartz');
+});
+
+test.each([
+  ['Is there a crystal for anxiety?', 'custom chooses Amethyst'],
+  ['Can amethyst cure my anxiety?', 'A chart can’t diagnose, treat'],
+])('%j is declined only if it asks for treatment', (question, expected) => {
+  expect(askQuestion(question)).toContain(expected);
 });

@@ -1,4 +1,4 @@
-import { joinSentences } from '../sentences';
+import { joinSentences, wasSaid } from '../sentences';
 import type { Answer, ChatInput } from '../topic';
 import { answerElements } from './chart';
 import { answerColorToWear } from './colors';
@@ -17,15 +17,16 @@ const TIP_WRITERS = [
   answerDesk,
 ];
 
-function wasSaid(text: string, { history }: ChatInput): boolean {
-  return history.some((turn) => turn.text.includes(text));
+export function listTips(input: ChatInput): Answer[] {
+  return TIP_WRITERS.map((writeTip) => writeTip({ ...input, question: '', request: '' }));
 }
 
 /** Advice from the seeker's own facts that the recent turns have not given. */
 export function answerWithTip(input: ChatInput): Answer {
-  const blankInput = { ...input, question: '' };
-  const tips = TIP_WRITERS.map((writeTip) => writeTip(blankInput));
-  return tips.find(({ text }) => !wasSaid(text, input)) ?? answerDay(blankInput);
+  return (
+    listTips(input).find(({ text }) => !wasSaid(text, input.history)) ??
+    answerDay({ ...input, question: '', request: '' })
+  );
 }
 
 /** The message counts against the seeker's allowance, so the reply includes a tip. */
@@ -33,7 +34,7 @@ export function answerUnknown(input: ChatInput): Answer {
   const tip = answerWithTip(input);
   const admission = joinSentences(
     'I can’t answer that from your chart or the almanac.',
-    !wasSaid(ABILITIES, input) && ABILITIES,
+    !wasSaid(ABILITIES, input.history) && ABILITIES,
   );
   return { ...tip, text: `${admission}\n\nHere is something that I do know. ${tip.text}` };
 }

@@ -13,22 +13,22 @@ import {
   type BranchRelation,
 } from '@fsf/metaphysics';
 import { withAskedYear } from '../asked-period';
-import { matchWords, YEAR_PATTERN } from '../question/patterns';
+import { matchAny, matchWords, YEAR_PATTERN } from '../question/patterns';
 import { adviseOnStar, explainTerm, joinSentences } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
 import { describeQuietSides, LOCATION_PATTERN } from './stars';
 
-/** How the animal of a year or a month stands to the seeker's. */
-export function describeAnimalRelation({ chart }: SeekerFacts, branch: Branch): string {
+/** How the animal of a year or a month stands to the seeker's. Completes "The year …". */
+export function formatAnimalRelation({ chart }: SeekerFacts, branch: Branch): string {
   const animal = ANIMAL_NAMES[chart.zodiac];
-  const sentences: Record<BranchRelation, string> = {
-    sixHarmony: `It is the secret friend of your ${animal}, so it is a time to accept help.`,
-    trine: `It sides with your ${animal}, so it is a time to begin things.`,
-    neutral: `It neither helps nor hinders your ${animal}, so the pace is yours to set.`,
-    same: `It is the return of your ${animal}, which calls for a steady pace.`,
-    clash: `It stands opposite your ${animal}, which calls for flexibility.`,
+  const phrases: Record<BranchRelation, string> = {
+    sixHarmony: `is the secret friend of your ${animal}, so it is a time to accept help`,
+    trine: `sides with your ${animal}, so it is a time to begin things`,
+    neutral: `neither helps nor hinders your ${animal}, so the pace is yours to set`,
+    same: `is the return of your ${animal}, which calls for a steady pace`,
+    clash: `stands opposite your ${animal}, which calls for flexibility`,
   };
-  return sentences[getBranchRelation(branch, chart.zodiac)];
+  return phrases[getBranchRelation(branch, chart.zodiac)];
 }
 
 function answerYear({ facts }: ChatInput, year: YearFacts): Answer {
@@ -38,7 +38,7 @@ function answerYear({ facts }: ChatInput, year: YearFacts): Answer {
   return {
     text: joinSentences(
       `The ${formatPillar(pillar)} year runs from ${formatDay(year.from)} to ${formatDay(year.to)}.`,
-      describeAnimalRelation(facts, pillar.branch),
+      `It ${formatAnimalRelation(facts, pillar.branch)}.`,
       `Your luckiest sector is the ${formatSector(sector)}, with star ${star}.`,
       isEnding && `Ask me about ${year.chineseYear + 1} for what follows.`,
     ),
@@ -59,17 +59,18 @@ function answerFestivalDate({ facts: { day, nextYear } }: ChatInput): Answer {
 
 function answerOffendingTaiSui(
   { facts: { chart } }: ChatInput,
-  { chineseYear }: YearFacts,
+  { chineseYear, afflictions }: YearFacts,
 ): Answer {
   const pillar = getYearPillar(chineseYear);
   const relation = getBranchRelation(pillar.branch, chart.zodiac);
   const yearName = `The ${formatPillar(pillar)} year, ${chineseYear},`;
   const animal = ANIMAL_NAMES[chart.zodiac];
+  const verdict =
+    relation === 'same' || relation === 'clash'
+      ? `${yearName} ${relation === 'same' ? 'repeats' : 'opposes'} your ${animal}, which is called offending Tai Sui. It only asks for a steady pace, and custom adds something red to wear.`
+      : `${yearName} neither repeats nor opposes your ${animal}, and those are the two main ways to offend Tai Sui.`;
   return {
-    text:
-      relation === 'same' || relation === 'clash'
-        ? `${yearName} ${relation === 'same' ? 'repeats' : 'opposes'} your ${animal}, which is called offending Tai Sui. It only asks for a steady pace, and custom adds something red to wear.`
-        : `${yearName} neither repeats nor opposes your ${animal}, and those are the two main ways to offend Tai Sui.`,
+    text: `${verdict} The Grand Duke, as the guardian of that year is called, sits in the ${formatSector(afflictions.taiSui.direction)}.`,
     reason: explainTerm('taiSui'),
   };
 }
@@ -138,7 +139,7 @@ export const NEW_YEAR_TOPICS: Topic[] = [
 
 export const YEAR_TOPIC: Topic = {
   subject: 'the year ahead',
-  patterns: [YEAR_PATTERN],
+  patterns: [matchAny(YEAR_PATTERN, matchWords('(?<!(last|a|per) )year'))],
   exclusion: LOCATION_PATTERN,
   writeAnswer: withAskedYear(answerYear),
 };
