@@ -80,12 +80,7 @@ function StatusContent({ item, problems: [problem], onSelect }: Props) {
       />
     );
   if (plan.rooms.length === 0)
-    return (
-      <StatusText
-        title="Start with any room"
-        text="Doors and furniture come next. Everything is saved as you go."
-      />
-    );
+    return <StatusText title="Start with any room" text="Everything is saved as you go." />;
   return (
     <StatusText title="Tap or drag anything" text="Pinch to zoom. Everything is saved as you go." />
   );
