@@ -13,6 +13,7 @@ test.each([
   ['the last day of a multi-day holiday', 'KR', '2027-09-16', 'Korean Thanksgiving'],
   ['the gazetted Hari Raya Puasa', 'SG', '2023-04-22', 'Hari Raya Puasa'],
   ['the gazetted Hari Raya Haji', 'SG', '2023-06-29', 'Hari Raya Haji'],
+  ['a holiday that the source omits', 'SG', '2027-05-20', 'Vesak Day'],
 ])('lists %s', (_description, country, date, expectedName) => {
   expect(listHolidayNames(country, date)).toEqual([expectedName]);
 });

@@ -3,20 +3,27 @@ import Holidays from 'date-holidays';
 
 const DAY_MS = 86_400_000;
 
+/** Holidays that date-holidays lists only for past years, by country and in its rule syntax. */
+const ADDED_RULES: Partial<Record<string, Record<string, string>>> = {
+  SG: { 'chinese 04-0-15 and if sunday then next monday since 2027': 'Vesak Day' },
+};
+
 type HolidayDay = { date: string; name: string };
 
 /** One entry for each day of each public holiday in a country, or in one of its states. */
 function listHolidayDays(year: number, country: string, state?: string): HolidayDay[] {
-  return new Holidays({ country, state }, { types: ['public'] })
-    .getHolidays(year, 'en')
-    .flatMap(({ date, name, start, end }) => {
-      // `date` is local, whereas `start` is an instant and may be sunset on the eve.
-      const dayCount = Math.max(1, Math.round((end.getTime() - start.getTime()) / DAY_MS));
-      return Array.from({ length: dayCount }, (_day, index) => ({
-        date: addDays(date.slice(0, 10), index),
-        name,
-      }));
-    });
+  const holidays = new Holidays({ country, state }, { types: ['public'] });
+  for (const [rule, name] of Object.entries(ADDED_RULES[country] ?? {})) {
+    holidays.setHoliday(rule, name);
+  }
+  return holidays.getHolidays(year, 'en').flatMap(({ date, name, start, end }) => {
+    // `date` is local, whereas `start` is an instant and may be sunset on the eve.
+    const dayCount = Math.max(1, Math.round((end.getTime() - start.getTime()) / DAY_MS));
+    return Array.from({ length: dayCount }, (_day, index) => ({
+      date: addDays(date.slice(0, 10), index),
+      name,
+    }));
+  });
 }
 
 /** The national holidays, and the days that more than half of the listed states keep. */

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { openTestDatabase } from '../../test/test-device';
 import { createDatabase } from './database';
 import { loadHolidays } from './holiday-store';
+import { MIGRATIONS } from './migrations';
 
 const createEmptyDatabase = () => createDatabase(openTestDatabase());
 
@@ -27,4 +28,14 @@ test('reads from the table after the first use', async () => {
   const [firstHoliday] = await loadHolidays(database, 'GB', 2027);
 
   expect(firstHoliday.name).toBe('Stored');
+});
+
+test('reloads a year that the first database version stored', async () => {
+  const connection = openTestDatabase();
+  await connection.execAsync(`${MIGRATIONS[0]} PRAGMA user_version = 1`);
+  await connection.execAsync("INSERT INTO holidays VALUES ('SG', '2027-05-01', 'Labour Day')");
+
+  const holidays = await loadHolidays(await createDatabase(connection), 'SG', 2027);
+
+  expect(holidays).toContainEqual({ date: '2027-05-20', name: 'Vesak Day', country: 'SG' });
 });

@@ -34,4 +34,6 @@ export const MIGRATIONS = [
     PRIMARY KEY (country, date, name)
   );
   `,
+  // The bundled holidays changed, so each year is loaded again.
+  'DELETE FROM holidays',
 ];
