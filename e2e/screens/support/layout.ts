@@ -43,7 +43,8 @@ export function findSmallTargets(minSize: number): string[] {
   function getTarget(control: Element): Element {
     const parent = control.parentElement;
     if (control.role === 'switch') return parent?.previousElementSibling ?? control;
-    return parent?.matches('[tabindex="-1"] > [dir]') ? parent : control;
+    const isInSentence = parent?.matches('[tabindex="-1"] > [dir]');
+    return (isInSentence && parent?.parentElement) || control;
   }
 
   return [...document.querySelectorAll(CONTROLS)]

@@ -1,14 +1,18 @@
 import type { Explanation } from '@fsf/lore/explanation';
 import { useState, type ReactNode } from 'react';
-import { Platform, Pressable } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 
 import { Text } from './text';
+import { MIN_TARGET_SIZE } from './theme';
 import { WhySheet } from './why-sheet';
 
 // TalkBack exposes nested text only as a link. A browser gives keyboard activation only to a button.
 const INLINE_ROLE = Platform.OS === 'web' ? 'button' : 'link';
 /** Keeps the link from wrapping to a line of its own. */
 const NO_BREAK_SPACE = '\u00A0';
+const LINE_HEIGHT = 28;
+/** Makes a paragraph of one line a full-size touch target. */
+const TARGET_PADDING = (MIN_TARGET_SIZE - LINE_HEIGHT) / 2;
 
 type Props = { why?: Explanation; align?: 'left' | 'center'; children: ReactNode };
 
@@ -27,7 +31,7 @@ export function Reading({ why, align, children }: Props) {
 
   return (
     <>
-      <Pressable accessible={false} tabIndex={-1} onPress={openSheet}>
+      <Pressable accessible={false} tabIndex={-1} onPress={openSheet} style={styles.target}>
         {({ pressed }) => (
           <Text variant="reading" align={align}>
             {children}
@@ -38,7 +42,7 @@ export function Reading({ why, align, children }: Props) {
               role={INLINE_ROLE}
               aria-label={why.title}
               onPress={openSheet}
-              style={{ lineHeight: 28, textDecorationLine: 'underline' }}
+              style={styles.link}
             >
               Why?
             </Text>
@@ -49,3 +53,8 @@ export function Reading({ why, align, children }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { marginVertical: -TARGET_PADDING, paddingVertical: TARGET_PADDING },
+  link: { lineHeight: LINE_HEIGHT, textDecorationLine: 'underline' },
+});
