@@ -8,11 +8,22 @@ import { Icon } from './icon';
 import { CompassIcon } from './icons';
 import { NineGrid } from './nine-grid';
 import { Stack } from './stack';
+import { useLargeText } from './use-large-text';
 
 type Props = FieldProps & {
   value: Direction | undefined;
   onChange: (direction: Direction) => void;
 };
+
+/** With large text the grid becomes a list, which has no center. */
+function CenterCell() {
+  if (useLargeText()) return null;
+  return (
+    <Stack align="center" justify="center" style={{ flexGrow: 1 }}>
+      <Icon icon={CompassIcon} color="outline" />
+    </Stack>
+  );
+}
 
 export function DirectionPicker({ label, hint, error, value, onChange }: Props) {
   return (
@@ -21,9 +32,7 @@ export function DirectionPicker({ label, hint, error, value, onChange }: Props) 
         <NineGrid
           renderCell={(sector) =>
             sector === 'C' ? (
-              <Stack align="center" justify="center" style={{ flexGrow: 1 }}>
-                <Icon icon={CompassIcon} color="outline" />
-              </Stack>
+              <CenterCell />
             ) : (
               <Chip
                 role="radio"
