@@ -62,7 +62,7 @@ export function formatMonth(date: CalendarDay): string {
 
 /** "4 Feb 2026 – 3 Feb 2027". */
 export function formatDayRange({ from, to }: { from: CalendarDay; to: CalendarDay }): string {
-  return `${formatShortDay(from)} – ${formatShortDay(to)}`;
+  return from === to ? formatShortDay(from) : `${formatShortDay(from)} – ${formatShortDay(to)}`;
 }
 
 /** "Today", "Tomorrow", "In 12 days", "Yesterday" or "3 days ago". */
