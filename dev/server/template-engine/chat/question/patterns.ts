@@ -74,5 +74,13 @@ export const DIRECTION_PATTERN = matchWords('(north|south)( ?(east|west))?|east|
 
 export const AREA_PATTERN = matchWords('sectors?|corners?|areas?|parts?|sides?|spots?|zones?');
 
+/** The question asks for a part of the home. */
+export const HOME_SECTOR_PATTERN = matchAny(
+  AREA_PATTERN,
+  matchWords(
+    '(which|what|best|worst|luckiest|lucky|unlucky) (room|place)s?|stars?|(any)?where in|where .*at home',
+  ),
+);
+
 /** A year from 2020 on is a birth year only after the word "born". */
 export const BIRTH_YEAR_PATTERN = matchWords('19\\d\\d|20[01]\\d|(?<=\\bborn .*)20\\d\\d');

@@ -36,7 +36,7 @@ const DECK_CASES: SpecialCase[] = [
   ],
 ];
 
-function describeCard(
+function interpretCard(
   { question, request, facts }: ChatInput,
   card: Hexagram,
   prefix: string,
@@ -68,12 +68,12 @@ export function answerOwnCard(input: ChatInput): Answer {
       text: 'Today’s card is still face down, and I would not spoil it. Turn it in the Oracle tab, or name any card by its number, from 1 to 64.',
     };
   }
-  return describeCard(input, getHexagram(cardNumber), `Your card today is ${cardNumber},`);
+  return interpretCard(input, getHexagram(cardNumber), `Your card today is ${cardNumber},`);
 }
 
 function answerCard(input: ChatInput): Answer {
   const card = findNamedCard(input.request) ?? findNamedCard(input.question);
-  if (card) return describeCard(input, card, `Card ${card.number} is`);
+  if (card) return interpretCard(input, card, `Card ${card.number} is`);
   return { ...answerOwnCard(input), opening: findSpecialCase(input.request, DECK_CASES) };
 }
 

@@ -26,6 +26,7 @@ import { findNamedDirections, findNamedItems } from '../question/named-values';
 import {
   AVOIDANCE_PATTERN,
   DIRECTION_PATTERN,
+  HOME_SECTOR_PATTERN,
   matchAny,
   matchWords,
   YEAR_PATTERN,
@@ -33,7 +34,6 @@ import {
 import { explainTerm, formatDirections, formatMansionDirection, joinSentences } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
 import { ANIMALS, describeAllies } from './compatibility';
-import { LOCATION_PATTERN } from './stars';
 
 const SCORES_REASON =
   'Your birth year’s element counts for 40%, your animal’s for 30%, and your birth season’s for 30%. Three sources cannot cover five elements, so everyone lacks at least two.';
@@ -146,7 +146,7 @@ export const CHART_TOPICS: Topic[] = [
   {
     subject: 'your directions',
     patterns: [DIRECTION_PATTERN, matchWords('for me|ok|okay|good|bad|better|(un)?lucky')],
-    exclusion: matchAny(LOCATION_PATTERN, YEAR_PATTERN),
+    exclusion: matchAny(HOME_SECTOR_PATTERN, YEAR_PATTERN),
     writeAnswer: answerDirections,
   },
   {

@@ -65,8 +65,12 @@ function writeOpening(input: ChatInput): string | undefined {
   return findSpecialCase(input.request, OPENINGS) ?? findSpecialCase(input.question, OPENINGS);
 }
 
-function getAreaName({ sector }: LifeConcern): string {
-  return LIFE_AREA_LORE[SECTOR_LIFE_AREAS[sector]].name.toLowerCase();
+function getAreaLore({ sector }: LifeConcern) {
+  return LIFE_AREA_LORE[SECTOR_LIFE_AREAS[sector]];
+}
+
+function getAreaName(concern: LifeConcern): string {
+  return getAreaLore(concern).name.toLowerCase();
 }
 
 function describeArea({ facts }: ChatInput, concern: LifeConcern): string {
@@ -82,7 +86,7 @@ function answerInGeneral(
   const { sector, star, mansion } = concern;
   const ownReason =
     concern.reason ?? `The direction is yours alone. ${describeMansion(facts, mansion)}`;
-  const area = `${describeArea(input, concern)} ${LIFE_AREA_LORE[SECTOR_LIFE_AREAS[sector]].upkeep}`;
+  const area = `${describeArea(input, concern)} ${getAreaLore(concern).upkeep}`;
   const advice = concern.writeAdvice(formatMansionDirection(facts, mansion), input);
   const texts = {
     area: `${area} ${advice}`,
@@ -105,7 +109,7 @@ function answerHeading({ facts }: ChatInput, { subject, mansion }: LifeConcern):
 function answerContents({ facts }: ChatInput, concern: LifeConcern): Answer {
   const { chart, year } = facts;
   const { sector } = concern;
-  const { objects } = LIFE_AREA_LORE[SECTOR_LIFE_AREAS[sector]];
+  const { objects } = getAreaLore(concern);
   const remedy = getSectorRemedies(chart, sector, year.chineseYear).enhancers.find(
     (enhancer) => 'element' in enhancer,
   );

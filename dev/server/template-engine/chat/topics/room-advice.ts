@@ -30,7 +30,7 @@ export const ROOM_ADVICE: RoomAdvice[] = [
   {
     type: 'kitchen',
     pattern: matchWords(
-      'kitchens?|stove|cooker|oven|hob|fridge|refrigerator|microwave|stovetop|pantry|dishwasher|the range|sink|cook\\w*',
+      'kitchens?|stove|oven|hob|fridge|refrigerator|microwave|stovetop|pantry|dishwasher|the range|sink|cook\\w*',
     ),
     side: 'caution',
     writeAdvice: (facts) => ({

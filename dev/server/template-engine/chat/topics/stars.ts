@@ -10,9 +10,9 @@ import { getItemAt, SECTOR_LIFE_AREAS, STARS, type Direction, type Star } from '
 import { withAskedYear } from '../asked-period';
 import { findNamedDirections } from '../question/named-values';
 import {
-  AREA_PATTERN,
   AVOIDANCE_PATTERN,
   DIRECTION_PATTERN,
+  HOME_SECTOR_PATTERN,
   matchAny,
   matchWords,
 } from '../question/patterns';
@@ -24,14 +24,6 @@ import {
   joinSentences,
 } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
-
-/** The question asks for a part of the home. */
-export const LOCATION_PATTERN = matchAny(
-  AREA_PATTERN,
-  matchWords(
-    '(which|what|best|worst|luckiest|lucky|unlucky) (room|place)s?|stars?|(any)?where in|where .*at home',
-  ),
-);
 
 const BUILDING_WORK_PATTERN = matchWords(
   'renovat\\w+|drill\\w*|dig|digging|remodel\\w*|building work|builders|diy|knock\\w*',
@@ -133,7 +125,7 @@ export const STAR_TOPICS: Topic[] = [
     subject: 'building work',
     patterns: [
       BUILDING_WORK_PATTERN,
-      matchAny(LOCATION_PATTERN, DIRECTION_PATTERN, matchWords('where|(which|what|any) walls?')),
+      matchAny(HOME_SECTOR_PATTERN, DIRECTION_PATTERN, matchWords('where|(which|what|any) walls?')),
     ],
     writeAnswer: withAskedYear(answerBuildingWork),
   },
@@ -149,7 +141,7 @@ export const SECTOR_TOPICS: Topic[] = [
     subject: 'sectors to keep quiet',
     patterns: [
       matchAny(
-        LOCATION_PATTERN,
+        HOME_SECTOR_PATTERN,
         matchWords('(in|with|of) (my|our|the) (home|house|flat|apartment)$'),
       ),
       AVOIDANCE_PATTERN,
@@ -169,7 +161,7 @@ export const LUCKIEST_SECTOR_TOPIC: Topic = {
   subject: 'your luckiest sector',
   patterns: [
     matchAny(
-      LOCATION_PATTERN,
+      HOME_SECTOR_PATTERN,
       matchWords('luck\\w*|feng ?shui|energy|(my|our) (home|house|flat|apartment)'),
     ),
   ],

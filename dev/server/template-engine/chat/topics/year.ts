@@ -13,10 +13,10 @@ import {
   type BranchRelation,
 } from '@fsf/metaphysics';
 import { withAskedYear } from '../asked-period';
-import { matchAny, matchWords, YEAR_PATTERN } from '../question/patterns';
+import { HOME_SECTOR_PATTERN, matchAny, matchWords, YEAR_PATTERN } from '../question/patterns';
 import { adviseOnStar, explainTerm, joinSentences } from '../sentences';
 import type { Answer, ChatInput, Topic } from '../topic';
-import { describeQuietSides, LOCATION_PATTERN } from './stars';
+import { describeQuietSides } from './stars';
 
 /** How the animal of a year or a month stands to the seeker's. Completes "The year …". */
 export function formatAnimalRelation({ chart }: SeekerFacts, branch: Branch): string {
@@ -140,6 +140,6 @@ export const NEW_YEAR_TOPICS: Topic[] = [
 export const YEAR_TOPIC: Topic = {
   subject: 'the year ahead',
   patterns: [matchAny(YEAR_PATTERN, matchWords('(?<!(last|a|per) )year'))],
-  exclusion: LOCATION_PATTERN,
+  exclusion: HOME_SECTOR_PATTERN,
   writeAnswer: withAskedYear(answerYear),
 };
