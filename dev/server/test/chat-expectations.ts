@@ -1,16 +1,22 @@
 import { formatWeekdayAndDay } from '@fsf/lore/dates';
+import { GLOSSARY } from '@fsf/lore/glossary';
+import { getHexagramText } from '@fsf/lore/hexagram-texts';
 import { findDates, getItemAt, type DateActivity } from '@fsf/metaphysics';
 import { FIRE_TIGER, SAMPLE_DATE } from './sample-seekers';
 
-/** Matches the day that Find a date ranks first in the next three months. */
-function matchBestDate(activity: DateActivity): RegExp {
+/** Matches the day that Find a date ranks first up to `to`, by default in the next three months. */
+function matchBestDate(activity: DateActivity, to = '2027-04-06'): RegExp {
   const verdicts = findDates({
     activity,
     from: SAMPLE_DATE,
-    to: '2027-04-06',
+    to,
     people: [FIRE_TIGER.profile],
   });
   return new RegExp(` is ${formatWeekdayAndDay(getItemAt(verdicts, 0).date)}`);
+}
+
+function matchLiteral(text: string): RegExp {
+  return new RegExp(text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
 }
 
 /** The fact that a reply to `FIRE_TIGER` on `SAMPLE_DATE` must state, for each kind of question. */
@@ -62,6 +68,38 @@ const EXPECTED_FACTS = {
   qi: /breath or vitality/,
   taiSui: /Grand Duke.* in the south\./,
   bagua: /nine sectors one area of life/,
+  northHeading: /North is the gentlest of your good directions/,
+  eastHeading: /East is your second-best direction/,
+  southHeading: /South is your third good direction/,
+  westHeading: /West is the mildest of your four to avoid/,
+  northEastHeading: /North-east is one of your four to avoid/,
+  bedroomSector: /bedroom is best in the east/,
+  studySector: /study is best in the south-east/,
+  red: /Red stands for Fire, your own element/,
+  blackOrWhite: /^(?=.*Black stands for Water)(?=.*White stands for Metal)/,
+  colorsToAvoid: /Water, which restrains your Fire/,
+  supportingColors: /green.* Wood that feeds/,
+  wealthStar: /star 8.* in the east/,
+  tigerPartner: /Tiger and Tiger are the same sign/,
+  monkeyPartner: /Water Monkey\. Together you score 10 /,
+  tomorrow: /8 January is a Fire Pig day, a good one/,
+  harmonyDays: /harmony with your Tiger.* Friday 8 January/,
+  clashDays: /Sunday 17 January/,
+  movingDateThisMonth: matchBestDate('moving', '2027-01-31'),
+  travelOnFriday: /travel, Friday 8 January is favoured/,
+  amethyst: /Amethyst belongs to Fire, your own element/,
+  roseQuartz: /Rose Quartz is a stone for tenderness/,
+  crystalLocation: /(stone|crystal).* in (the|your) (north|south|east|west|centre|\w* ?room)/,
+  crystalCare: /dry cloth/,
+  ownCardTrigrams: /Water over Heaven/,
+  ownCardOnLove: matchLiteral(getHexagramText(5).love),
+  kua: matchLiteral(GLOSSARY.kua.text),
+  kuaGroups: matchLiteral(GLOSSARY.kuaGroup.text),
+  shengQi: matchLiteral(GLOSSARY.shengQi.text),
+  jueMing: matchLiteral(GLOSSARY.jueMing.text),
+  flyingStars: matchLiteral(GLOSSARY.flyingStars.text),
+  fiveElements: matchLiteral(GLOSSARY.fiveElements.text),
+  yinYang: matchLiteral(GLOSSARY.yinYang.text),
 };
 
 export type QuestionSet = Partial<Record<keyof typeof EXPECTED_FACTS, string[]>>;

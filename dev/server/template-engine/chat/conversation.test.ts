@@ -84,3 +84,23 @@ test('"Why?" explains the last point made, not the first', () => {
     expect.stringContaining('star 8'),
   ]);
 });
+
+test.each([
+  ['Where should my desk go?', 'How did you work that out?', 'south-east is Sheng Qi'],
+  ['How do I attract money?', 'Which crystal for that?', 'For money, custom chooses Citrine'],
+  ['Where is the Five Yellow?', 'How do I cure it?', 'solid metal object'],
+  ['Which way should my wife sleep? She was born in 1984', 'Are we compatible?', 'Wood Rat'],
+])('after "%s", "%s" keeps the subject', (question, followUp, expectedText) => {
+  const [, reply] = askQuestions([question, followUp]);
+
+  expect(reply).toContain(expectedText);
+});
+
+test('"Why?" after an alternative date explains that date', () => {
+  const replies = askQuestions(['Can I travel on the 20th?', 'What else?', 'Why?']);
+
+  expect(replies.slice(1)).toEqual([
+    expect.stringContaining('is Sunday 14 February'),
+    expect.stringContaining('No traditional rule excludes 14 February'),
+  ]);
+});

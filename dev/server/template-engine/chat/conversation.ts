@@ -9,7 +9,7 @@ import { findTopic } from './topics';
 /** How many earlier questions a fragment can refer to. */
 const LOOKBACK_COUNT = 2;
 const REFERENCE_PATTERN = matchWords('it|that|there|them|those|one|^when$|^where$');
-const INTERPRETATION_PATTERN = matchWords('(it|that) (say|mean) (about|for)');
+const EXPLICIT_REFERENCE_PATTERN = matchWords('(it|that) (say|mean) (about|for)|(for|with) that$');
 
 interface ResolvedQuestion extends ParsedQuestion {
   /** The index of the turn in which it was asked. */
@@ -18,9 +18,9 @@ interface ResolvedQuestion extends ParsedQuestion {
   isContinuation: boolean;
 }
 
-/** A pronoun counts only in a question without a topic, except in "what does it say about love". */
+/** A pronoun counts only in a question without a topic, unless it is as explicit as "for that". */
 function isBackReference(parsed: ParsedQuestion): boolean {
-  if (INTERPRETATION_PATTERN.test(parsed.question)) return true;
+  if (EXPLICIT_REFERENCE_PATTERN.test(parsed.question)) return true;
   return REFERENCE_PATTERN.test(parsed.question) && !findTopic(parsed);
 }
 

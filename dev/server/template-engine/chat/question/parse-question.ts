@@ -23,6 +23,7 @@ const IDIOMS: [pattern: RegExp, replacement: string][] = [
   [matchWords('(?<=what (should i|do i|shall i|to) )(put|throw) on(?! (my|the|our)\\b)'), 'wear'],
   [matchWords('(?<!(sit|desk|seat|face) .*)at the office'), 'in my job'],
   [matchWords('feng sui'), 'feng shui'],
+  [matchWords('wen(?! chang)'), 'when'],
   [matchWords('in feng ?shui'), 'in tradition'],
   [matchWords('sheep|ram'), 'goat'],
   [matchWords('(coffin|death) position'), 'feet pointing at the door'],

@@ -18,7 +18,7 @@ const KEYWORDS = `
 const MISSPELLINGS: Record<string, string> = {
   'north east': 'ne', 'north west': 'nw', 'south east': 'se', 'south west': 'sw',
   girlfriend: 'gf', boyfriend: 'bf', husband: 'hubby', business: 'biz buisness bussiness',
-  what: 'wat wot wht wut', whats: 'wats wots', which: 'wich whch', where: 'wher whre', when: 'wen whn',
+  what: 'wat wot wht wut', whats: 'wats wots', which: 'wich whch', where: 'wher whre', when: 'whn',
   should: 'shud shld shd', good: 'gud gd', are: 'r', you: 'u', about: 'abt', please: 'pls plz',
   today: '2day tday tody', tomorrow: 'tmrw tmr tmw tomoz tommorow 2moro 2morrow',
   sleep: 'slep', desk: 'dsk', door: 'dor', room: 'rom', facing: 'faceing', front: 'frnt', apartment: 'apt', house: 'hous',

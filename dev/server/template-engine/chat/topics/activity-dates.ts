@@ -82,7 +82,6 @@ function answerActivity(input: ChatInput, activity: DateActivity): Answer {
   const search = answerDateSearch(input, activity);
   if (!day) return DAYS_TO_AVOID_PATTERN.test(input.question) ? answerComingDays(input) : search;
 
-  const more = [search.text, ...(search.more ?? [])];
   const verdict = input.dates.namedDay?.verdicts.find(
     (entry) => entry.activity === activity && entry.date === day.date,
   );
@@ -90,7 +89,7 @@ function answerActivity(input: ChatInput, activity: DateActivity): Answer {
     return {
       text: `${describeAskedDay(input)} ${describeAlmanacEntry(day.almanac, activity)} More rules apply, and Find a date, in Tools, checks them all.`,
       reason: describeDayRating(day.dayRating).text,
-      more,
+      related: [search],
     };
   }
   return {
@@ -104,7 +103,7 @@ function answerActivity(input: ChatInput, activity: DateActivity): Answer {
       `This is what I find for ${formatDay(day.date)}.`,
       ...verdict.reasons.slice(0, MAX_REASON_COUNT),
     ),
-    more,
+    related: [search],
   };
 }
 

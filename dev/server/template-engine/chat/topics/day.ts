@@ -1,5 +1,5 @@
 import { formatAvoids, formatSuits, OFFICER_LORE } from '@fsf/lore/almanac';
-import { formatLunarDate } from '@fsf/lore/dates';
+import { formatDay, formatLunarDate } from '@fsf/lore/dates';
 import { describeDayRating, explainGoodHours, formatGoodHours } from '@fsf/lore/day-reasons';
 import { ELEMENT_NAMES, formatList } from '@fsf/lore/names';
 import { SOLAR_TERM_LORE } from '@fsf/lore/solar-terms';
@@ -37,7 +37,7 @@ export function answerDay(input: ChatInput): Answer {
   return {
     opening: declineUnknownDay(input),
     text: `${describeAskedDay(input)} ${detail ?? outlook}`,
-    reason: `Each day has an animal, as each year does. ${describeDayRating(day.dayRating).text}`,
+    reason: `Like every year, ${formatDay(day.date)} has an animal. ${describeDayRating(day.dayRating).text}`,
     more: [describeHours(input), suits, avoids, outlook],
   };
 }

@@ -10,6 +10,7 @@ import {
   KUA_GROUP_NAMES,
 } from '@fsf/lore/names';
 import { SOLAR_TERM_LORE } from '@fsf/lore/solar-terms';
+import { STAR_LORE } from '@fsf/lore/stars';
 import { MANSIONS } from '@fsf/metaphysics';
 import { withAskedYear } from '../asked-period';
 import { findNamedItems } from '../question/named-values';
@@ -68,6 +69,16 @@ const APPLICATION_PATTERN = matchWords(
   '(wealth|money|love|career|lucky) (sector|area|corner)|(hexagram|card|number|kua) \\d+',
 );
 
+const QUIET_SECTOR_CURE =
+  'It needs no object. Use that side as usual, and put off any drilling there.';
+
+const TERM_CURES: Partial<Record<GlossaryTerm, string>> = {
+  fiveYellow: STAR_LORE[5].cure,
+  taiSui: QUIET_SECTOR_CURE,
+  suiPo: QUIET_SECTOR_CURE,
+  threeKillings: QUIET_SECTOR_CURE,
+};
+
 function describeOwnValue(
   term: GlossaryTerm,
   facts: SeekerFacts,
@@ -116,7 +127,7 @@ function answerTerms({ request, question, facts }: ChatInput, year: YearFacts): 
       return joinSentences(`${title}.`, ...(asksOwnValue ? [ownValue, text] : [text, ownValue]));
     },
   );
-  return { text: definitions.join('\n\n') };
+  return { text: definitions.join('\n\n'), more: terms.flatMap((term) => TERM_CURES[term] ?? []) };
 }
 
 function createTermTopic(

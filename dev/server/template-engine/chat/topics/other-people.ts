@@ -114,6 +114,8 @@ function answerMatch(input: ChatInput): Answer {
   };
 }
 
+const COMPATIBILITY = 'compatib\\w+|we match';
+
 export const OTHER_PERSON_TOPICS: Topic[] = [
   {
     subject: 'sharing a home',
@@ -139,6 +141,7 @@ export const OTHER_PERSON_TOPICS: Topic[] = [
         's?he was born',
       ),
     ],
+    exclusion: matchWords(COMPATIBILITY),
     writeAnswer: answerDirections,
   },
   {
@@ -149,7 +152,7 @@ export const OTHER_PERSON_TOPICS: Topic[] = [
         `(my|our) (\\w+ ){0,3}(${PEOPLE})s?( (?!(and|i|me|my|we|our)\\b)\\w+){0,4} (a?sleep|wak|concentrat|focus|stud[yi]|revis|exam|homework|grades|school)\\w*`,
       ),
     ],
-    exclusion: matchWords('crystals?|stones?|colou?rs?|days?'),
+    exclusion: matchWords('crystals?|stones?|colou?rs?|days?', COMPATIBILITY),
     writeAnswer: answerDirections,
   },
   {

@@ -32,7 +32,11 @@ export const SMALL_TALK_TOPICS: Topic[] = [
     }),
   },
   {
-    patterns: [matchWords('(are )?you sure|is that (right|true)|^really$')],
+    patterns: [
+      matchWords(
+        '(are )?you sure|is that (right|true)|^really$|(youre|you are|thats|that is) wrong',
+      ),
+    ],
     writeAnswer: () => ({
       text: 'I am sure of the calculation, which follows fixed rules. What it means is tradition, not certainty, so let your own sense of the place have the last word.',
     }),
