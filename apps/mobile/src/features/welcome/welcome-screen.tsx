@@ -17,6 +17,7 @@ import { WelcomeArt } from './welcome-art';
 /** The title, tagline and buttons at the default text size. The art takes what is left. */
 const CONTENT_HEIGHT = 350;
 const MIN_ART_HEIGHT = 200;
+const MAX_ART_HEIGHT = 680;
 
 const END_REASON_MESSAGES = {
   expired: 'Please sign in again. Everything on this device is still here.',
@@ -26,10 +27,11 @@ const END_REASON_MESSAGES = {
 export function WelcomeScreen({ endReason }: { endReason?: Session['endReason'] }) {
   const router = useRouter();
   const { top, bottom } = useSafeAreaInsets();
-  const artHeight = Math.max(
-    MIN_ART_HEIGHT,
-    useWindowDimensions().height - top - bottom - CONTENT_HEIGHT * useFontScale(),
-  );
+  const freeHeight = useWindowDimensions().height - top - bottom - CONTENT_HEIGHT * useFontScale();
+  const artHeight = Math.min(Math.max(freeHeight, MIN_ART_HEIGHT), MAX_ART_HEIGHT);
+  const signUp = { label: 'Create account', onPress: () => router.push('/sign-in?mode=sign-up') };
+  const signIn = { label: 'Sign in', onPress: () => router.push('/sign-in') };
+  const [mainAction, otherAction] = endReason === 'expired' ? [signIn, signUp] : [signUp, signIn];
 
   return (
     <Screen background={<WelcomeArt height={artHeight} />}>
@@ -47,7 +49,7 @@ export function WelcomeScreen({ endReason }: { endReason?: Session['endReason'] 
           )}
         </Stack>
         <Stack gap="md">
-          <Button label="Create account" onPress={() => router.push('/sign-in?mode=sign-up')} />
+          <Button {...mainAction} />
           <Button
             label="Try Kua calculator"
             variant="outline"
@@ -56,7 +58,7 @@ export function WelcomeScreen({ endReason }: { endReason?: Session['endReason'] 
           />
           <Row wrap justify="space-around">
             <Button label="Look inside" variant="text" onPress={() => router.push('/preview')} />
-            <Button label="Sign in" variant="text" onPress={() => router.push('/sign-in')} />
+            <Button {...otherAction} variant="text" />
           </Row>
         </Stack>
       </Stack>
