@@ -41,7 +41,7 @@ export function PairHeader({ seekerSign, personSign, personName, compatibility }
   const Layout = useLargeText() ? Stack : Row;
 
   return (
-    <Layout gap="xs">
+    <Layout gap="xs" align="stretch">
       <Partner name="You" sign={seekerSign} />
       <Stack align="center">
         <ScoreRing score={compatibility.score} />

@@ -1,4 +1,4 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import { router, usePathname, type ErrorBoundaryProps } from 'expo-router';
 import { use, useEffect } from 'react';
 
 import { ClientContext } from '../../data/client-context';
@@ -8,6 +8,13 @@ import { EmptyState } from '../../ui/empty-state';
 import { TriangleAlertIcon } from '../../ui/icons';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
+
+function ExitButton() {
+  const isOnToday = usePathname() === '/';
+  if (router.canGoBack()) return <Button label="Go back" variant="text" onPress={router.back} />;
+  if (isOnToday) return null;
+  return <Button label="Go to Today" variant="text" onPress={() => router.replace('/')} />;
+}
 
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
   const { monitoring } = useServices();
@@ -31,13 +38,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
           action="Try again"
           onPress={retryScreen}
         />
-        {router.canGoBack() ? (
-          <Button label="Go back" variant="text" onPress={router.back} />
-        ) : (
-          client && (
-            <Button label="Go to Today" variant="text" onPress={() => router.replace('/')} />
-          )
-        )}
+        {client && <ExitButton />}
       </Stack>
     </Screen>
   );

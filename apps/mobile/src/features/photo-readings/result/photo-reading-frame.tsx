@@ -2,7 +2,7 @@ import type { PhotoKind } from '@fsf/contract/images';
 import type { ReadingOfKind } from '@fsf/contract/readings';
 import { formatDay } from '@fsf/lore/dates';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { getLocalDate } from '../../../data/local-date';
 import { usePhotoUri } from '../../../data/photo-cache';
@@ -13,6 +13,8 @@ import { ReadingFooter } from '../../../ui/reading-footer';
 import { Screen } from '../../../ui/screen';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
+import { useReducedMotion } from '../../../ui/use-reduced-motion';
 import { PHOTO_TOOL_TITLES } from '../titles';
 import { getSection } from './get-section';
 
@@ -34,12 +36,14 @@ export function PhotoReadingFrame({ id, reading, caption, renderPhoto, dock, chi
   const date = formatDay(getLocalDate(new Date(reading.createdAt)));
   const scrollRef = useRef<ScrollView>(null);
   const photoOffset = useRef(0);
+  const isReducedMotion = useReducedMotion();
   const hasDock = Boolean(dock);
 
   // On a short screen, the dock would otherwise cover the mark that it describes.
   useEffect(() => {
-    if (hasDock) scrollRef.current?.scrollTo({ y: photoOffset.current });
-  }, [hasDock]);
+    if (hasDock)
+      scrollRef.current?.scrollTo({ y: photoOffset.current, animated: !isReducedMotion });
+  }, [hasDock, isReducedMotion]);
 
   return (
     <Screen
@@ -47,15 +51,18 @@ export function PhotoReadingFrame({ id, reading, caption, renderPhoto, dock, chi
       dock={dock}
       scrollRef={scrollRef}
     >
-      <Stack gap="sm">
+      <Stack
+        gap="sm"
+        onLayout={({ nativeEvent: { layout } }) =>
+          (photoOffset.current = layout.y + layout.height + SPACING.sm)
+        }
+      >
         <Text variant="label" align="center">{`${caption} · ${date}`}</Text>
         <Text variant="title" size={28} align="center">
           {getSection(reading.sections, 'overview').title}
         </Text>
       </Stack>
-      <View onLayout={({ nativeEvent }) => (photoOffset.current = nativeEvent.layout.y)}>
-        {renderPhoto(photo.data)}
-      </View>
+      {renderPhoto(photo.data)}
       {photo.isError && (
         <Notice
           kind="offline"
