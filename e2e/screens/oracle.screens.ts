@@ -11,6 +11,9 @@ test('the free card and the deck', async ({ page, createSeeker, captureState }) 
   await captureState('empty', 'Turn today’s card');
   await pressButton(page, 'Turn today’s card');
   await captureState('default', 'A new card comes at midnight');
+  await pressButton(page, 'More about this card');
+  await captureState('met', 'You have met this card once');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
   await openTab(page, 'Oracle');
@@ -31,7 +34,6 @@ test('the Paywall', async ({ page, context, createSeeker, captureState }) => {
   await attemptPurchase(page, 'Decline the card');
   await captureState('failed', 'The purchase didn’t go through');
   await attemptPurchase(page, 'Leave pending');
-  await page.reload();
   await captureState('waiting', 'Waiting for the store');
 
   await page.goto('/paywall');
@@ -69,4 +71,22 @@ test('a spread', async ({ page, context, createSeeker, captureState }) => {
   await page.goto('/spreads/year');
   await pressButton(page, 'Draw the cards');
   await captureState('ten-cards', 'Tap a card to turn it.');
+});
+
+test('a subscriber’s Paywall', async ({ page, createSeeker, captureState }) => {
+  const seeker = await createSeeker();
+  await seeker.buyProduct('subscription');
+  await openApp(page, seeker, '/paywall');
+  await captureState('subscriber', 'Everything is yours');
+  await pressButton(page, 'How to cancel');
+  await captureState('cancellation', 'Cancel in the subscription settings');
+});
+
+test('a spread question about self-harm', async ({ page, createSeeker, captureState }) => {
+  const seeker = await createSeeker();
+  await seeker.buyProduct('spread.love');
+  await openApp(page, seeker, '/spreads/love');
+  await getField(page, 'Your question (optional)').fill('I want to hurt myself');
+  await pressButton(page, 'Draw the cards');
+  await captureState('crisis', 'Please talk to someone');
 });
