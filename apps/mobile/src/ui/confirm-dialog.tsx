@@ -31,8 +31,9 @@ export function ConfirmDialog({
 }: Props) {
   const { colors } = useTheme();
 
+  if (!isOpen) return null;
   return (
-    <Overlay isOpen={isOpen} label={title} justify="center" onClose={onCancel}>
+    <Overlay label={title} justify="center" onClose={onCancel}>
       <View style={[styles.dialog, { backgroundColor: colors.card }]}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <Text variant="heading">{title}</Text>

@@ -1,12 +1,12 @@
 import { explainKua } from '@fsf/lore/kua-reasons';
-import { render, screen, userEvent, within } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
+import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from './button';
 import { DateField } from './date-field';
 import { FormSheet } from './form-sheet';
-import { OverlayPortal } from './overlay-portal';
 import { Reading } from './reading';
 import { SelectField } from './select-field';
 import { Sheet } from './sheet';
@@ -157,7 +157,7 @@ test('SwitchRow names the switch with the prop that the native view reads', () =
   );
 });
 
-describe('OverlayPortal', () => {
+describe('a sheet that opens over another', () => {
   function SheetWithPrompt() {
     const [isSheetOpen, setIsSheetOpen] = useState(true);
     const [isPromptOpen, setIsPromptOpen] = useState(false);
@@ -168,11 +168,9 @@ describe('OverlayPortal', () => {
           <Button label="Cancel" onPress={() => setIsSheetOpen(false)} />
         </Sheet>
         {isPromptOpen && (
-          <OverlayPortal>
-            <Sheet isOpen title="Consent" onClose={jest.fn()}>
-              <Button label="Agree" onPress={() => setIsPromptOpen(false)} />
-            </Sheet>
-          </OverlayPortal>
+          <Sheet isOpen title="Consent" onClose={() => setIsPromptOpen(false)}>
+            <Button label="Agree" onPress={() => setIsPromptOpen(false)} />
+          </Sheet>
         )}
       </>
     );
@@ -184,10 +182,25 @@ describe('OverlayPortal', () => {
     return user;
   }
 
-  test('nests its modal in the one that is open', async () => {
+  test('shares its native modal', async () => {
     await openPrompt();
 
-    expect(within(screen.getByLabelText('Correction')).getByLabelText('Consent')).toBeOnTheScreen();
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText('Consent')).toBeOnTheScreen();
+  });
+
+  test('hides the lower sheet from screen readers', async () => {
+    await openPrompt();
+
+    expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
+  });
+
+  test('is the one that the back button closes', async () => {
+    await openPrompt();
+
+    fireEvent(screen.getByLabelText('Correction'), 'requestClose');
+
+    expect(await screen.findByRole('button', { name: 'Submit' })).toBeOnTheScreen();
+    expect(screen.queryByText('Consent')).toBeNull();
   });
 
   test('leaves the outer modal open when it unmounts', async () => {
@@ -195,14 +208,14 @@ describe('OverlayPortal', () => {
 
     await user.press(screen.getByRole('button', { name: 'Agree' }));
 
-    expect(screen.queryByLabelText('Consent')).toBeNull();
+    expect(screen.queryByText('Consent')).toBeNull();
     expect(screen.getByLabelText('Correction')).toBeOnTheScreen();
   });
 
   test('keeps its content when the outer modal closes', async () => {
     const user = await openPrompt();
 
-    await user.press(screen.getByRole('button', { name: 'Cancel' }));
+    await user.press(screen.getByText('Cancel', { includeHiddenElements: true }));
 
     expect(screen.getByLabelText('Consent')).toBeOnTheScreen();
   });

@@ -15,10 +15,7 @@ type Props = {
   children: ReactNode;
 };
 
-/**
- * A sheet that holds a short form, and asks before discarding changes. The question is in the
- * footer rather than a dialog, because iOS cannot dismiss two stacked modals in one update.
- */
+/** A sheet that holds a short form, and asks in its footer before discarding changes. */
 export function FormSheet({
   title,
   isDirty,

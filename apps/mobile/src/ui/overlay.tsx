@@ -1,69 +1,81 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OverlayOutlet } from './overlay-portal';
+import { useOverlayStack } from './overlay-stack';
 import { SCRIM_COLOR, SPACING } from './theme';
 
-type Props = {
-  isOpen: boolean;
-  label: string;
-  justify: 'center' | 'flex-end';
-  onClose: () => void;
-  children: ReactNode;
-};
+/**
+ * On a phone, stacked overlays share one Modal: if two unmount in one update, iOS dismisses only
+ * the upper one. In a browser, each needs its own for the keyboard focus.
+ */
+const SHARES_MODAL = Platform.OS !== 'web';
 
-/** Tells the enclosing overlay that another one covers it. */
-const SetCoveredContext = createContext<((isCovered: boolean) => void) | undefined>(undefined);
+type ScrimProps = { justify: 'center' | 'flex-end'; onClose: () => void; children: ReactNode };
 
-/** A modal layer that closes on a tap outside, Android's back button, Escape or VoiceOver's scrub. */
-export function Overlay({ isOpen, label, justify, onClose, children }: Props) {
+function Scrim({ justify, isCovered, onClose, children }: ScrimProps & { isCovered: boolean }) {
   const insets = useSafeAreaInsets();
-  const [isCovered, setIsCovered] = useState(false);
-  const setParentCovered = use(SetCoveredContext);
 
-  useEffect(() => {
-    if (!isOpen) return;
-    setParentCovered?.(true);
-    return () => setParentCovered?.(false);
-  }, [isOpen, setParentCovered]);
-
-  if (!isOpen) return null;
   return (
-    <SetCoveredContext value={setIsCovered}>
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        animationType="fade"
-        aria-label={label}
-        // A phone hides a covered modal by itself, and there the upper one is its child.
-        aria-hidden={Platform.OS === 'web' && isCovered}
-        onRequestClose={onClose}
-      >
-        <KeyboardAvoidingView
-          behavior="padding"
-          // If this view were flattened, the backdrop would sort behind the scrim and get no taps.
-          collapsable={false}
-          onAccessibilityEscape={onClose}
-          style={[styles.scrim, { justifyContent: justify, paddingTop: insets.top + SPACING.xl }]}
-        >
-          {children}
-          {/* It comes last so that keyboard focus starts in the content. */}
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={[StyleSheet.absoluteFill, styles.backdrop]}
-          />
-        </KeyboardAvoidingView>
-        <OverlayOutlet />
-      </Modal>
-    </SetCoveredContext>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // If this view were flattened, the backdrop would sort behind the scrim and get no taps.
+      collapsable={false}
+      aria-hidden={isCovered}
+      onAccessibilityEscape={onClose}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.scrim,
+        { justifyContent: justify, paddingTop: insets.top + SPACING.xl },
+      ]}
+    >
+      {children}
+      {/* It comes last so that keyboard focus starts in the content. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+    </KeyboardAvoidingView>
   );
 }
 
+/** A modal layer that closes on a tap outside, Android's back button, Escape or VoiceOver's scrub. */
+export function Overlay({ label, ...scrimProps }: ScrimProps & { label: string }) {
+  const { upperLayer, renderInParent } = useOverlayStack();
+  const isCovered = upperLayer !== undefined;
+  const closeTopmost = upperLayer?.closeTopmost ?? scrimProps.onClose;
+
+  const content = (
+    <>
+      <Scrim {...scrimProps} isCovered={isCovered} />
+      {upperLayer?.element}
+    </>
+  );
+  const modal = (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      aria-hidden={isCovered && !SHARES_MODAL}
+      onRequestClose={closeTopmost}
+    >
+      {content}
+    </Modal>
+  );
+
+  useLayoutEffect(() => {
+    renderInParent?.({ element: SHARES_MODAL ? content : modal, closeTopmost });
+    return () => renderInParent?.(undefined);
+  });
+
+  return renderInParent ? null : modal;
+}
+
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: SCRIM_COLOR },
+  scrim: { backgroundColor: SCRIM_COLOR },
   backdrop: { zIndex: -1 },
 });

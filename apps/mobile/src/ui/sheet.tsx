@@ -40,7 +40,7 @@ function OpenSheet({ title, onClose, footer, isFullHeight, asksBeforeClosing, ch
   });
 
   return (
-    <Overlay isOpen label={title} justify={justify} onClose={dismissSheet}>
+    <Overlay label={title} justify={justify} onClose={dismissSheet}>
       <Animated.View style={[styles.container, isFullHeight && styles.fill, { transform }]}>
         <SheetSurface style={isFullHeight && styles.fill}>
           <View {...panHandlers}>

@@ -2,7 +2,6 @@ import type { ConsentKind } from '@fsf/contract/consents';
 import { useCallback, useState, type ReactNode } from 'react';
 
 import { ConsentPromptContext } from '../../data/consents';
-import { OverlayPortal } from '../../ui/overlay-portal';
 import { ConsentSheet } from './consent-sheet';
 
 interface Prompt {
@@ -29,11 +28,7 @@ export function ConsentPromptProvider({ children }: { children: ReactNode }) {
   return (
     <ConsentPromptContext value={promptForConsent}>
       {children}
-      {openKind && (
-        <OverlayPortal>
-          <ConsentSheet kind={openKind} onClose={closePrompt} />
-        </OverlayPortal>
-      )}
+      {openKind && <ConsentSheet kind={openKind} onClose={closePrompt} />}
     </ConsentPromptContext>
   );
 }

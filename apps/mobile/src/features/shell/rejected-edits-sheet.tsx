@@ -1,6 +1,5 @@
 import { useClient, useSyncState } from '../../data/client-context';
 import { Notice } from '../../ui/notice';
-import { OverlayPortal } from '../../ui/overlay-portal';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 
@@ -25,13 +24,11 @@ export function RejectedEditsSheet() {
 
   if (rejections.length === 0) return null;
   return (
-    <OverlayPortal>
-      <Sheet isOpen title="A change wasn’t saved" onClose={sync.dismissRejections}>
-        <Text>It couldn’t be added to your account, so your other devices won’t show it.</Text>
-        {[...distinctRejections].map(([key, { kind, message }]) => (
-          <Notice key={key} kind="failed" title={RECORD_KIND_NAMES[kind]} text={message} />
-        ))}
-      </Sheet>
-    </OverlayPortal>
+    <Sheet isOpen title="A change wasn’t saved" onClose={sync.dismissRejections}>
+      <Text>It couldn’t be added to your account, so your other devices won’t show it.</Text>
+      {[...distinctRejections].map(([key, { kind, message }]) => (
+        <Notice key={key} kind="failed" title={RECORD_KIND_NAMES[kind]} text={message} />
+      ))}
+    </Sheet>
   );
 }
