@@ -5,6 +5,7 @@ import {
   getField,
   getVisibleText,
   openTab,
+  pressBrowserBack,
   pressButton,
 } from './support/actions';
 import { expect, openApp, test } from './support/fixtures';
@@ -64,4 +65,14 @@ test('the longest name stays inside the result and its saved copy', async ({ pag
   await pressButton(page, /Compatibility ·/);
 
   await expect(page.getByRole('heading', { name })).toBeInViewport({ ratio: 1 });
+});
+
+test('the browser’s Back asks before it discards a typed name', async ({ page }) => {
+  await pressButton(page, 'Add a person');
+  await getField(page, 'Name').fill('Sam');
+
+  await pressBrowserBack(page);
+  await pressButton(page, 'Discard changes');
+
+  await expect(getVisibleText(page, 'No people yet')).toBeVisible();
 });

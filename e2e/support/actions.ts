@@ -9,6 +9,15 @@ export function pressButton(scope: Page | Locator, name: string | RegExp) {
   return getButton(scope, name).click();
 }
 
+/** Unlike `page.goBack`, it does not wait for a navigation, which the app may cancel. */
+export async function pressBrowserBack(page: Page) {
+  const devTools = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await devTools.send('Page.getNavigationHistory');
+  const previousEntry = entries[currentIndex - 1];
+  if (!previousEntry) throw new Error('The page has no previous history entry');
+  await devTools.send('Page.navigateToHistoryEntry', { entryId: previousEntry.id });
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name, exact: true }).click();
 }

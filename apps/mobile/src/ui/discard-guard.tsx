@@ -1,16 +1,20 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import { ConfirmDialog } from './confirm-dialog';
+import { usePreventBrowserExit } from './use-prevent-browser-exit';
 
 /** Asks before a screen with unsaved changes is left, by any button or gesture. */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  const [blockedExit, setBlockedExit] = useState<{ resume: () => void }>();
+  usePreventRemove(hasChanges, ({ data }) =>
+    setBlockedExit({ resume: () => navigation.dispatch(data.action) }),
+  );
+  usePreventBrowserExit(hasChanges, setBlockedExit);
 
-  if (!blockedAction) return null;
+  if (!blockedExit) return null;
   return (
     <ConfirmDialog
       isOpen
@@ -19,8 +23,8 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
       message="What you changed here will be lost."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onCancel={() => setBlockedAction(undefined)}
+      onConfirm={blockedExit.resume}
+      onCancel={() => setBlockedExit(undefined)}
     />
   );
 }
