@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { getButton, getField } from './support/actions';
-import { expect, test } from './support/fixtures';
+import { getButton, getField, openTab } from './support/actions';
+import { expect, openApp, test } from './support/fixtures';
 
 const MAX_TAB_COUNT = 12;
 
@@ -41,4 +41,14 @@ test('a guest finds their Kua with the keyboard alone', async ({ page }) => {
 
   await page.goBack();
   await expect(page).toHaveTitle('Feng Shui Fortune');
+});
+
+test('the controls of a hidden tab cannot take the focus', async ({ page, createSeeker }) => {
+  await openApp(page, await createSeeker());
+  await openTab(page, 'Tools');
+  const todayControl = page.getByLabel('Refresh');
+
+  await todayControl.focus();
+
+  await expect(todayControl).not.toBeFocused();
 });
