@@ -1,7 +1,12 @@
 import { getDailyCardId, getDailyReadingId, type RecordKind } from '@fsf/contract/records';
-import { infiniteQueryOptions, queryOptions, type QueryClient } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  queryOptions,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
 
-import type { PageCursor, RecordStore } from './record-store';
+import type { PageCursor, RecordPage, RecordStore } from './record-store';
 import { getLocalDate } from './local-date';
 
 const PAGE_SIZE = 30;
@@ -18,6 +23,10 @@ const PAGED_KINDS = ['reading', 'dailyReading', 'chatMessage'] as const;
 /** The prefix of every query that reads records of `kind`. A write refreshes them all. */
 export function getRecordsQueryKey(kind: string) {
   return ['records', kind] as const;
+}
+
+function getPagesQueryKey(kind: RecordKind) {
+  return [...getRecordsQueryKey(kind), 'pages'] as const;
 }
 
 export function createListQuery<Kind extends RecordKind>(store: RecordStore, kind: Kind) {
@@ -47,7 +56,7 @@ export function createPagedQuery<Kind extends RecordKind>(
   subkind: string | undefined,
 ) {
   return infiniteQueryOptions({
-    queryKey: [...getRecordsQueryKey(kind), 'pages', subkind],
+    queryKey: [...getPagesQueryKey(kind), subkind],
     queryFn: ({ pageParam }) =>
       store.listRecords(kind, { subkind, before: pageParam, limit: PAGE_SIZE }),
     initialPageParam: undefined as PageCursor | undefined,
@@ -96,8 +105,11 @@ export function findLoadedRecord<Kind extends RecordKind>(
   const list = queryClient.getQueryData(createListQuery(store, kind).queryKey);
   if (list) return list.find((record) => record.id === id)?.data ?? null;
 
-  const pages = queryClient.getQueryData(createPagedQuery(store, kind, undefined).queryKey)?.pages;
-  return pages?.flatMap((page) => page.records).find((record) => record.id === id)?.data;
+  return queryClient
+    .getQueriesData<InfiniteData<RecordPage<Kind>>>({ queryKey: getPagesQueryKey(kind) })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.records)
+    .find((record) => record.id === id)?.data;
 }
 
 /**

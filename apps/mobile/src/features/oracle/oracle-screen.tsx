@@ -1,17 +1,18 @@
 import { useRouter } from 'expo-router';
 
 import { IconButton } from '../../ui/icon-button';
-import { HistoryIcon, LayersIcon } from '../../ui/icons';
+import { HistoryIcon } from '../../ui/icons';
 import { Screen } from '../../ui/screen';
 import { TitleBar } from '../../ui/title-bar';
 import { DailyCardFan } from './daily-card-fan';
+import { DeckButton } from './deck-button';
 import { SpreadList } from './spread-list';
 
 export function OracleScreen() {
   const router = useRouter();
   const actions = (
     <>
-      <IconButton icon={LayersIcon} label="The deck" onPress={() => router.push('/deck')} />
+      <DeckButton />
       <IconButton icon={HistoryIcon} label="History" onPress={() => router.push('/history')} />
     </>
   );
