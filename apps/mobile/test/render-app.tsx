@@ -1,6 +1,7 @@
 import type { Profile } from '@fsf/contract/profile';
 import { PROFILE_ID } from '@fsf/contract/records';
 import { act, renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import { createDatabase } from '../src/data/database';
 import { setOwner, writeServerRows } from '../src/data/sync-store';
@@ -20,6 +21,7 @@ const PROFILE = { displayName: 'Seeker', birthDate: '1986-09-12', gender: 'femal
 
 interface RenderOptions {
   isGuest?: boolean;
+  fontScale?: number;
   /** Defaults to a Fire Tiger with Kua 1. */
   profile?: Partial<Profile>;
   records?: { kind: string; id: string; data: object }[];
@@ -57,6 +59,8 @@ export async function renderApp(initialUrl: string, options: RenderOptions = {})
   };
   globalThis.fetch = jest.fn(rejectRequest);
   if (!options.isGuest) await storeSession(services.device, options);
+  const { fontScale = 1 } = options;
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
 
   renderRouter('./apps/mobile/src/app', {
     initialUrl,

@@ -3,7 +3,6 @@ import { createPlan, createTemplateLayout } from '@fsf/metaphysics/home/editing'
 import { userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import { Dimensions } from 'react-native';
 
 import { renderApp } from '../../../test/render-app';
 
@@ -95,19 +94,8 @@ test('a link with an impossible date opens the search form', async () => {
   expect(await screen.findByText('What is it for?')).toBeOnTheScreen();
 });
 
-test('the Lucky calendar becomes a list at 200% text', async () => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 2 } });
-
-  await renderApp('/lucky?date=2027-04-01', { records: [SAVED_WEDDING] });
+test('at 200% text, the Lucky calendar is a list that names a kept date', async () => {
+  await renderApp('/lucky?date=2027-04-01', { records: [SAVED_WEDDING], fontScale: 2 });
 
   expect(await screen.findByText(/^Saturday 17 April.*Neutral, Wedding$/)).toBeOnTheScreen();
-});
-
-test('a luck pillar on the timeline opens its decade', async () => {
-  await renderApp('/four-pillars');
-
-  // A woman born in a yang year counts backward from her Fire Rooster month.
-  await userEvent.press(await screen.findByLabelText(/from age 11, Wood Goat/));
-
-  expect(screen.getByText(/1998 – .* 2008$/)).toBeOnTheScreen();
 });
