@@ -8,8 +8,8 @@ import { WhySheet } from './why-sheet';
 
 // TalkBack exposes nested text only as a link. A browser gives keyboard activation only to a button.
 const INLINE_ROLE = Platform.OS === 'web' ? 'button' : 'link';
-/** Keeps the link from wrapping to a line of its own. */
-const NO_BREAK_SPACE = '\u00A0';
+/** Keeps the link with the last word. Before a button, a browser needs the word joiner too. */
+const NO_BREAK_SPACE = '\u00A0\u2060';
 const LINE_HEIGHT = 28;
 /** Makes a paragraph of one line a full-size touch target. */
 const TARGET_PADDING = (MIN_TARGET_SIZE - LINE_HEIGHT) / 2;

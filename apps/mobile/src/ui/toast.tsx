@@ -15,6 +15,10 @@ export function showToast(text: string, type: keyof typeof VISIBILITY_MS = 'succ
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 function ToastMessage({ icon, text }: { icon: IconComponent; text: string | undefined }) {
   const { colors } = useTheme();
   return (

@@ -1,14 +1,17 @@
 import { useRouter, type Href } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useHistory, type HistoryFilter } from '../../data/history';
 import type { HistoryEntry } from '../../data/history-entries';
 import { Chip } from '../../ui/chip';
+import { useDisplay } from '../../ui/display';
 import { Divider } from '../../ui/divider';
 import { EmptyState } from '../../ui/empty-state';
 import { HistoryIcon } from '../../ui/icons';
 import { ListScreen } from '../../ui/list-screen';
 import { NavBar } from '../../ui/nav-bar';
+import { Row } from '../../ui/row';
 import { ScrollRow } from '../../ui/scroll-row';
 import { SPACING } from '../../ui/theme';
 import { DeleteReadingDialog } from './delete-reading-dialog';
@@ -33,6 +36,15 @@ const FILTER_OPTIONS: [FilterOption, ...FilterOption[]] = [
   { value: 'chat_summary', label: 'Master', action: 'Ask the master', href: '/master' },
 ];
 
+function FilterRow({ children }: { children: ReactNode }) {
+  const isWide = useDisplay().sizeClass === 'wide';
+  return (
+    <View role="radiogroup" aria-label="Type of reading" style={{ paddingBottom: SPACING.sm }}>
+      {isWide ? <Row wrap>{children}</Row> : <ScrollRow>{children}</ScrollRow>}
+    </View>
+  );
+}
+
 export function HistoryScreen() {
   const router = useRouter();
   const [filter, setFilter] = useState(FILTER_OPTIONS[0]);
@@ -42,11 +54,7 @@ export function HistoryScreen() {
   const header = (
     <>
       <NavBar title="History" fallbackHref="/oracle" />
-      <ScrollRow
-        role="radiogroup"
-        aria-label="Type of reading"
-        contentContainerStyle={{ paddingBottom: SPACING.sm }}
-      >
+      <FilterRow>
         {FILTER_OPTIONS.map((option) => (
           <Chip
             key={option.value}
@@ -56,7 +64,7 @@ export function HistoryScreen() {
             onPress={() => setFilter(option)}
           />
         ))}
-      </ScrollRow>
+      </FilterRow>
     </>
   );
 

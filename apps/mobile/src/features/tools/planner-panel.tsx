@@ -29,7 +29,7 @@ export function PlannerPanel() {
           <Text variant="note">Where the bed and desk go, for everyone at home.</Text>
           <Row gap="xs" style={{ marginTop: SPACING.sm }}>
             <Text variant="strong" color="fire">
-              {newestPlan ? 'Open plan' : 'Start a plan'}
+              {newestPlan ? 'Your homes' : 'Start a plan'}
             </Text>
             <Icon icon={ArrowRightIcon} color="fire" size={17} />
           </Row>

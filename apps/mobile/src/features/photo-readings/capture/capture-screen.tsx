@@ -2,7 +2,6 @@ import type { PhotoKind } from '@fsf/contract/images';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import { hasErrorCode } from '../../../data/api-error';
 import { useIsOnline } from '../../../data/network';
@@ -18,7 +17,7 @@ import { DiscardGuard } from '../../../ui/discard-guard';
 import { NavBar } from '../../../ui/nav-bar';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
-import { showToast } from '../../../ui/toast';
+import { hideToast, showToast } from '../../../ui/toast';
 import { getRetakeAdvice } from '../retake-advice';
 import { PHOTO_TOOL_TITLES } from '../titles';
 import { LastReadingButton } from './last-reading-button';
@@ -57,7 +56,7 @@ export function CaptureScreen({ kind, guide, validateFields, children }: Props) 
 
   function submitPhoto(photoUri: string, subject: PhotoSubject) {
     if (!isOnline) return showToast('You’re offline, so nothing was sent.', 'error');
-    Toast.hide();
+    hideToast();
     submission.mutate(
       { photoUri, subject },
       {

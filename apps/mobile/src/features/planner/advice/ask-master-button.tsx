@@ -13,5 +13,5 @@ export function AskMasterButton({ question }: { question: string }) {
     router.dismissTo('/master');
   }
 
-  return <Button label="Ask the Master about this" variant="outline" onPress={openChat} />;
+  return <Button label="Ask the master about this" variant="outline" onPress={openChat} />;
 }
