@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { useBrowserFontScale } from './browser-font-scale';
-import { DisplayContext, getSizeClass } from './display';
+import { DisplayContext, getSizeClass, TWO_COLUMN_WIDTH } from './display';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from './theme';
 
 /** The only reader of the color scheme: Chromium drops the change event if a render reads it first. */
@@ -15,9 +15,11 @@ function DisplayProvider({ children }: { children: ReactNode }) {
   const { width, fontScale: systemFontScale } = useWindowDimensions();
   const browserFontScale = useBrowserFontScale();
   const sizeClass = getSizeClass(width);
+  const hasSideDock = width >= TWO_COLUMN_WIDTH;
+  const fontScale = systemFontScale * browserFontScale;
   const display = useMemo(
-    () => ({ sizeClass, fontScale: systemFontScale * browserFontScale, browserFontScale }),
-    [sizeClass, systemFontScale, browserFontScale],
+    () => ({ sizeClass, hasSideDock, fontScale, browserFontScale }),
+    [sizeClass, hasSideDock, fontScale, browserFontScale],
   );
   return <DisplayContext value={display}>{children}</DisplayContext>;
 }

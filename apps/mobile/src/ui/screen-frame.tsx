@@ -3,7 +3,8 @@ import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SheetSurface } from './sheet-surface';
+import { TWO_COLUMN_WIDTH, useDisplay } from './display';
+import { Dock } from './dock';
 import { GUTTER, MAX_CONTENT_WIDTH, SPACING, useTheme } from './theme';
 import type { ScrollEdges } from './use-scroll-edges';
 
@@ -11,7 +12,7 @@ export type ScreenFrameProps = {
   header?: ReactNode;
   /** Stays above the keyboard and the home indicator. */
   footer?: ReactNode;
-  /** A non-modal sheet attached to the bottom edge. */
+  /** A non-modal sheet, which takes the place of `footer`. */
   dock?: ReactNode;
   /** Stays in view while the dock's content scrolls. */
   dockFooter?: ReactNode;
@@ -39,6 +40,7 @@ export function ScreenFrame({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const hasTwoColumns = useDisplay().hasSideDock && Boolean(dock);
 
   return (
     <View
@@ -61,10 +63,13 @@ export function ScreenFrame({
               { borderColor: hasContentAbove ? colors.hairline : colors.page },
             ]}
           >
-            <View style={CONTENT_COLUMN}>{header}</View>
+            <View style={[CONTENT_COLUMN, hasTwoColumns && styles.twoColumns]}>{header}</View>
           </View>
         )}
-        {children}
+        <View style={[styles.fill, hasTwoColumns && [styles.twoColumns, styles.row]]}>
+          <View style={styles.fill}>{children}</View>
+          {dock && <Dock footer={dockFooter}>{dock}</Dock>}
+        </View>
         {footer && (
           <ScrollView
             alwaysBounceVertical={false}
@@ -78,18 +83,6 @@ export function ScreenFrame({
             {footer}
           </ScrollView>
         )}
-        {dock && (
-          <SheetSurface style={styles.dock}>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.dockContent}
-            >
-              {dock}
-            </ScrollView>
-            {dockFooter && <View style={styles.dockFooter}>{dockFooter}</View>}
-          </SheetSurface>
-        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -101,7 +94,6 @@ const styles = StyleSheet.create({
   // With large text, a footer that holds a notice could otherwise cover the whole screen.
   footer: { maxHeight: '55%', flexGrow: 0, flexShrink: 0, borderTopWidth: 1 },
   footerContent: { gap: SPACING.sm, paddingVertical: SPACING.md },
-  dock: { maxHeight: '45%', flexShrink: 0 },
-  dockFooter: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
-  dockContent: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: GUTTER },
+  twoColumns: { width: TWO_COLUMN_WIDTH, maxWidth: TWO_COLUMN_WIDTH, alignSelf: 'center' },
+  row: { flexDirection: 'row' },
 });

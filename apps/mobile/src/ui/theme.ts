@@ -14,6 +14,7 @@ export const GUTTER = 20;
 export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
 export const MAX_CONTENT_WIDTH = 560;
+export const SIDE_DOCK_WIDTH = 420;
 export const SCRIM_COLOR = '#0507068C';
 
 /** Seals keep these colors in both color schemes. */

@@ -1,18 +1,16 @@
 import { useRouter, type Href } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useHistory, type HistoryFilter } from '../../data/history';
 import type { HistoryEntry } from '../../data/history-entries';
 import { Chip } from '../../ui/chip';
-import { useDisplay } from '../../ui/display';
+import { ChipRow } from '../../ui/chip-row';
 import { Divider } from '../../ui/divider';
 import { EmptyState } from '../../ui/empty-state';
 import { HistoryIcon } from '../../ui/icons';
 import { ListScreen } from '../../ui/list-screen';
 import { NavBar } from '../../ui/nav-bar';
-import { Row } from '../../ui/row';
-import { ScrollRow } from '../../ui/scroll-row';
 import { SPACING } from '../../ui/theme';
 import { DeleteReadingDialog } from './delete-reading-dialog';
 import { HistoryRow } from './history-row';
@@ -36,15 +34,6 @@ const FILTER_OPTIONS: [FilterOption, ...FilterOption[]] = [
   { value: 'chat_summary', label: 'Master', action: 'Ask the master', href: '/master' },
 ];
 
-function FilterRow({ children }: { children: ReactNode }) {
-  const isWide = useDisplay().sizeClass === 'wide';
-  return (
-    <View role="radiogroup" aria-label="Type of reading" style={{ paddingBottom: SPACING.sm }}>
-      {isWide ? <Row wrap>{children}</Row> : <ScrollRow>{children}</ScrollRow>}
-    </View>
-  );
-}
-
 export function HistoryScreen() {
   const router = useRouter();
   const [filter, setFilter] = useState(FILTER_OPTIONS[0]);
@@ -54,17 +43,19 @@ export function HistoryScreen() {
   const header = (
     <>
       <NavBar title="History" fallbackHref="/oracle" />
-      <FilterRow>
-        {FILTER_OPTIONS.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.label}
-            isSelected={option === filter}
-            onPress={() => setFilter(option)}
-          />
-        ))}
-      </FilterRow>
+      <View role="radiogroup" aria-label="Type of reading" style={{ paddingBottom: SPACING.sm }}>
+        <ChipRow>
+          {FILTER_OPTIONS.map((option) => (
+            <Chip
+              key={option.value}
+              role="radio"
+              label={option.label}
+              isSelected={option === filter}
+              onPress={() => setFilter(option)}
+            />
+          ))}
+        </ChipRow>
+      </View>
     </>
   );
 

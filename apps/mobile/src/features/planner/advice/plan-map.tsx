@@ -43,6 +43,8 @@ type Props = {
   targets?: MapTarget[];
   /** A control beside the compass direction above the plan. */
   control?: ReactNode;
+  /** The screen does not scroll, so the map needs no height limit of its own. */
+  isDocked?: boolean;
 };
 
 const PADDING = 12;
@@ -56,11 +58,12 @@ function describeRooms(plan: FloorPlan): string {
 }
 
 /** The plan at full width, between the direction of its top edge and a legend. It shrinks to fit. */
-export function PlanMap({ scene, targets = [], control }: Props) {
+export function PlanMap({ scene, targets = [], control, isDocked }: Props) {
   const [size, setSize] = useState<Size>();
   const { plan, grid, layer } = scene;
   const contentWidth = useContentWidth();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
+  const { height: windowHeight } = useWindowDimensions();
+  const maxHeight = isDocked ? undefined : windowHeight * MAX_WINDOW_HEIGHT_RATIO;
   const bounds = getBounds(plan.rooms);
   const aspectRatio = Math.min(bounds.height / bounds.width, MAX_ASPECT_RATIO);
   const topDirection = getDirectionAtBearing(grid.topBearing);

@@ -5,6 +5,7 @@ import { memo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useSeeker } from '../../../data/seeker';
+import { useDisplay } from '../../../ui/display';
 import { Panel } from '../../../ui/panel';
 import { Screen } from '../../../ui/screen';
 import { Segmented } from '../../../ui/segmented';
@@ -29,7 +30,7 @@ const TABS = [
 ] as const;
 type Tab = (typeof TABS)[number]['value'];
 
-/** In a lower or a landscape window a dock leaves too little of the plan, so the screen scrolls. */
+/** In a lower or a landscape window a bottom dock leaves too little of the plan. */
 const MIN_DOCKED_HEIGHT = 700;
 
 /** Keeps the last plan while unfocused, so that edits on another screen do not run the solver. */
@@ -59,8 +60,9 @@ const PlanAdvice = memo(function PlanAdvice() {
   const layer = createYearLayer(chart.kua, analysis.chineseYear);
   const { width, height } = useWindowDimensions();
   const isShortScreen = height < Math.max(MIN_DOCKED_HEIGHT, width);
+  const { hasSideDock } = useDisplay();
   // The to-do list keeps its dock on a short screen, because its rows point at the plan.
-  const isDocked = !useLargeText() && (!isShortScreen || tab === 'tasks');
+  const isDocked = !useLargeText() && (hasSideDock || !isShortScreen || tab === 'tasks');
   const captionedFooter = footer && (
     <>
       {headline ? (
@@ -90,6 +92,7 @@ const PlanAdvice = memo(function PlanAdvice() {
         scene={{ plan, grid: analysis.orientation.grid, layer, ...scene }}
         targets={targets}
         control={control}
+        isDocked={isDocked}
       />
       {!isDocked && <Panel style={{ gap: SPACING.sm }}>{content}</Panel>}
     </Screen>

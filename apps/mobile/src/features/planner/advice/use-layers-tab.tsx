@@ -11,8 +11,8 @@ import { StyleSheet } from 'react-native';
 import { useSeeker } from '../../../data/seeker';
 import { useToday } from '../../../data/today';
 import { Chip } from '../../../ui/chip';
+import { ChipRow } from '../../../ui/chip-row';
 import { Row } from '../../../ui/row';
-import { ScrollRow } from '../../../ui/scroll-row';
 import { Stack } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { WhyLink } from '../../../ui/why-link';
@@ -59,8 +59,8 @@ export function useLayersTab(): TabContent {
       </Stack>
     ),
     footer: (
-      <ScrollRow>
-        <Row role="radiogroup" aria-label="Layer">
+      <ChipRow>
+        <Row wrap role="radiogroup" aria-label="Layer" style={styles.layers}>
           {layers.map(({ id, name }) => (
             <Chip
               key={id}
@@ -77,7 +77,7 @@ export function useLayersTab(): TabContent {
             onPress={() => router.push(`/planner/${homeId}/facing`)}
           />
         )}
-      </ScrollRow>
+      </ChipRow>
     ),
   };
 }
@@ -86,4 +86,5 @@ const styles = StyleSheet.create({
   // A constant height keeps the plan from resizing under the finger as sectors are tapped.
   note: { minHeight: 124 },
   header: { minHeight: 22, zIndex: 1 },
+  layers: { flexShrink: 1 },
 });
