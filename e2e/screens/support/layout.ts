@@ -43,8 +43,7 @@ export function findSmallTargets(minSize: number): string[] {
   function getTarget(control: Element): Element {
     const parent = control.parentElement;
     if (control.role === 'switch') return parent?.previousElementSibling ?? control;
-    const isInSentence = parent?.matches('[tabindex="-1"] > [dir]');
-    return (isInSentence && parent?.parentElement) || control;
+    return parent?.closest('[tabindex="-1"] > [dir]')?.parentElement ?? control;
   }
 
   return [...document.querySelectorAll(CONTROLS)]

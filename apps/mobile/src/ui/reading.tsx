@@ -1,6 +1,6 @@
 import type { Explanation } from '@fsf/lore/explanation';
 import { useState, type ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet, Text as NativeText } from 'react-native';
 
 import { Text } from './text';
 import { MIN_TARGET_SIZE } from './theme';
@@ -8,8 +8,9 @@ import { WhySheet } from './why-sheet';
 
 // TalkBack exposes nested text only as a link. A browser gives keyboard activation only to a button.
 const INLINE_ROLE = Platform.OS === 'web' ? 'button' : 'link';
-/** Keeps the link with the last word. Before a button, a browser needs the word joiner too. */
-const NO_BREAK_SPACE = '\u00A0\u2060';
+// These keep the link with the last word. A browser would wrap a button despite the space.
+const NO_BREAK_SPACE = '\u00A0';
+const NO_WRAP_STYLE = Platform.select<object>({ web: { whiteSpace: 'nowrap' } });
 const LINE_HEIGHT = 28;
 /** Makes a paragraph of one line a full-size touch target. */
 const TARGET_PADDING = (MIN_TARGET_SIZE - LINE_HEIGHT) / 2;
@@ -35,17 +36,19 @@ export function Reading({ why, align, children }: Props) {
         {({ pressed }) => (
           <Text variant="reading" align={align}>
             {children}
-            {NO_BREAK_SPACE}
-            <Text
-              variant="strong"
-              color={pressed ? 'ink' : 'fire'}
-              role={INLINE_ROLE}
-              aria-label={why.title}
-              onPress={openSheet}
-              style={styles.link}
-            >
-              Why?
-            </Text>
+            <NativeText style={NO_WRAP_STYLE}>
+              {NO_BREAK_SPACE}
+              <Text
+                variant="strong"
+                color={pressed ? 'ink' : 'fire'}
+                role={INLINE_ROLE}
+                aria-label={why.title}
+                onPress={openSheet}
+                style={styles.link}
+              >
+                Why?
+              </Text>
+            </NativeText>
           </Text>
         )}
       </Pressable>
