@@ -27,6 +27,7 @@ interface Variant {
   height: number;
   colorScheme: 'light' | 'dark';
   fontScale?: number;
+  safeAreaInsets?: { top: number; bottom: number };
   /** Lengthens the window until nothing scrolls. */
   isFullHeight?: boolean;
   /** Without it, axe is not run. */
@@ -39,7 +40,13 @@ const DEFAULT_VARIANT: Variant = { name: 'phone', ...PHONE, colorScheme: 'light'
 
 const VARIANTS: Variant[] = [
   DEFAULT_VARIANT,
-  { name: 'phone-dark', ...PHONE, colorScheme: 'dark', axeOptions: { runOnly: 'color-contrast' } },
+  {
+    name: 'phone-dark',
+    ...PHONE,
+    colorScheme: 'dark',
+    safeAreaInsets: { top: 47, bottom: 34 },
+    axeOptions: { runOnly: 'color-contrast' },
+  },
   { name: 'tablet-dark', width: 820, height: 1180, colorScheme: 'dark' },
   { name: 'small-phone-dark-full', ...SMALL_PHONE, colorScheme: 'dark', isFullHeight: true },
   { name: 'small-phone', ...SMALL_PHONE, colorScheme: 'light' },
@@ -54,12 +61,13 @@ async function applyColorScheme(page: Page, colorScheme: Variant['colorScheme'])
 }
 
 async function applyVariant(page: Page, devTools: CDPSession, variant: Variant) {
-  const { width, height, colorScheme, fontScale = 1, isFullHeight } = variant;
+  const { width, height, colorScheme, fontScale = 1, safeAreaInsets = {}, isFullHeight } = variant;
   await applyColorScheme(page, colorScheme);
   await Promise.all([
     page.setViewportSize({ width, height }),
     // This is the browser's own font size setting.
     devTools.send('Page.setFontSizes', { fontSizes: { standard: DEFAULT_FONT_SIZE * fontScale } }),
+    devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets }),
   ]);
   await page.evaluate(waitForStableLayout);
   if (!isFullHeight) return;
