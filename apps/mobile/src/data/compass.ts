@@ -1,19 +1,20 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import type { Heading } from '../device/device';
+import type { Device, Heading } from '../device/device';
 import { useServices } from '../services';
 
 // Android reports no error on a device without a magnetometer; it only never sends a heading.
 const FIRST_HEADING_TIMEOUT_MS = 5000;
 
 type CompassState =
-  | { status: 'unsupported' | 'idle' | 'starting' | 'denied' | 'failed' }
+  | { status: 'unsupported' | 'idle' | 'starting' | 'failed' }
+  | ({ status: 'denied' } & Pick<Device, 'openSettings'>)
   | ({ status: 'active' } & Heading);
 
 /** The live magnetic heading. The sensor runs while `enabled` is true and the screen has focus. */
 export function useCompassHeading(enabled: boolean): CompassState {
-  const { compass } = useServices().device;
+  const { compass, openSettings } = useServices().device;
   const [state, setState] = useState<CompassState>({ status: 'starting' });
 
   useFocusEffect(
@@ -50,5 +51,6 @@ export function useCompassHeading(enabled: boolean): CompassState {
   );
 
   if (!compass) return { status: 'unsupported' };
-  return enabled ? state : { status: 'idle' };
+  if (!enabled) return { status: 'idle' };
+  return state.status === 'denied' ? { ...state, openSettings } : state;
 }

@@ -3,10 +3,11 @@ import { Notice } from './notice';
 type Props = {
   status: 'unsupported' | 'idle' | 'starting' | 'denied' | 'failed' | 'active';
   needsCalibration?: boolean;
+  openSettings?: () => Promise<void>;
 };
 
 /** Says why the compass gives no trustworthy heading. It renders nothing while all is well. */
-export function CompassNotice({ status, needsCalibration }: Props) {
+export function CompassNotice({ status, needsCalibration, openSettings }: Props) {
   if (status === 'starting') return <Notice text="Finding north. Hold your phone flat." />;
   if (status === 'denied') {
     return (
@@ -14,6 +15,7 @@ export function CompassNotice({ status, needsCalibration }: Props) {
         kind="failed"
         title="The compass needs your permission"
         text="Allow it in your phone’s settings. Only the direction is read, and your location is never saved."
+        openSettings={openSettings}
       />
     );
   }

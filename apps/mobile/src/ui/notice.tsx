@@ -21,10 +21,12 @@ type Props = {
   title?: string;
   text?: string;
   onRetry?: () => void;
+  /** For a refused permission. */
+  openSettings?: () => Promise<void>;
   children?: ReactNode;
 };
 
-export function Notice({ kind = 'info', title, text, onRetry, children }: Props) {
+export function Notice({ kind = 'info', title, text, onRetry, openSettings, children }: Props) {
   const { getTint } = useTheme();
   const { icon, color } = KINDS[kind];
   const isAlert = kind !== 'info';
@@ -40,6 +42,9 @@ export function Notice({ kind = 'info', title, text, onRetry, children }: Props)
         </Stack>
       </Row>
       {onRetry && <Button label="Retry" variant="outline" onPress={onRetry} />}
+      {openSettings && (
+        <Button label="Open Settings" variant="outline" onPress={() => void openSettings()} />
+      )}
       {children}
     </Stack>
   );

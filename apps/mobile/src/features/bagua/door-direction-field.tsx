@@ -46,7 +46,7 @@ export function DoorDirectionField({ value, onChange }: Props) {
         <Button
           variant="text"
           icon={CompassIcon}
-          label={isCompassOn ? 'Stop the compass' : 'Measure with the compass'}
+          label={isCompassOn ? 'Close the compass' : 'Measure with the compass'}
           onPress={() => setIsCompassOn(!isCompassOn)}
         />
       )}

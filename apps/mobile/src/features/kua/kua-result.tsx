@@ -52,7 +52,7 @@ export function KuaResult({ input, onEdit }: { input: KuaInput; onEdit: () => vo
             <CompassNotice {...compass} />
             <Button
               icon={CompassIcon}
-              label={isCompassOn ? 'Stop the compass' : 'Find it with the compass'}
+              label={isCompassOn ? 'Close the compass' : 'Find it with the compass'}
               variant={isCompassOn ? 'outline' : 'filled'}
               onPress={() => setIsCompassOn(!isCompassOn)}
             />

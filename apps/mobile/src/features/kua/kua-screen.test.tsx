@@ -49,3 +49,15 @@ test('keeps an invalid year and shows an error for each field', async () => {
   expect(screen.getByText(/The Kua formula needs it/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Birth year')).toHaveDisplayValue('86');
 });
+
+test('a refused compass permission links to the system settings', async () => {
+  const openSettings = jest.fn();
+  await renderApp('/kua', {
+    device: { openSettings, compass: { watchHeading: async () => ({ status: 'denied' }) } },
+  });
+  await pressButton('Find it with the compass');
+
+  await pressButton('Open Settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { getErrorMessage } from '../../data/api-error';
 import { useReminderTime, useSetReminderTime } from '../../data/reminders';
 import { useServices } from '../../services';
-import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Panel } from '../../ui/panel';
 import { Section } from '../../ui/section';
@@ -48,11 +47,8 @@ function ReminderControls() {
         <Notice
           title="Notifications are turned off"
           text="Allow them for this app in your phone’s settings, then switch the reminder on."
-        >
-          {openSettings && (
-            <Button label="Open Settings" variant="outline" onPress={() => void openSettings()} />
-          )}
-        </Notice>
+          openSettings={openSettings}
+        />
       )}
       {setTime.isError && <Notice kind="failed" text={getErrorMessage(setTime.error)} />}
     </>

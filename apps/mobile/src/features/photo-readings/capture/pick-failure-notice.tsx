@@ -1,6 +1,5 @@
 import type { PickFailure } from '../../../device/photos';
 import { useServices } from '../../../services';
-import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 
 const MESSAGES: Record<PickFailure, { title: string; text: string }> = {
@@ -26,10 +25,10 @@ export function PickFailureNotice({ failure }: { failure: PickFailure }) {
   const { openSettings } = useServices().device;
   const isDenied = failure === 'camera_denied' || failure === 'library_denied';
   return (
-    <Notice kind="failed" {...MESSAGES[failure]}>
-      {isDenied && openSettings && (
-        <Button label="Open Settings" variant="outline" onPress={() => void openSettings()} />
-      )}
-    </Notice>
+    <Notice
+      kind="failed"
+      {...MESSAGES[failure]}
+      openSettings={isDenied ? openSettings : undefined}
+    />
   );
 }
