@@ -19,6 +19,9 @@ test.each([
   ['Is Friday the 22nd good?', '2027-01-22'],
   ['Is the 20th of next month good?', '2027-02-20'],
   ['We marry in June, on the 12th', '2027-06-12'],
+  ['Can we marry 3 days from now?', '2027-01-10'],
+  ['Is 5 March 10:30 good?', '2027-03-05'],
+  ['Can I view my 1st house tomorrow?', '2027-01-08'],
   ['The offer came yesterday. Can I sign tomorrow?', '2027-01-08'],
 ])('%j names the day %s', (text, namedDay) => {
   expect(parseQuestionPeriod(text, THURSDAY).namedDay).toBe(namedDay);
@@ -42,6 +45,9 @@ test.each([
   'May I ask about the sun in the room where I sat?',
   'I wake at 3am',
   'I live on the 4th floor',
+  'When should I decorate 2 rooms?',
+  'When should we buy our 1st house?',
+  'When can I paint the 2nd bedroom?',
   'Is the 45th good?',
   'I was born on 12 September 1986',
   'Is 1 May 9999 good?',

@@ -22,6 +22,10 @@ interface QuestionPeriod {
 const DEFAULT_MONTH_COUNT = 3;
 const NEARBY_DAY_COUNT = 30;
 
+/** "Jan 30", but not the hour in "5 March 10:30". */
+const MONTH_AND_DAY_PATTERN =
+  /\b(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?) \d\d?\b(?![:.]\d| ?[ap]m\b)/gi;
+
 /** Spellings that the parser misses or misreads: it takes "2day" for two days from now. */
 const SPELLINGS: [pattern: RegExp, replacement: string][] = [
   [/\b2day\b/gi, 'today'],
@@ -31,12 +35,12 @@ const SPELLINGS: [pattern: RegExp, replacement: string][] = [
   [/\bvalentine[’']?s day\b/gi, '14 February'],
   [/(?<!end )\bof the (week|month|year)\b/gi, 'this $1'],
   // "Jan 30" would be read as January 2030.
-  [/\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)([a-z]* \d\d?)\b/gi, '$1$2th'],
+  [MONTH_AND_DAY_PATTERN, '$&th'],
 ];
 
-/** "Friday the 22nd" or "the 5th of next month", but not the "4th floor" or the "31st of June". */
+/** "Friday the 22nd" or "the 5th of next month", but not "my 1st job" or "the 31st of June". */
 const DAY_OF_MONTH_PATTERN =
-  /\b(\d\d?)(?:st|nd|rd|th)\b(?! (?:of (?!this|next)|floor|hexagram|card|birthday|anniversary|best|date|time|child|year))/i;
+  /(?<!\b(?:an?|my|our|your|his|her|their) )\b(\d\d?)(?:st|nd|rd|th)\b(?! (?:of (?!this|next)|floor|\w*room|house|hexagram|card|birthday|anniversary|best|date|time|child|year))/i;
 
 function getStartDay({ start }: ParsedResult): CalendarDay {
   const date = start.date();
