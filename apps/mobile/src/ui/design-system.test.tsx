@@ -1,7 +1,7 @@
 import { explainKua } from '@fsf/lore/kua-reasons';
 import { fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from './button';
@@ -194,6 +194,14 @@ describe('a sheet that opens over another', () => {
     expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
   });
 
+  test('dismisses the keyboard of the lower sheet', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await openPrompt();
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
   test('is the one that the back button closes', async () => {
     await openPrompt();
 
@@ -219,4 +227,23 @@ describe('a sheet that opens over another', () => {
 
     expect(screen.getByLabelText('Consent')).toBeOnTheScreen();
   });
+});
+
+test('the top sheet of three stays in the native modal when the middle one closes', () => {
+  const createSheets = (titles: string[]) => (
+    <SafeAreaProvider initialMetrics={METRICS}>
+      {titles.map((title) => (
+        <Sheet key={title} isOpen title={title} onClose={jest.fn()}>
+          <Text>Content</Text>
+        </Sheet>
+      ))}
+    </SafeAreaProvider>
+  );
+  render(createSheets(['Bottom']));
+  screen.rerender(createSheets(['Bottom', 'Middle']));
+  screen.rerender(createSheets(['Bottom', 'Middle', 'Top']));
+
+  screen.rerender(createSheets(['Bottom', 'Top']));
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Top')).toBeOnTheScreen();
 });

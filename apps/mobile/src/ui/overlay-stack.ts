@@ -23,9 +23,9 @@ function subscribeToRemovals(listener: () => void) {
  */
 export function useOverlayStack() {
   const [upperLayer, setUpperLayer] = useState<OverlayLayer>();
-  const [parentAtMount] = useState(() => stack.at(-1));
+  const [lowerEntries] = useState(() => stack);
   const renderInParent = useSyncExternalStore(subscribeToRemovals, () =>
-    stack.find((entry) => entry === parentAtMount),
+    lowerEntries.filter((entry) => stack.includes(entry)).at(-1),
   );
 
   useLayoutEffect(() => {

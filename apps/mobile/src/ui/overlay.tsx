@@ -1,5 +1,12 @@
 import { useLayoutEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStack } from './overlay-stack';
@@ -66,6 +73,11 @@ export function Overlay({ label, ...scrimProps }: ScrimProps & { label: string }
       {content}
     </Modal>
   );
+
+  // In a shared Modal, the covered field would keep the focus and its keyboard would hide this layer.
+  useLayoutEffect(() => {
+    if (SHARES_MODAL && renderInParent) Keyboard.dismiss();
+  }, [renderInParent]);
 
   useLayoutEffect(() => {
     renderInParent?.({ element: SHARES_MODAL ? content : modal, closeTopmost });
