@@ -1,3 +1,4 @@
+import { MASTER_GREETING } from '@fsf/lore/master';
 import type { Page } from '@playwright/test';
 
 import { getButton, getField, getVisibleText, openTab, pressButton } from './support/actions';
@@ -20,6 +21,13 @@ async function sendMessage(page: Page, text: string) {
 
 function getReplies(page: Page) {
   return page.getByRole('article', { name: 'The master’s reply' });
+}
+
+/** The thread scrolls itself a few frames after its layout changes. */
+function waitForFrames(page: Page) {
+  return page.evaluate(async () => {
+    for (let count = 0; count < 10; count += 1) await new Promise(requestAnimationFrame);
+  });
 }
 
 test('acceptance check 10: the sixth message opens the Paywall', async ({ page, createSeeker }) => {
@@ -125,4 +133,23 @@ test('a saved summary is not offered again after a restart', async ({ page, crea
   await restartApp(page);
 
   await expect(getButton(page, 'Open summary')).toBeVisible();
+});
+
+test('the thread keeps its scroll position while another tab is open', async ({
+  page,
+  createSeeker,
+}) => {
+  const seeker = await createSeeker();
+  for (let count = 0; count < 5; count += 1) await seeker.post('/chat', { text: QUESTION });
+  await openMaster(page, seeker);
+  const greeting = page.getByText(MASTER_GREETING);
+  await expect(getButton(page, 'Save summary')).toBeVisible();
+  await waitForFrames(page);
+  await greeting.scrollIntoViewIfNeeded();
+
+  await openTab(page, 'Today');
+  await openTab(page, 'Master');
+  await waitForFrames(page);
+
+  await expect(greeting).toBeInViewport();
 });

@@ -1,6 +1,6 @@
 import { MASTER_GREETING, MASTER_LABEL } from '@fsf/lore/master';
 import { useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { useIsOnline } from '../../data/network';
 import { useToday } from '../../data/today';
@@ -53,6 +53,7 @@ export function MasterScreen() {
     useMessageActions();
   const { messages, isLoading, hasNextPage, loadNextPage } = useThread(sendingId);
   const listRef = useRef<FlatList<ThreadMessage>>(null);
+  const revealedReplyId = useRef<string>(undefined);
   const isSending = sendingId !== undefined;
   const [latestMessage] = messages;
 
@@ -61,7 +62,10 @@ export function MasterScreen() {
   }
 
   /** Brings the first line of a reply into view, in case the reply is taller than the list. */
-  function scrollToReplyStart() {
+  function scrollToReplyStart({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A browser also reports a layout when the screen is hidden, at height 0, and shown again.
+    if (layout.height === 0 || revealedReplyId.current === latestMessage?.id) return;
+    revealedReplyId.current = latestMessage?.id;
     requestAnimationFrame(() =>
       listRef.current?.scrollToIndex({ index: 0, viewPosition: 1, animated: false }),
     );
