@@ -75,3 +75,22 @@ test('leaving a photo that was not submitted asks first', async ({ page, createS
 
   await expect(getField(page, 'Facing in degrees (optional)')).toHaveValue('135');
 });
+
+test('the browser’s Forward reopens the Paywall and keeps the photo', async ({
+  page,
+  createSeeker,
+}) => {
+  await openApp(page, await createSeeker(), '/room');
+  const json = { code: 'purchase_required', message: 'This needs a purchase.' };
+  await page.route('/reading', (route) => route.fulfill({ status: 402, json }));
+  await pickPhoto(page, await drawRoom());
+  await page.getByRole('radio', { name: 'Bedroom' }).click();
+  await pressButton(page, 'Submit');
+  await pressButton(page, 'Close');
+  await page.getByRole('radio', { name: 'Bedroom' }).click();
+
+  await page.goForward();
+  await pressButton(page, 'Close');
+
+  await expect(page.getByRole('img', { name: 'The photo that you chose' })).toBeVisible();
+});

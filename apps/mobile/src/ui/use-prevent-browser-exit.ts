@@ -2,9 +2,15 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { Platform } from 'react-native';
 
+function isBackward({ navigationType, destination }: NavigateEvent): boolean {
+  const currentIndex = window.navigation.currentEntry?.index ?? 0;
+  return navigationType === 'traverse' && destination.index < currentIndex;
+}
+
 /**
- * The browser's own Back, Forward, reload and close bypass `usePreventRemove`. For the first two,
- * `onBlocked` receives a function that continues; for the others, the browser asks by itself.
+ * The browser's own Back, reload and close bypass `usePreventRemove`. For Back, `onBlocked` receives
+ * a function that continues; for the others, the browser asks by itself. Forward only covers the
+ * screen, so it is not blocked.
  */
 export function usePreventBrowserExit(
   isEnabled: boolean,
@@ -18,8 +24,7 @@ export function usePreventBrowserExit(
       const options = { signal: listeners.signal };
 
       function blockTraversal(event: NavigateEvent) {
-        if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable)
-          return;
+        if (!isBackward(event) || !event.userInitiated || !event.cancelable) return;
         event.preventDefault();
         onBlocked({
           resume() {
