@@ -43,5 +43,7 @@ export function useExportAccount() {
       const uri = await api.requestWithTransport('/account/export', transport, z.string());
       await device.sharing.shareDownload({ uri, fileName, mimeType: 'application/json' });
     },
+    // The file may be incomplete, or have been written after a sign-out or deletion wiped the device.
+    onError: () => device.sharing.deleteSharedFiles?.(),
   });
 }
