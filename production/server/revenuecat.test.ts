@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { startTestServer, type TestSeeker } from '../../apps/server/test/test-server';
 import { createRevenueCatStore } from './revenuecat';
+import { startHttpServer } from './test/http-server';
 import { createWebhookBody, startRevenueCatDouble } from './test/revenuecat-double';
 
 const PAST = '2020-01-01T00:00:00Z';
@@ -139,4 +140,20 @@ test('deleting a customer with a wrong key fails, so that the server retries', a
   await expect(misconfigured.deleteCustomer(randomUUID(), signal)).rejects.toMatchObject({
     status: 401,
   });
+});
+
+test.each([
+  ['an outage', 503, '', '503'],
+  ['an HTML page', 200, '<html>Maintenance</html>', 'expected object'],
+  ['a customer without its fields', 200, '{"subscriber":{}}', 'entitlements'],
+])('%s is an error, not an empty list of purchases', async (_fault, status, body, expected) => {
+  const faultyApi = await startHttpServer((_request, _body, response) =>
+    response.writeHead(status).end(body),
+  );
+  onTestFinished(faultyApi.close);
+  const settings = { ...revenueCat.settings, REVENUECAT_API_URL: faultyApi.url };
+
+  const purchases = createRevenueCatStore(settings).getPurchases(randomUUID(), signal);
+
+  await expect(purchases).rejects.toThrow(expected);
 });

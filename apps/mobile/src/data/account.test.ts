@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 
-import { createHomeRow } from '../../../server/test/sample-data';
+import { createHomeRow, DAILY_REQUEST } from '../../../server/test/sample-data';
 import { startSuiteServer } from '../../../server/test/suite-server';
 import { relaunchAfterEachStep } from '../../test/killed-client';
 import {
@@ -12,6 +12,7 @@ import {
 } from '../../test/test-client';
 import { countOtherAccountEdits, deleteAccount, flushEdits, signOut } from './account';
 import type { Client } from './client-context';
+import { findLoadedPages, prefetchToolRecords } from './record-queries';
 
 const server = await startSuiteServer();
 
@@ -75,6 +76,21 @@ test('a second account on the device receives nothing of the first', async () =>
 
   expect(await listHomeNames(client)).toEqual([]);
   expect(await otherSeeker.pullRecords('home')).toEqual([]);
+});
+
+test('a second account does not open History with the first account’s prefetched page', async () => {
+  const { client, seeker } = await launchSignedInClient(server);
+  const { queryClient, records } = client;
+  await seeker.requestReading(DAILY_REQUEST);
+  await client.sync.synchronize();
+  prefetchToolRecords(queryClient, records);
+  const findLoadedReadings = () =>
+    findLoadedPages(queryClient, records, 'dailyReading')?.pages[0]?.records;
+  await expect.poll(findLoadedReadings).toHaveLength(1);
+
+  await signIn(client, await server.createSeeker());
+
+  expect(findLoadedReadings()).toBeUndefined();
 });
 
 test('a response that arrives after a change of account is rejected', async () => {

@@ -1,4 +1,5 @@
 import type { ServerResponse } from 'node:http';
+import { configResponseSchema } from '@fsf/contract/config';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { sendJson, startHttpServer } from '../../../../production/server/test/http-server';
@@ -60,4 +61,14 @@ test('a request that timed out is not repeated', async () => {
   await expect(api.request('/config', { timeoutMs: 200 })).rejects.toMatchObject({
     code: 'timeout',
   });
+});
+
+test.each([200, 502])('an HTML page with status %d gets a readable message', async (status) => {
+  const { api } = await startScriptedApi((response) => {
+    response.writeHead(status, { 'content-type': 'text/html' }).end('<html>Gateway</html>');
+  });
+
+  await expect(api.request('/config', { schema: configResponseSchema })).rejects.toThrow(
+    'The server isn’t answering properly',
+  );
 });

@@ -1,6 +1,6 @@
 import { SYNC_LIMITS } from '@fsf/contract/limits';
 import { PROFILE_ID } from '@fsf/contract/records';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createApiClient } from '../../../server/test/api-client';
 import { dumpDatabase, restoreDatabase } from '../../../server/test/database-dump';
@@ -105,6 +105,24 @@ test('a phone restored with an unsent edit loses no later edit', async () => {
   await restoredClient.sync.synchronize();
 
   expect(await seeker.pullRecords('home')).toContainEqual(newHome);
+});
+
+test('an edit made after a fast clock is corrected replaces the earlier one', async () => {
+  const { client, seeker } = await launchSignedInClient(server);
+  const { id, data } = createHomeRow('Before the correction');
+  const fastClock = vi.spyOn(Date, 'now').mockReturnValue(Date.parse('2099-01-01'));
+  const fastClient = await launchClient(server.url, client.device);
+  fastClock.mockRestore();
+  await fastClient.records.saveRecord('home', id, data);
+  await fastClient.sync.synchronize();
+
+  const correctedClient = await launchClient(server.url, client.device);
+  await correctedClient.records.saveRecord('home', id, { ...data, name: 'After the correction' });
+  await correctedClient.sync.synchronize();
+
+  expect(await seeker.pullRecords('home')).toMatchObject([
+    { data: { name: 'After the correction' } },
+  ]);
 });
 
 test('an edit of two records, killed at any step, reaches the server whole or not at all', async () => {

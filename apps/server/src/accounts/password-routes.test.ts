@@ -49,6 +49,18 @@ describe('sign-up', () => {
     expect((await signIn('MEI.LIN@example.com ', PASSWORD)).status).toBe(200);
   });
 
+  test.each(['mei@example.com\r\nBcc: lin@example.com', 'mei@example.com, lin@example.com'])(
+    'refuses the address %j and sends no mail',
+    async (email) => {
+      const sendMail = vi.spyOn(server.services.mailer, 'sendMail');
+
+      const { status } = await guest.post('/auth/sign-up', { email, password: PASSWORD });
+
+      expect(status).toBe(400);
+      expect(sendMail).not.toHaveBeenCalled();
+    },
+  );
+
   test('stores an argon2id hash', async () => {
     const email = createEmail();
     await confirmCode(await requestCode('/auth/sign-up', email));

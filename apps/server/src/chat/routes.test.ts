@@ -58,7 +58,10 @@ describe('messages', () => {
     vi.spyOn(engine, 'chat').mockRejectedValue(new Error('Engine unavailable'));
     const seeker = await createSeeker();
 
-    expect((await sendMessage(seeker)).status).toBe(502);
+    expect(await sendMessage(seeker)).toMatchObject({
+      status: 502,
+      body: { message: expect.stringContaining('Nothing was used up') },
+    });
     expect(await pullMessages(seeker)).toMatchObject([{ role: 'user', status: 'failed' }]);
     expect(await getFreeMessageCount(seeker)).toBe(5);
   });

@@ -34,3 +34,13 @@ test('the sign-in routes have an hourly limit per client', async () => {
 
   expect(await collectStatuses('/auth/sign-in', settings)).toEqual([400, 400, 429, 400]);
 });
+
+test('a client over the limit is told to wait', async () => {
+  const settings = { rateLimits: { requestsPerMinute: 1 } };
+  const { guest } = await startServerForTest({ database, settings });
+  await guest.post('/sync', {});
+
+  const { body } = await guest.post('/sync', {});
+
+  expect(body).toEqual({ code: 'rate_limited', message: expect.stringContaining('Please wait') });
+});

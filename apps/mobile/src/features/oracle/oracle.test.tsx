@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { getSpread, getSpreadSections } from '@fsf/lore/spreads';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { renderApp } from '../../../test/render-app';
 
@@ -51,4 +52,22 @@ test('a pending spread within its lease offers no Retry', async () => {
 
   expect(await screen.findByLabelText('Writing your reading')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('the shared picture of a spread leaves out the seeker’s question', async () => {
+  const sections = getSpreadSections(getSpread('love')).map((section) => ({
+    ...section,
+    text: 'Go step by step.',
+  }));
+  await renderApp('/readings/done', {
+    records: [
+      { kind: 'reading', id: 'done', data: { ...SPREAD_READING, status: 'done', sections } },
+    ],
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
+
+  const preview = within(screen.getByLabelText('Share as a picture'));
+  expect(preview.getByText('Go step by step.')).toBeOnTheScreen();
+  expect(preview.queryByText(/Shall I write/)).toBeNull();
 });

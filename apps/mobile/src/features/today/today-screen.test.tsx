@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { renderApp } from '../../../test/render-app';
 
@@ -24,4 +25,16 @@ test('sends a guest to Welcome', async () => {
   await renderApp('/', { isGuest: true });
 
   expect(await screen.findByRole('button', { name: 'Try Kua calculator' })).toBeVisible();
+});
+
+test('an expired token leads to Welcome, which says that nothing is lost', async () => {
+  await renderApp('/');
+  await screen.findByText('Reading needs a connection');
+  const body = JSON.stringify({ code: 'unauthenticated', message: 'Please sign in.' });
+  const headers = { 'content-type': 'application/json' };
+  globalThis.fetch = async () => new Response(body, { status: 401, headers });
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText(/Everything on this device is still here/)).toBeVisible();
 });

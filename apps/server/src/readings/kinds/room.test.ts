@@ -52,6 +52,17 @@ test('the second room reading needs a purchase', async () => {
   expect((await seeker.requestRoom(BEDROOM)).status).toBe(402);
 });
 
+test('an engine outage leaves the photo and the free reading for a retry', async () => {
+  const seeker = await createSeekerWithPhoto(roomJpeg);
+  const generate = vi
+    .spyOn(server.services.engine, 'generate')
+    .mockRejectedValue(new Error('outage'));
+  expect((await seeker.requestRoom(BEDROOM)).body).toMatchObject({ status: 'failed' });
+  generate.mockRestore();
+
+  expect((await seeker.requestRoom(BEDROOM)).body).toMatchObject({ status: 'done' });
+});
+
 describe('an empty room', () => {
   test('is refused by the template engine at no charge', async () => {
     const seeker = await createSeekerWithPhoto(emptyRoomJpeg);
