@@ -235,7 +235,7 @@ test('a corrected facing changes the advice, and the home can then be deleted', 
     page.getByRole('heading', { name: 'Headboard on the south-east wall' }),
   ).toBeVisible();
 
-  await tapButtons(page, 'Home details and report', 'Delete this home', 'Delete home');
+  await tapButtons(page, 'Home details and report', 'Delete this home', 'Delete');
 
   await expect(getVisibleText(page, 'Which is closest to your home?')).toBeVisible();
 });

@@ -3,12 +3,11 @@ import { useState } from 'react';
 
 import { useDeleteHome } from '../../data/homes';
 import { useRecord } from '../../data/records';
-import { Button } from '../../ui/button';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { DeleteButton } from '../../ui/delete-button';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
-import { BedDoubleIcon, HouseIcon, NotebookIcon, PencilIcon, TrashIcon } from '../../ui/icons';
+import { BedDoubleIcon, HouseIcon, NotebookIcon, PencilIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { NavBar } from '../../ui/nav-bar';
 import { Panel } from '../../ui/panel';
@@ -25,14 +24,13 @@ export function HomeScreen() {
   const goBack = useGoBack('/bagua');
   const home = useRecord('home', homeId);
   const deletion = useDeleteHome();
-  const [overlay, setOverlay] = useState<'edit' | 'delete'>();
-  const closeOverlay = () => setOverlay(undefined);
+  const [isEditing, setIsEditing] = useState(false);
+  const closeForm = () => setIsEditing(false);
 
   function deleteHome() {
     deletion.mutate(homeId, {
       onSuccess: goBack,
       onError: () => showToast('That home couldn’t be deleted. Please try again.', 'error'),
-      onSettled: closeOverlay,
     });
   }
 
@@ -58,7 +56,7 @@ export function HomeScreen() {
           title="Bagua"
           onBack={goBack}
           right={
-            <IconButton icon={PencilIcon} label="Edit home" onPress={() => setOverlay('edit')} />
+            <IconButton icon={PencilIcon} label="Edit home" onPress={() => setIsEditing(true)} />
           }
         />
       }
@@ -72,7 +70,7 @@ export function HomeScreen() {
           leading={<Icon icon={NotebookIcon} color="earth" />}
           title="Notes"
           subtitle={home.notes || 'Keep track of what you move.'}
-          onPress={() => setOverlay('edit')}
+          onPress={() => setIsEditing(true)}
         />
         <ListRow
           hasDivider
@@ -82,26 +80,16 @@ export function HomeScreen() {
           onPress={() => router.push(`/planner/${homeId}`)}
         />
       </Panel>
-      <Button
+      <DeleteButton
         label="Delete home"
-        variant="text"
-        icon={TrashIcon}
-        isDestructive
-        onPress={() => setOverlay('delete')}
-      />
-      {overlay === 'edit' && (
-        <HomeFormSheet homeId={homeId} home={home} onSaved={closeOverlay} onClose={closeOverlay} />
-      )}
-      <ConfirmDialog
-        isOpen={overlay === 'delete'}
-        title={`Delete ${home.name}?`}
+        name={home.name}
         message="Its notes, floor plan and to-do list go with it, on all your devices."
-        confirmLabel="Delete"
-        isDestructive
         isBusy={deletion.isPending}
-        onConfirm={deleteHome}
-        onCancel={closeOverlay}
+        onDelete={deleteHome}
       />
+      {isEditing && (
+        <HomeFormSheet homeId={homeId} home={home} onSaved={closeForm} onClose={closeForm} />
+      )}
     </Screen>
   );
 }

@@ -4,17 +4,15 @@ import { composeCompatibilitySections, describeScore } from '@fsf/lore/compatibi
 import { describePairNotes } from '@fsf/lore/pair-notes';
 import { getCompatibility, getPairNotes, getYearSign } from '@fsf/metaphysics';
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
-import { useState } from 'react';
 
 import { useDeletePerson } from '../../data/people';
 import { useRecord } from '../../data/records';
 import { useSeeker } from '../../data/seeker';
 import { showErrorToast } from '../../error-toast';
-import { Button } from '../../ui/button';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { DeleteButton } from '../../ui/delete-button';
 import { ExplanationPoints } from '../../ui/explanation-points';
 import { IconButton } from '../../ui/icon-button';
-import { PencilIcon, TrashIcon } from '../../ui/icons';
+import { PencilIcon } from '../../ui/icons';
 import { NavBar } from '../../ui/nav-bar';
 import { Notice } from '../../ui/notice';
 import { Reading } from '../../ui/reading';
@@ -29,7 +27,6 @@ export function CompatibilityScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const person = useRecord('person', id);
   const deletePerson = useDeletePerson();
-  const [isConfirming, setIsConfirming] = useState(false);
   const router = useRouter();
   const goBack = useGoBack('/compatibility');
 
@@ -51,28 +48,12 @@ export function CompatibilityScreen() {
       }
     >
       <CompatibilityResult person={person} />
-      <Button
+      <DeleteButton
         label="Delete person"
-        variant="text"
-        icon={TrashIcon}
-        isDestructive
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        isDestructive
-        title={`Delete ${person.name}?`}
+        name={person.name}
         message="Their birth details and this result are removed from all your devices. Your home plans and kept dates stay, without them."
-        confirmLabel="Delete"
         isBusy={deletePerson.isPending}
-        onConfirm={() =>
-          deletePerson.mutate(id, {
-            onSuccess: goBack,
-            onError: showErrorToast,
-            onSettled: () => setIsConfirming(false),
-          })
-        }
-        onCancel={() => setIsConfirming(false)}
+        onDelete={() => deletePerson.mutate(id, { onSuccess: goBack, onError: showErrorToast })}
       />
     </Screen>
   );

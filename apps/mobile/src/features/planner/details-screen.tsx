@@ -2,13 +2,11 @@ import { formatFacing, formatResidentName } from '@fsf/lore/home/labels';
 import { formatList } from '@fsf/lore/names';
 import { isIndoorRoom } from '@fsf/metaphysics/home';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 
 import { useDeleteHome } from '../../data/homes';
-import { Button } from '../../ui/button';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { DeleteButton } from '../../ui/delete-button';
 import { Icon } from '../../ui/icon';
-import { CompassIcon, TrashIcon, UsersIcon } from '../../ui/icons';
+import { CompassIcon, UsersIcon } from '../../ui/icons';
 import { ListRow } from '../../ui/list-row';
 import { NavBar } from '../../ui/nav-bar';
 import { Panel } from '../../ui/panel';
@@ -25,10 +23,8 @@ export function DetailsScreen() {
   const router = useRouter();
   const { homeId, home, plan, residents, analysis } = useHomePlan();
   const { mutateAsync: deleteHome } = useDeleteHome();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDeletion() {
-    setIsConfirming(false);
     router.dismissTo('/planner');
     deleteHome(homeId).catch(() =>
       showToast('The home couldn’t be deleted. Please try again.', 'error'),
@@ -62,21 +58,11 @@ export function DetailsScreen() {
         <ChangeoverRow hasDivider />
       </Panel>
       {plan.rooms.some(isIndoorRoom) && <ShareReportButton />}
-      <Button
+      <DeleteButton
         label="Delete this home"
-        variant="text"
-        icon={TrashIcon}
-        isDestructive
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        isDestructive
-        title={`Delete ${home.name}?`}
+        name={home.name}
         message="Its plan, to-do list and Bagua map will be removed from all your devices."
-        confirmLabel="Delete home"
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
+        onDelete={confirmDeletion}
       />
     </Screen>
   );
