@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStack } from './overlay-stack';
 import { SCRIM_COLOR, SPACING } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 /**
  * On a phone, stacked overlays share one Modal: if two unmount in one update, iOS dismisses only
@@ -51,6 +52,7 @@ function Scrim({ justify, isCovered, onClose, children }: ScrimProps & { isCover
 /** A modal layer that closes on a tap outside, Android's back button, Escape or VoiceOver's scrub. */
 export function Overlay({ label, ...scrimProps }: ScrimProps & { label: string }) {
   const { upperLayer, renderInParent } = useOverlayStack();
+  const isInSharedModal = SHARES_MODAL && renderInParent !== undefined;
   const isCovered = upperLayer !== undefined;
   const closeTopmost = upperLayer?.closeTopmost ?? scrimProps.onClose;
 
@@ -74,10 +76,11 @@ export function Overlay({ label, ...scrimProps }: ScrimProps & { label: string }
     </Modal>
   );
 
-  // In a shared Modal, the covered field would keep the focus and its keyboard would hide this layer.
+  // Only a new Modal gets a screen reader's attention and closes the keyboard by itself.
+  useAnnouncement(isInSharedModal ? label : undefined);
   useLayoutEffect(() => {
-    if (SHARES_MODAL && renderInParent) Keyboard.dismiss();
-  }, [renderInParent]);
+    if (isInSharedModal) Keyboard.dismiss();
+  }, [isInSharedModal]);
 
   useLayoutEffect(() => {
     renderInParent?.({ element: SHARES_MODAL ? content : modal, closeTopmost });
