@@ -23,3 +23,21 @@ test('describeAfflictions locates the afflictions of a Horse year', () => {
     'Three Killings: The whole north side',
   ]);
 });
+
+test.each([
+  ['SE', true],
+  ['S', false],
+  ['C', false],
+])(
+  'for Kua 1 in 2026, the explanation of %s calls the sector "yours": %s',
+  (sector, isLuckiest) => {
+    const { summary } = explainSectorStar(
+      1,
+      sector,
+      getAnnualStars(2026),
+      explainAnnualCenter(2026),
+    );
+
+    expect(summary.includes('yours')).toBe(isLuckiest);
+  },
+);

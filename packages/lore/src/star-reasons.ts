@@ -94,10 +94,13 @@ export function explainSectorStar(
   centerPoint: ExplanationPoint,
 ): Explanation {
   const star = stars[sector];
+  const isLuckiest =
+    sector !== 'C' && rateStar(star) === 'good' && rateDirection(kua, sector).rating === 'good';
   return {
     title: `Why star ${star} in the ${formatSector(sector)}?`,
-    summary:
-      'A sector is marked as yours when a lucky star lands in one of your four good directions.',
+    summary: isLuckiest
+      ? 'A sector is marked as yours when a lucky star lands in one of your four good directions.'
+      : 'One star takes the centre, and the other eight follow a fixed path from there, the same in every home.',
     points:
       sector === 'C'
         ? [explainStarRating(star), centerPoint]
