@@ -34,21 +34,21 @@ module.exports = {
     forbidImports(
       'features-are-independent',
       { path: `${MOBILE}/features/([^/]+)/` },
-      { path: `${MOBILE}/(app|features)/`, pathNot: `${MOBILE}/features/$1/` },
+      { path: `${MOBILE}/(app|startup|features)/`, pathNot: `${MOBILE}/features/$1/` },
     ),
     forbidImports(
       'ui-knows-no-data',
       { path: `${MOBILE}/ui/` },
-      { path: `${MOBILE}/(app|features|data)/` },
+      { path: `${MOBILE}/(app|startup|features|data)/` },
     ),
     forbidImports(
       'data-knows-no-screens',
       { path: `${MOBILE}/data/` },
-      { path: `${MOBILE}/(app|features|ui)/` },
+      { path: `${MOBILE}/(app|startup|features|ui)/` },
     ),
     forbidImports(
       'only-data-speaks-http-and-sql',
-      { path: `${MOBILE}/(app|features|ui)/` },
+      { path: `${MOBILE}/(app|startup|features|ui)/` },
       { path: 'node_modules/(ofetch|expo-sqlite)/' },
     ),
     forbidImports(
