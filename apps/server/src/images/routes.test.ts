@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import { MAX_IMAGE_BYTES, MAX_UNUSED_IMAGES } from '@fsf/contract/images';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
@@ -126,3 +127,25 @@ test.each([
     expect(await imageStore.getImage(userId, imageId)).toBeUndefined();
   },
 );
+
+test('a file whose excess byte arrives in a chunk of its own is refused as too large', async () => {
+  const seeker = await server.createSeeker();
+  async function* generateBody() {
+    yield Buffer.from('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n');
+    yield Buffer.concat([roomJpeg], MAX_IMAGE_BYTES);
+    await delay(200);
+    yield Buffer.from('x\r\n--b--\r\n');
+  }
+
+  const response = await fetch(`${server.url}/images`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${seeker.token}`,
+      'content-type': 'multipart/form-data; boundary=b',
+    },
+    body: generateBody(),
+    duplex: 'half',
+  });
+
+  expect(response.status).toBe(413);
+});

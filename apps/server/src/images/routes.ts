@@ -13,20 +13,31 @@ import { assertImageExists, readImage } from './image-access';
 import { normalizeJpeg } from './normalize-jpeg';
 import { storeImage } from './store-image';
 
-async function readUpload(request: FastifyRequest): Promise<Buffer | undefined> {
-  if (!request.isMultipart()) return undefined;
+async function readFilePart(request: FastifyRequest) {
   try {
     const part = await request.file();
-    return part?.fieldname === IMAGE_FIELD_NAME ? await part.toBuffer() : undefined;
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError(
-        'payload_too_large',
-        `That photo is too large. The limit is ${MAX_IMAGE_BYTES / 1024 ** 2} MB.`,
-      );
-    }
+    if (part?.fieldname !== IMAGE_FIELD_NAME) return undefined;
+    return { bytes: await part.toBuffer(), isTruncated: part.file.truncated };
+  } catch {
     throw new ApiError('invalid_request', 'The upload was cut short. Please try again.');
   }
+}
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  const file = request.isMultipart() ? await readFilePart(request) : undefined;
+  if (!file) {
+    throw new ApiError(
+      'invalid_request',
+      `Send the photo as the multipart field "${IMAGE_FIELD_NAME}".`,
+    );
+  }
+  if (file.isTruncated) {
+    throw new ApiError(
+      'payload_too_large',
+      `That photo is too large. The limit is ${MAX_IMAGE_BYTES / 1024 ** 2} MB.`,
+    );
+  }
+  return file.bytes;
 }
 
 export async function registerImageRoutes(app: App, dependencies: Dependencies): Promise<void> {
@@ -34,6 +45,8 @@ export async function registerImageRoutes(app: App, dependencies: Dependencies):
   await app.register(async (uploads: App) => {
     await uploads.register(multipart, {
       limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 4, fieldSize: 1024 },
+      // The plugin's own check misses a file that reaches the limit exactly at the end of a chunk.
+      throwFileSizeLimit: false,
     });
     uploads.post(
       '/images',
@@ -46,11 +59,6 @@ export async function registerImageRoutes(app: App, dependencies: Dependencies):
       },
       async (request) => {
         const upload = await readUpload(request);
-        if (!upload)
-          throw new ApiError(
-            'invalid_request',
-            `Send the photo as the multipart field "${IMAGE_FIELD_NAME}".`,
-          );
         return { id: await storeImage(dependencies, request.userId, await normalizeJpeg(upload)) };
       },
     );
