@@ -8,6 +8,8 @@ import { Row } from './row';
 import { Text } from './text';
 
 const INPUT_WIDTH = 76;
+/** Both inputs then still fit in one row of a panel. */
+const MAX_INPUT_WIDTH = 124;
 
 type TimeParts = { hour: string; minute: string };
 
@@ -38,7 +40,7 @@ export function TimeField({ label, hint, error, value, onChange, inputRef }: Pro
     maxLength: 2,
     selectTextOnFocus: true,
     isInvalid: Boolean(error),
-    style: { width: INPUT_WIDTH * fontScale },
+    style: { width: Math.min(INPUT_WIDTH * fontScale, MAX_INPUT_WIDTH) },
   } as const;
 
   function updateParts(nextParts: TimeParts) {
