@@ -3,6 +3,10 @@
 /** Resolves once the document has not changed for a few frames and its images are decoded. */
 export async function waitForStableLayout() {
   const STABLE_FRAME_COUNT = 4;
+  // The app learns of new safe areas from the end of a transition.
+  const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+  await Promise.allSettled(transitions.map((transition) => transition.finished));
+
   let frameCount = 0;
   const observer = new MutationObserver(() => (frameCount = 0));
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
