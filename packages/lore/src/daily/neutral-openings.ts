@@ -11,7 +11,7 @@ export const NEUTRAL_OPENINGS: Record<Branch, readonly ((ownAnimal: string) => s
     (own) => `This Rat day notices small things, a knack that your ${own} year is free to borrow.`,
     (own) => `The Rat day slips past your ${own} year like a neighbour on an early errand.`,
     (own) => `This Rat day gives your ${own} year a fair price, and returns what you put in.`,
-    (own) => `Your ${own} year owes the thrifty Rat day nothing, so spend it as you like.`,
+    (own) => `Your ${own} year owes the thrifty Rat day nothing, so its hours are your own.`,
   ],
   ox: [
     (own) => `The Ox day plods beside your ${own} year, neither pulling nor in the way.`,
