@@ -35,16 +35,21 @@ interface Variant {
 }
 
 const PHONE = { width: 390, height: 844 };
+const NOTCHED_PHONE = { ...PHONE, safeAreaInsets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568 };
-const DEFAULT_VARIANT: Variant = { name: 'phone', ...PHONE, colorScheme: 'light', axeOptions: {} };
+const DEFAULT_VARIANT: Variant = {
+  name: 'phone',
+  ...NOTCHED_PHONE,
+  colorScheme: 'light',
+  axeOptions: {},
+};
 
 const VARIANTS: Variant[] = [
   DEFAULT_VARIANT,
   {
     name: 'phone-dark',
-    ...PHONE,
+    ...NOTCHED_PHONE,
     colorScheme: 'dark',
-    safeAreaInsets: { top: 47, bottom: 34 },
     axeOptions: { runOnly: 'color-contrast' },
   },
   { name: 'tablet-dark', width: 820, height: 1180, colorScheme: 'dark' },
