@@ -12,7 +12,7 @@ import {
 } from '../../test/test-client';
 import { countOtherAccountEdits, deleteAccount, flushEdits, signOut } from './account';
 import type { Client } from './client-context';
-import { findLoadedPages, prefetchToolRecords } from './record-queries';
+import { findLoadedPages, prefetchRecordLists } from './record-queries';
 
 const server = await startSuiteServer();
 
@@ -83,7 +83,7 @@ test('a second account does not open History with the first account’s prefetch
   const { queryClient, records } = client;
   await seeker.requestReading(DAILY_REQUEST);
   await client.sync.synchronize();
-  prefetchToolRecords(queryClient, records);
+  prefetchRecordLists(queryClient, records);
   const findLoadedReadings = () =>
     findLoadedPages(queryClient, records, 'dailyReading')?.pages[0]?.records;
   await expect.poll(findLoadedReadings).toHaveLength(1);

@@ -8,7 +8,7 @@ import { createDatabase } from './database';
 import {
   findLoadedPages,
   getRecordsQueryKey,
-  prefetchToolRecords,
+  prefetchRecordLists,
   refreshRecordQueries,
 } from './record-queries';
 import { createRecordStore } from './record-store';
@@ -42,7 +42,7 @@ describe('a prefetched first page', () => {
     const database = await createDatabase(openTestDatabase());
     await setOwner(database, randomUUID());
     const store = createRecordStore(database, (kind) => refreshRecordQueries(queryClient, kind));
-    prefetchToolRecords(queryClient, store);
+    prefetchRecordLists(queryClient, store);
     await expect.poll(() => queryClient.isFetching()).toBe(0);
     return { queryClient, store };
   }

@@ -142,7 +142,7 @@ export async function prefetchTodayRecords(
 }
 
 /** Loads the lists that other screens open with. React holds a suspended screen back for 300 ms. */
-export function prefetchToolRecords(queryClient: QueryClient, store: RecordStore): void {
+export function prefetchRecordLists(queryClient: QueryClient, store: RecordStore): void {
   for (const kind of TOOL_KINDS) void queryClient.prefetchQuery(createListQuery(store, kind));
   for (const kind of PAGED_KINDS) void queryClient.prefetchQuery(createFirstPageQuery(store, kind));
 }

@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 
 import { useClient, useSession } from '../../data/client-context';
 import { usePhotoCachePruning } from '../../data/photo-cache';
-import { prefetchToolRecords } from '../../data/record-queries';
+import { prefetchRecordLists } from '../../data/record-queries';
 import { SeekerContext } from '../../data/seeker';
 import { useStackOptions } from '../../ui/use-stack-options';
 import { ConsentPromptProvider } from './consent-prompt-provider';
@@ -21,7 +21,7 @@ export function SeekerLayout() {
       profile && { userId: account.userId, account, profile, chart: deriveChart(profile) },
     [account, profile],
   );
-  useEffect(() => prefetchToolRecords(queryClient, records), [queryClient, records]);
+  useEffect(() => prefetchRecordLists(queryClient, records), [queryClient, records]);
   usePhotoCachePruning();
   const stackOptions = useStackOptions();
 
